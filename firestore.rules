@@ -11,9 +11,16 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
+    function getMembership(conventionId) {
+      return get(/databases/$(database)/documents/memberships/$(conventionId + '_' + request.auth.uid)).data;
+    }
+
     function isMember(conventionId) {
-      return isSignedIn()
-        && get(/databases/$(database)/documents/memberships/$(conventionId + '_' + request.auth.uid)).data.status == 'active';
+      return isSignedIn() && getMembership(conventionId).status == 'active';
+    }
+
+    function isClientId(value) {
+      return value is string && value.matches('[A-Za-z0-9]{20}');
     }
 
     function isText(value, minLength, maxLength) {
@@ -73,11 +80,47 @@ service cloud.firestore {
     }
 
     match /lfgPosts/{postId} {
+      // A link can outlive its post, and the app must tell that from a refusal.
+      allow get: if isSignedIn() && resource == null;
       allow read: if isMember(resource.data.conventionId);
     }
 
     match /messages/{messageId} {
+      function isValidMessage(message) {
+        let fields = ['conventionId', 'threadId', 'userId', 'text', 'sentAt', 'updatedAt', 'deleted'];
+        return message.keys().hasOnly(fields)
+          && isText(message.text, 1, 1000)
+          && message.sentAt == request.time
+          && message.updatedAt == request.time
+          && message.deleted == false;
+      }
+
+      function isPostingAllowed(conventionId) {
+        return getMembership(conventionId).role == 'organizer'
+          || get(/databases/$(database)/documents/conventions/$(conventionId)).data.get('postingPaused', false) == false;
+      }
+
+      function isInConvention(path, conventionId) {
+        return exists(path) && get(path).data.conventionId == conventionId;
+      }
+
+      // A null `threadId` is the convention's main channel.
+      function isThreadOf(conventionId, threadId) {
+        return threadId == null
+          || (isClientId(threadId)
+            && (isInConvention(/databases/$(database)/documents/tables/$(threadId), conventionId)
+              || isInConvention(/databases/$(database)/documents/lfgPosts/$(threadId), conventionId)));
+      }
+
+      // The outbox reads a message back to tell a repeat from a refusal.
+      allow get: if isSignedIn() && resource == null;
       allow read: if isMember(resource.data.conventionId);
+      allow create: if isClientId(messageId)
+        && isUser(request.resource.data.userId)
+        && isValidMessage(request.resource.data)
+        && isMember(request.resource.data.conventionId)
+        && isPostingAllowed(request.resource.data.conventionId)
+        && isThreadOf(request.resource.data.conventionId, request.resource.data.threadId);
     }
 
     match /notifications/{notificationId} {
