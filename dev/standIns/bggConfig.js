@@ -1,0 +1,12 @@
+export const BGG_STAND_IN_PORT = 9201;
+
+export const BGG_STAND_IN_ORIGIN = `http://127.0.0.1:${BGG_STAND_IN_PORT}`;
+
+/** The result of `getBggConfig` for the local stand-in, which needs no pause between requests. */
+export const BGG_STAND_IN_CONFIG = {
+  baseUrl: `${BGG_STAND_IN_ORIGIN}/xmlapi2/`,
+  token: 'stand-in-token',
+  timeoutMs: 5000,
+  retryDelayMs: 50,
+  batchIntervalMs: 0,
+};
