@@ -1,0 +1,39 @@
+import { isSeated } from '../../domain/tableAccess.js';
+import { appendSignup, findSignup, removeSignup } from './tableDraft.js';
+import {
+  assertCanSignUp,
+  assertFreeSeat,
+  assertSignupOpen,
+  assertTableMember,
+  createTableRefusal,
+} from './tableGuards.js';
+import { changeTables } from './tableTransaction.js';
+
+function leaveSourceTable(draft, userId) {
+  const signup = findSignup(draft, userId);
+  if (!signup) throw createTableRefusal(draft, 'not-signed-up', `has no signup of user ${userId}`);
+  if (draft.now >= draft.table.startAt) {
+    throw createTableRefusal(draft, 'current-table-started', 'has started');
+  }
+  assertSignupOpen(draft);
+  removeSignup(draft, signup);
+}
+
+/** Leaves `fromTableId` and takes a seat at `toTableId`. Without a free seat, nothing changes. */
+export async function switchTable(dependencies, userId, { fromTableId, toTableId }) {
+  const options = { tableIds: [fromTableId, toTableId], actorId: userId };
+  await changeTables(dependencies, options, ([source, target]) => {
+    assertTableMember(source, userId);
+    assertTableMember(target, userId);
+    const hasTargetSeat = isSeated(target.signups, userId);
+    if (hasTargetSeat && !findSignup(source, userId)) return;
+
+    assertCanSignUp(target, userId);
+    if (!hasTargetSeat) {
+      assertFreeSeat(target);
+      appendSignup(target, { userId });
+    }
+    leaveSourceTable(source, userId);
+  });
+  return { kind: 'seated', position: null };
+}

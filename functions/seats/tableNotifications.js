@@ -1,0 +1,88 @@
+import { buildSchedule, findOverlappingEntries } from '../../domain/schedule.js';
+import { addNotification } from '../notifications/addNotification.js';
+import { readRecord } from '../shared/access.js';
+import { toRecord, toRecords } from '../shared/records.js';
+import { getTableParams } from '../tables/tableDocument.js';
+
+const NOTIFIED_FIELDS = ['startAt', 'durationMin', 'roomId', 'gameTitle'];
+
+function listSeatEvents({ storedSignups, signups }) {
+  const storedKindById = new Map(storedSignups.map(({ id, kind }) => [id, kind]));
+  return signups
+    .filter(({ id, kind }) => storedKindById.has(id) && storedKindById.get(id) !== kind)
+    .map(({ userId, kind, position }) =>
+      kind === 'seated'
+        ? { userId, type: 'promoted' }
+        : { userId, type: 'moved-to-reserve', params: { position } },
+    );
+}
+
+function listTableEvents({ storedTable, table, signups }) {
+  const userIds = [storedTable.hostId, ...signups.map((signup) => signup.userId)];
+  if (table.status === 'cancelled') {
+    return userIds.map((userId) => ({ userId, type: 'table-cancelled' }));
+  }
+  if (table.hostId !== storedTable.hostId) {
+    return [
+      { userId: table.hostId, type: 'host-assigned' },
+      ...userIds.map((userId) => ({ userId, type: 'host-changed' })),
+    ];
+  }
+  const changedFields = NOTIFIED_FIELDS.filter((field) => table[field] !== storedTable[field]);
+  if (changedFields.length === 0) return [];
+
+  const params = {
+    changedFields,
+    previousGameTitle: storedTable.gameTitle,
+    previousStartAt: storedTable.startAt,
+  };
+  return userIds.map((userId) => ({ userId, type: 'table-changed', params }));
+}
+
+/** Returns the title of a seated or hosted table of `userId` that overlaps `table`, or null. */
+async function readOverlapTitle(firestore, userId, table) {
+  function queryConvention(collectionName) {
+    return firestore.collection(collectionName).where('conventionId', '==', table.conventionId);
+  }
+  const [signups, hostedTables] = await Promise.all([
+    queryConvention('signups').where('userId', '==', userId).get().then(toRecords),
+    queryConvention('tables').where('hostId', '==', userId).get().then(toRecords),
+  ]);
+  const references = signups
+    .filter(({ kind }) => kind === 'seated')
+    .map(({ tableId }) => firestore.doc(`tables/${tableId}`));
+  const seatedTables = references.length > 0 ? await firestore.getAll(...references) : [];
+  const tables = [...hostedTables, ...seatedTables.map(toRecord).filter(Boolean)];
+  const entries = buildSchedule(userId, signups, new Map(tables.map((other) => [other.id, other])));
+  return findOverlappingEntries(entries, table)[0]?.table.gameTitle ?? null;
+}
+
+/**
+ * Adds the notifications of a changed `draft` to `transaction`, for everyone except `actorId` and
+ * guests. The reads here supply only text, so they stay outside the transaction and lock nothing.
+ */
+export async function addTableNotifications(firestore, transaction, draft, actorId) {
+  const { table, convention } = draft;
+  const events = [...draft.events, ...listTableEvents(draft), ...listSeatEvents(draft)].filter(
+    ({ userId }) => userId !== null && userId !== actorId,
+  );
+  if (events.length === 0) return;
+
+  const [room, ...eventParams] = await Promise.all([
+    readRecord(firestore, firestore.doc(`rooms/${table.roomId}`)),
+    ...events.map(async ({ userId, type, params }) =>
+      type === 'promoted'
+        ? { overlapTitle: await readOverlapTitle(firestore, userId, table) }
+        : params,
+    ),
+  ]);
+  events.forEach(({ userId, type }, index) => {
+    addNotification(firestore, transaction, {
+      userId,
+      conventionId: convention.id,
+      type,
+      tableId: table.id,
+      params: { ...getTableParams(table, room, convention), ...eventParams[index] },
+    });
+  });
+}

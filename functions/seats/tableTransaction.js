@@ -1,0 +1,84 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import isEmpty from 'lodash/isEmpty.js';
+import isEqual from 'lodash/isEqual.js';
+import pickBy from 'lodash/pickBy.js';
+import { assignSeats, recountSeats } from '../../domain/seating.js';
+import { isTableActive } from '../../domain/tableState.js';
+import { toDocument } from '../shared/records.js';
+import { runTransaction } from '../shared/transaction.js';
+import { readTableDraft } from './tableDraft.js';
+import { addTableNotifications } from './tableNotifications.js';
+import { enqueueTableTask } from './tableQueue.js';
+
+function getChangedFields(stored, current) {
+  return pickBy(current, (value, key) => !isEqual(value, stored[key]));
+}
+
+/** Writes the difference between the two lists of signups and returns the number of writes. */
+function writeSignups(firestore, transaction, storedSignups, signups) {
+  const remainingById = new Map(storedSignups.map((signup) => [signup.id, signup]));
+  let writeCount = 0;
+  for (const { id, ...fields } of signups) {
+    const stored = remainingById.get(id);
+    remainingById.delete(id);
+    if (stored?.kind === fields.kind && stored.position === fields.position) continue;
+
+    const reference = firestore.doc(`signups/${id}`);
+    if (stored) transaction.update(reference, getChangedFields(stored, fields));
+    else transaction.create(reference, toDocument(fields));
+    writeCount += 1;
+  }
+  for (const id of remainingById.keys()) transaction.delete(firestore.doc(`signups/${id}`));
+  return writeCount + remainingById.size;
+}
+
+/** Reassigns the seats of `draft`, then writes what differs from the stored documents. */
+async function writeTableDraft(firestore, transaction, draft, actorId) {
+  const wasActive = draft.convention !== null && isTableActive(draft.storedTable, draft.now);
+  const getSeating = wasActive && draft.table.status !== 'cancelled' ? assignSeats : recountSeats;
+  const { signups, ...counts } = getSeating(draft.table, draft.signups);
+  const table = { ...draft.table, ...counts };
+
+  const changedFields = getChangedFields(draft.storedTable, table);
+  const signupWriteCount = writeSignups(firestore, transaction, draft.storedSignups, signups);
+  if (isEmpty(changedFields) && signupWriteCount === 0) return;
+
+  transaction.update(firestore.doc(`tables/${table.id}`), {
+    ...toDocument(changedFields),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+  if (wasActive) {
+    await addTableNotifications(firestore, transaction, { ...draft, table, signups }, actorId);
+  }
+}
+
+/**
+ * The one transaction for every change to existing tables and their signups. It reads a draft of
+ * each table (see `readTableDraft`) and calls `update(drafts, transaction)`, which edits the drafts.
+ * It then derives the seats, counts and notifications, and returns the result of `update`.
+ *
+ * @param options.tableIds The tables, in the order in which `update` receives their drafts.
+ * @param options.memberIds The users whose memberships the drafts hold.
+ * @param options.actorId The user who makes the change and so gets no notification.
+ */
+export function runTableTransaction(dependencies, { tableIds, memberIds, actorId }, update) {
+  const { firestore } = dependencies;
+  return runTransaction(firestore, async (transaction) => {
+    const drafts = [];
+    // Every process locks tables in id order, which prevents a cycle of waits.
+    for (const tableId of tableIds.toSorted()) {
+      const draft = await readTableDraft(dependencies, transaction, tableId, memberIds);
+      drafts[tableIds.indexOf(tableId)] = draft;
+    }
+    const result = await update(drafts, transaction);
+    for (const draft of drafts) await writeTableDraft(firestore, transaction, draft, actorId);
+    return result;
+  });
+}
+
+/** Runs `runTableTransaction` in the queues of its tables. `memberIds` defaults to the actor. */
+export function changeTables(dependencies, { tableIds, actorId, memberIds = [actorId] }, update) {
+  return enqueueTableTask(tableIds, () =>
+    runTableTransaction(dependencies, { tableIds, memberIds, actorId }, update),
+  );
+}

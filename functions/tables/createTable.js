@@ -1,0 +1,100 @@
+import { LIMITS } from '../../domain/limits.js';
+import { readTableGames } from '../games/gameRequests.js';
+import { addBroadcast } from '../notifications/addBroadcast.js';
+import { closePostForTable, readPostForTable } from '../posts/closePostForTable.js';
+import { assertActiveMember, getMembershipReference } from '../shared/access.js';
+import { toRecord } from '../shared/records.js';
+import { createRefusal } from '../shared/refusal.js';
+import { runTransaction } from '../shared/transaction.js';
+import { assertValidTime, requireRoom } from './fieldGuards.js';
+import {
+  buildTableDocument,
+  countConventionTables,
+  getTableParams,
+  queryConventionTables,
+} from './tableDocument.js';
+
+function assertRepeat(existingTable, conventionId, userId) {
+  if (existingTable.creatorId !== userId || existingTable.conventionId !== conventionId) {
+    throw createRefusal(
+      'already-exists',
+      'table-id-taken',
+      `tableId ${existingTable.id} belongs to another creator or convention`,
+    );
+  }
+}
+
+/**
+ * Counts outside the transaction, where the count would lock every table against sign-ups.
+ * Simultaneous requests can therefore pass the limit by their number.
+ */
+async function assertBelowConventionLimit(firestore, conventionId) {
+  if ((await countConventionTables(firestore, conventionId)) >= LIMITS.tableCount) {
+    throw createRefusal(
+      'resource-exhausted',
+      'table-limit-reached',
+      `convention ${conventionId} has reached the limit of ${LIMITS.tableCount} tables`,
+    );
+  }
+}
+
+async function assertBelowAttendeeLimit(firestore, transaction, { conventionId, userId, role }) {
+  if (role === 'organizer') return;
+
+  const ownTables = queryConventionTables(firestore, conventionId).where('creatorId', '==', userId);
+  const snapshot = await transaction.get(ownTables.count());
+  if (snapshot.data().count >= LIMITS.tablesPerAttendee) {
+    throw createRefusal(
+      'resource-exhausted',
+      'host-table-limit-reached',
+      `user ${userId} has reached the limit of ${LIMITS.tablesPerAttendee} tables`,
+    );
+  }
+}
+
+export async function createTable({ firestore, getNow }, userId, data) {
+  const { tableId, conventionId, postId, ...fields } = data;
+  const tableReference = firestore.doc(`tables/${tableId}`);
+
+  await runTransaction(firestore, async (transaction) => {
+    const now = getNow();
+    const snapshots = await transaction.getAll(
+      tableReference,
+      firestore.doc(`conventions/${conventionId}`),
+      getMembershipReference(firestore, conventionId, userId),
+    );
+    const [existingTable, convention, membership] = snapshots.map(toRecord);
+    assertActiveMember(convention && membership, conventionId, userId);
+    if (existingTable) {
+      assertRepeat(existingTable, conventionId, userId);
+      return;
+    }
+
+    assertValidTime(convention, fields, now);
+    const [room, games, postClosure] = await Promise.all([
+      requireRoom(firestore, transaction, conventionId, fields.roomId),
+      readTableGames(firestore, transaction, [fields.gameBggId], now),
+      postId && readPostForTable(firestore, transaction, { postId, conventionId, userId }),
+      assertBelowConventionLimit(firestore, conventionId),
+      assertBelowAttendeeLimit(firestore, transaction, membership),
+    ]);
+
+    const game = games.getTableFields(fields.gameBggId);
+    transaction.create(
+      tableReference,
+      buildTableDocument({ conventionId, hostId: userId, creatorId: userId, fields, game }),
+    );
+    games.addRequests(transaction);
+
+    const params = getTableParams(fields, room, convention);
+    addBroadcast(firestore, transaction, {
+      conventionId,
+      type: 'new-tables',
+      senderId: userId,
+      tableId,
+      params: { tableCount: 1, ...params },
+    });
+    if (postClosure) closePostForTable(firestore, transaction, postClosure, { tableId, params });
+  });
+  return { tableId };
+}
