@@ -1,0 +1,26 @@
+import { Text } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+
+const VARIANT_CLASSES = {
+  display: 'font-extrabold text-2xl tracking-[-0.5px]',
+  title: 'font-extrabold text-xl tracking-[-0.3px]',
+  heading: 'font-bold text-lg',
+  body: 'font-medium text-base',
+  bodyStrong: 'font-bold text-base',
+  caption: 'font-medium text-sm',
+  label: 'font-bold text-sm',
+  small: 'font-medium text-xs',
+  smallStrong: 'font-bold text-xs',
+};
+
+/** `tone` is the name of a colour token. */
+export function AppText({ variant = 'body', tone = 'text', style, ...textProps }) {
+  const { tw, colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[tw.style(VARIANT_CLASSES[variant]), { color: colors[tone] }, style]}
+      {...textProps}
+    />
+  );
+}

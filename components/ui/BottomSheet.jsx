@@ -1,0 +1,129 @@
+import { useEffect, useRef, useState } from 'react';
+import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+
+// Reanimated skips this animation when the system asks for reduced motion.
+const ENTERING_ANIMATION = SlideInDown.duration(220);
+const CLOSING_SWIPE_DISTANCE = 32;
+
+function SheetHeader({ title, subtitle, headerAction, onClose }) {
+  const { tw } = useTheme();
+  const swipeStartYRef = useRef(0);
+
+  function handleSwipeStart(event) {
+    swipeStartYRef.current = event.nativeEvent.pageY;
+  }
+
+  function handleSwipeEnd(event) {
+    if (event.nativeEvent.pageY - swipeStartYRef.current > CLOSING_SWIPE_DISTANCE) onClose();
+  }
+
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={handleSwipeStart}
+      onResponderRelease={handleSwipeEnd}
+      style={tw`px-5 pb-3`}
+    >
+      <View style={tw`mb-3 mt-2.5 h-[5px] w-10 self-center rounded-full bg-border`} />
+      {Boolean(title) && (
+        <View style={tw`flex-row items-center gap-2`}>
+          <AppText
+            accessibilityRole="header"
+            variant="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+            style={tw`flex-1`}
+          >
+            {title}
+          </AppText>
+          {headerAction}
+        </View>
+      )}
+      {Boolean(subtitle) && (
+        <AppText tone="muted" numberOfLines={3} maxFontSizeMultiplier={1.4} style={tw`mt-0.5`}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function SheetContent({ scroll = true, footer, children, ...headerProps }) {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[tw`flex-1 bg-scrim/55`, { paddingTop: insets.top }]}
+    >
+      <Pressable
+        accessibilityRole="button"
+        accessibilityLabel="Close sheet"
+        onPress={headerProps.onClose}
+        style={tw`min-h-11 grow`}
+      />
+      <Animated.View
+        entering={ENTERING_ANIMATION}
+        onAccessibilityEscape={headerProps.onClose}
+        style={[
+          tw.style('shrink rounded-t-sheet bg-surface', !scroll && 'h-full'),
+          { paddingBottom: insets.bottom + 12 },
+        ]}
+      >
+        <SheetHeader {...headerProps} />
+        {scroll ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={tw`gap-3 px-5 pb-1`}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={tw`flex-1 gap-3 px-5`}>{children}</View>
+        )}
+        {footer && <View style={tw`gap-2 px-5 pt-3`}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * `onClose` asks the parent to clear `visible`. `onClosed` fires once the sheet has left the
+ * screen: iOS cannot present another modal before then.
+ */
+export function BottomSheet(props) {
+  const { visible, onClose, onClosed } = props;
+  const wasVisibleRef = useRef(false);
+
+  // The content keeps its last visible props while the modal fades out.
+  const [contentProps, setContentProps] = useState(props);
+  if (visible && contentProps !== props) setContentProps(props);
+
+  // Modal calls onDismiss only on iOS.
+  useEffect(() => {
+    const hasClosed = wasVisibleRef.current && !visible;
+    wasVisibleRef.current = visible;
+    if (hasClosed && Platform.OS !== 'ios') onClosed?.();
+  }, [visible, onClosed]);
+
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
+    >
+      <SheetContent {...contentProps} />
+    </Modal>
+  );
+}

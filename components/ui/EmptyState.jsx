@@ -1,0 +1,42 @@
+import { ScrollView, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { useBottomInset } from './useBottomInset';
+
+/**
+ * Fills its parent and scrolls; `inline` renders a plain block for use inside a scroll view.
+ * `action` holds the props of a Button.
+ */
+export function EmptyState({ icon, title, message, action, inline = false, children }) {
+  const { tw } = useTheme();
+  const bottomInset = useBottomInset();
+  const content = (
+    <View style={tw`items-center gap-1.5 px-4 py-6`}>
+      <View style={tw`mb-3 h-24 w-24 items-center justify-center rounded-full bg-success-fill`}>
+        <Icon name={icon} size={44} tone="success" />
+      </View>
+      <AppText accessibilityRole="header" variant="title" style={tw`text-center`}>
+        {title}
+      </AppText>
+      {Boolean(message) && (
+        <AppText tone="muted" style={tw`max-w-80 text-center`}>
+          {message}
+        </AppText>
+      )}
+      {action && <Button style={tw`mt-3.5 min-w-44`} {...action} />}
+      {children}
+    </View>
+  );
+
+  if (inline) return content;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[tw`grow justify-center px-2`, { paddingBottom: bottomInset + 24 }]}
+    >
+      {content}
+    </ScrollView>
+  );
+}

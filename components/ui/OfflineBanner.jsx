@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { useConnection } from '../../hooks/useConnection';
+import { useTheme } from '../../hooks/useTheme';
+import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function OfflineBanner() {
+  const { tw } = useTheme();
+  const { isOffline, lastUpdatedAt } = useConnection();
+  const { formatTime } = usePhoneTimeFormatter();
+
+  if (!isOffline) return null;
+  return (
+    <View
+      accessible
+      accessibilityRole="alert"
+      accessibilityLiveRegion="polite"
+      style={tw`flex-row flex-wrap items-center gap-x-2 rounded-cover bg-warning-fill px-3 py-2`}
+    >
+      <Icon name="cloud-offline" size={16} tone="warning" />
+      <AppText variant="label" tone="warning">
+        You’re offline.
+      </AppText>
+      {Boolean(lastUpdatedAt) && (
+        <AppText variant="caption" tone="warning">
+          Last updated {formatTime(lastUpdatedAt)}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { EmptyState } from './EmptyState';
+import { SkeletonList } from './Skeleton';
+
+/**
+ * Renders `children` once `query.status` is "ready". Pass a function as `children` when the
+ * content cannot be evaluated without `query.data`.
+ */
+export function QueryState({ query, skeleton, inline = false, children }) {
+  const { tw } = useTheme();
+
+  if (query.status === 'loading') {
+    return (
+      <View
+        accessible
+        accessibilityRole="progressbar"
+        accessibilityLabel="Loading"
+        style={!inline && tw`flex-1 overflow-hidden p-4`}
+      >
+        {skeleton ?? <SkeletonList />}
+      </View>
+    );
+  }
+  if (query.status === 'offline') {
+    return (
+      <EmptyState
+        inline={inline}
+        icon="cloud-offline-outline"
+        title="Not downloaded yet"
+        message="This will load as soon as you’re back online."
+      />
+    );
+  }
+  if (query.status === 'error') {
+    return (
+      <EmptyState
+        inline={inline}
+        icon="alert-circle-outline"
+        title="Couldn’t load this"
+        message="Check your connection and try again."
+        action={{ label: 'Try again', onPress: () => query.retry() }}
+      />
+    );
+  }
+  return typeof children === 'function' ? children(query.data) : children;
+}

@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { OfflineBanner } from './OfflineBanner';
+
+const LEADING_BUTTONS = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+};
+
+// The header does not scroll, so its text scales less than the content's.
+const MAX_FONT_SCALE = 1.3;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading = 'back',
+  onBack,
+  actions,
+  headerContent,
+  headerBackground,
+}) {
+  const { tw } = useTheme();
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+
+  function handleBack() {
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  }
+
+  return (
+    // The negative margin extends the background behind the sheet's rounded corners.
+    <View style={[tw`-mb-7 gap-3 px-4 pb-11`, { paddingTop: insets.top + 8 }]}>
+      {headerBackground && (
+        <View style={[StyleSheet.absoluteFill, tw`overflow-hidden`]}>{headerBackground}</View>
+      )}
+      <View style={tw`min-h-11 flex-row items-center gap-2`}>
+        {leading !== 'none' && (
+          <IconButton {...LEADING_BUTTONS[leading]} onPress={onBack ?? handleBack} />
+        )}
+        <View style={tw`flex-1`}>
+          {typeof title === 'string' ? (
+            <AppText
+              accessibilityRole="header"
+              variant="title"
+              tone="onBrand"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.75}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {title}
+            </AppText>
+          ) : (
+            title
+          )}
+          {Boolean(subtitle) && (
+            <AppText
+              variant="caption"
+              tone="onBrandMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+      {headerContent}
+      <OfflineBanner />
+    </View>
+  );
+}

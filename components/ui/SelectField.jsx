@@ -1,0 +1,103 @@
+import { Picker } from '@react-native-picker/picker';
+import { useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { Field } from './Field';
+import { FieldButton } from './FieldButton';
+
+// The native pickers receive option indexes, because they cannot carry null as a value.
+function renderPickerItems(options) {
+  return options.map((option, optionIndex) => (
+    <Picker.Item key={optionIndex} label={option.label} value={optionIndex} />
+  ));
+}
+
+function DialogSelect({ options, selectedIndex, onSelect, ...buttonProps }) {
+  const { tw } = useTheme();
+  const pickerRef = useRef(null);
+  return (
+    <View>
+      <FieldButton {...buttonProps} onPress={() => pickerRef.current.focus()} />
+      <View aria-hidden style={tw`absolute h-px w-px overflow-hidden opacity-0`}>
+        <Picker
+          ref={pickerRef}
+          testID={`${buttonProps.label} picker`}
+          mode="dialog"
+          prompt={buttonProps.label}
+          selectedValue={selectedIndex}
+          onValueChange={(optionIndex) => optionIndex >= 0 && onSelect(optionIndex)}
+        >
+          {/* Android reports only a changed selection, so an empty field needs its own item. */}
+          {selectedIndex < 0 && (
+            <Picker.Item label={buttonProps.placeholder} value={-1} enabled={false} />
+          )}
+          {renderPickerItems(options)}
+        </Picker>
+      </View>
+    </View>
+  );
+}
+
+function WheelSelect({ options, selectedIndex, onSelect, ...buttonProps }) {
+  const { tw } = useTheme();
+  const [draftIndex, setDraftIndex] = useState(null);
+
+  function handleDone() {
+    if (draftIndex < options.length) onSelect(draftIndex);
+    setDraftIndex(null);
+  }
+
+  return (
+    <View>
+      <FieldButton {...buttonProps} onPress={() => setDraftIndex(Math.max(selectedIndex, 0))} />
+      <BottomSheet
+        visible={draftIndex !== null}
+        title={buttonProps.label}
+        onClose={() => setDraftIndex(null)}
+        footer={<Button label="Done" onPress={handleDone} />}
+      >
+        <Picker
+          testID={`${buttonProps.label} picker`}
+          selectedValue={draftIndex}
+          onValueChange={(_, optionIndex) => setDraftIndex(optionIndex)}
+          itemStyle={tw`font-medium text-[22px] text-text`}
+        >
+          {renderPickerItems(options)}
+        </Picker>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** `options` are `{ value, label }`; a value may be of any type, null included. */
+export function SelectField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  options,
+  placeholder = 'Choose',
+  disabled,
+  style,
+}) {
+  const Select = Platform.OS === 'android' ? DialogSelect : WheelSelect;
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <Select
+        label={label}
+        valueText={options[selectedIndex]?.label}
+        placeholder={placeholder}
+        icon="chevron-down"
+        error={error}
+        disabled={disabled}
+        options={options}
+        selectedIndex={selectedIndex}
+        onSelect={(optionIndex) => onChange(options[optionIndex].value)}
+      />
+    </Field>
+  );
+}
