@@ -16,7 +16,7 @@ export const joinCodeSchema = z
   .regex(new RegExp(`^[A-Z0-9]{${LIMITS.joinCodeLength}}$`), { error: JOIN_CODE_ERROR });
 
 /** The editable fields, without the checks that compare two of them. */
-export const conventionFieldsSchema = z.object({
+const conventionFieldsSchema = z.object({
   name: nameSchema,
   startDate: dateSchema,
   endDate: dateSchema,
@@ -41,8 +41,7 @@ export const conventionSchema = conventionFieldsSchema
     error: 'must be after signupOpensAt',
   });
 
-export const createConventionSchema = conventionSchema.safeExtend({
-  conventionId: clientIdSchema,
+export const newConventionSchema = conventionSchema.safeExtend({
   roomNames: z
     .array(nameSchema, { error: ROOM_NAMES_ERROR })
     .min(1, { error: ROOM_NAMES_ERROR })
@@ -52,6 +51,19 @@ export const createConventionSchema = conventionSchema.safeExtend({
     }),
 });
 
+export const createConventionSchema = newConventionSchema.safeExtend({
+  conventionId: clientIdSchema,
+});
+
+export const conventionDetailsSchema = conventionSchema.safeExtend({ joinCode: joinCodeSchema });
+
+export const updateConventionSchema = conventionFieldsSchema
+  .extend({ joinCode: joinCodeSchema })
+  .partial()
+  .extend({ conventionId: clientIdSchema });
+
 export const joinConventionSchema = z.object({ joinCode: joinCodeSchema });
 
 export const conventionIdSchema = z.object({ conventionId: clientIdSchema });
+
+export const deleteConventionSchema = conventionIdSchema.extend({ name: nameSchema });
