@@ -73,8 +73,9 @@ export function createTimeFormatter({ timezone, uses24HourClock }) {
     return `${formatDate(getCalendarDate(instant, timezone))}, ${formatTime(instant)}`;
   }
 
-  /** Returns "Helsinki time" when the offset at `instant` is not `phoneUtcOffsetMin`, else null. */
-  function formatZoneLabel(instant, phoneUtcOffsetMin) {
+  /** Returns "Helsinki time" when `phoneTimezone` has another offset at `instant`, else null. */
+  function formatZoneLabel(instant, phoneTimezone) {
+    const phoneUtcOffsetMin = toZonedMoment(instant, phoneTimezone).utcOffset();
     if (toZonedMoment(instant, timezone).utcOffset() === phoneUtcOffsetMin) return null;
     return `${timezone.split('/').at(-1).replaceAll('_', ' ')} time`;
   }

@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import { useStackOptions } from '../../components/shell/useStackOptions';
+import { useFormerConventionCleanup } from '../../hooks/useFormerConventionCleanup';
+
+// The list of conventions lies under whichever screen a link opens.
+export const unstable_settings = { anchor: 'conventions/index' };
+
+export default function MainLayout() {
+  const stackOptions = useStackOptions();
+  useFormerConventionCleanup();
+
+  return (
+    <Stack screenOptions={stackOptions}>
+      <Stack.Screen name="conventions/index" />
+      <Stack.Screen name="index" options={{ animation: 'none' }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,23 @@
+import { Tabs } from 'expo-router';
+import { Icon } from '../../../../../components/ui/Icon';
+import { TabBar } from '../../../../../components/ui/TabBar';
+
+function getTabOptions(title, iconName) {
+  return {
+    title,
+    tabBarIcon: ({ focused, color, size }) => (
+      <Icon name={focused ? iconName : `${iconName}-outline`} color={color} size={size} />
+    ),
+  };
+}
+
+export default function ConventionTabsLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="tables" options={getTabOptions('Tables', 'dice')} />
+      <Tabs.Screen name="schedule" options={getTabOptions('My Schedule', 'calendar')} />
+      <Tabs.Screen name="chat" options={getTabOptions('Chat', 'chatbubbles')} />
+      <Tabs.Screen name="looking" options={getTabOptions('Looking', 'people')} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,37 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useSession } from '../../context/SessionContext';
+import { useConnection } from '../../hooks/useConnection';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { Wordmark } from '../ui/Wordmark';
+
+/** The error boundary of the routes. `retry` renders them again. */
+export function RecoveryScreen({ retry }) {
+  const { cache, resources } = useSession();
+  const { isOffline } = useConnection();
+
+  useEffect(() => {
+    SplashScreen.hideAsync();
+  }, []);
+
+  // Cached data can be what failed to render. Offline it is the only copy, so it stays.
+  function handleRetry() {
+    if (cache && !isOffline) {
+      cache.removeValues(() => true);
+      resources.resetResources(() => true);
+    }
+    retry();
+  }
+
+  return (
+    <Screen title={<Wordmark />} leading="none">
+      <EmptyState
+        icon="construct-outline"
+        title="Something went wrong"
+        message="This screen couldn’t be shown. Your seats and unsent messages are safe."
+        action={{ label: 'Try again', onPress: handleRetry }}
+      />
+    </Screen>
+  );
+}

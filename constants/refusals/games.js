@@ -1,0 +1,3 @@
+export const REFUSAL_MESSAGES = {};
+
+export const FIELD_MESSAGES = {};

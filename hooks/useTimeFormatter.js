@@ -1,0 +1,37 @@
+import { useCalendars } from 'expo-localization';
+import { useConvention } from '../context/ConventionContext';
+import { getConventionInterval, isTimezone } from '../domain/time';
+import { createTimeFormatter } from '../domain/timeFormat';
+
+/** Returns the phone's `{ timezone, uses24HourClock }`. */
+export function usePhoneTimeSettings() {
+  const [{ timeZone, uses24hourClock }] = useCalendars();
+  return {
+    timezone: timeZone && isTimezone(timeZone) ? timeZone : 'UTC',
+    uses24HourClock: uses24hourClock ?? true,
+  };
+}
+
+/** Returns the formatter for `timezone` that follows the phone's 12- or 24-hour setting. */
+export function useZonedTimeFormatter(timezone) {
+  const { uses24HourClock } = usePhoneTimeSettings();
+  return createTimeFormatter({ timezone, uses24HourClock });
+}
+
+export function usePhoneTimeFormatter() {
+  return useZonedTimeFormatter(usePhoneTimeSettings().timezone);
+}
+
+/** Returns the formatter for the open convention's zone. */
+export function useTimeFormatter() {
+  return useZonedTimeFormatter(useConvention().convention.timezone);
+}
+
+/** Returns "Helsinki time" when the phone's clock differs from the open convention's, else null. */
+export function useZoneLabel() {
+  const { convention } = useConvention();
+  const { timezone } = usePhoneTimeSettings();
+  const { startAt, endAt } = getConventionInterval(convention);
+  const { formatZoneLabel } = useTimeFormatter();
+  return formatZoneLabel(startAt, timezone) ?? formatZoneLabel(endAt, timezone);
+}

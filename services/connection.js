@@ -1,0 +1,87 @@
+import throttle from 'lodash/throttle';
+import { createStore } from 'zustand/vanilla';
+
+const LAST_UPDATE_KEY = 'lastUpdatedAt';
+const FIRST_REPLY_TIMEOUT_MS = 8000;
+const RECOVERY_TIMEOUT_MS = 2000;
+const RECONNECT_INTERVAL_MS = 20_000;
+const MIN_CHECK_INTERVAL_MS = 5000;
+
+/**
+ * Tracks `{ isOffline, lastUpdatedAt }`. Only a reply from the server counts as online, because
+ * venue Wi-Fi can be connected and reach nothing.
+ *
+ * @param subscribeToReachability Starts a listener that reports whether the server is reachable.
+ * @param reconnect Reopens the connection to the server.
+ */
+export function createConnection({ cache, getNow, subscribeToReachability, reconnect }) {
+  const store = createStore(() => ({
+    isOffline: false,
+    lastUpdatedAt: cache.readValue(LAST_UPDATE_KEY) ?? null,
+  }));
+  const checkConnection = throttle(reconnect, MIN_CHECK_INTERVAL_MS, { trailing: false });
+  let isServerReachable = false;
+  let networkState = null;
+  let unsubscribe = null;
+  let offlineTimer = null;
+  let reconnectTimer = null;
+
+  function setServerReachable(isReachable) {
+    if (isReachable || isServerReachable) {
+      const lastUpdatedAt = getNow();
+      cache.writeValue(LAST_UPDATE_KEY, lastUpdatedAt, { isPinned: true });
+      store.setState({ lastUpdatedAt });
+    }
+    isServerReachable = isReachable;
+  }
+
+  function clearTimers() {
+    clearTimeout(offlineTimer);
+    clearInterval(reconnectTimer);
+  }
+
+  function markOffline() {
+    clearTimers();
+    setServerReachable(false);
+    store.setState({ isOffline: true });
+    reconnectTimer = setInterval(reconnect, RECONNECT_INTERVAL_MS);
+  }
+
+  function handleReachability(isReachable) {
+    clearTimers();
+    setServerReachable(isReachable);
+    if (isReachable) store.setState({ isOffline: false });
+    else offlineTimer = setTimeout(markOffline, RECOVERY_TIMEOUT_MS);
+  }
+
+  return {
+    store,
+
+    /** Tests the connection after a request received no reply. */
+    checkConnection,
+
+    startMonitoring() {
+      if (unsubscribe) return;
+      offlineTimer = setTimeout(markOffline, FIRST_REPLY_TIMEOUT_MS);
+      unsubscribe = subscribeToReachability(handleReachability);
+    },
+
+    stopMonitoring() {
+      unsubscribe?.();
+      unsubscribe = null;
+      checkConnection.cancel();
+      clearTimers();
+      setServerReachable(false);
+    },
+
+    /** Takes a NetInfo state, in which null means unknown. */
+    handleNetworkState({ type, isConnected, isInternetReachable }) {
+      const nextState = `${type}/${isConnected !== false}/${isInternetReachable !== false}`;
+      const hasChanged = networkState !== null && networkState !== nextState;
+      networkState = nextState;
+      if (!unsubscribe) return;
+      if (isConnected === false) markOffline();
+      if (hasChanged) reconnect();
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { ADMIN_SDK_VARIABLES } from '../../dev/environment.js';
+import { BGG_STAND_IN_CONFIG } from '../../dev/standIns/bggConfig.js';
+import { createFunctions } from '../../functions/createFunctions.js';
+import { toDocument, toRecord, toRecords } from '../../functions/shared/records.js';
+import { createFixtures } from './fixtures.js';
+
+/** Connects to `projectId` on the emulators and runs the real functions in this process. */
+export function createBackEnd(projectId) {
+  Object.assign(process.env, ADMIN_SDK_VARIABLES);
+  const app =
+    getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
+  const firestore = getFirestore(app);
+  const dependencies = {
+    firestore,
+    auth: getAuth(app),
+    getNow: () => Date.now(),
+    getBggConfig: () => BGG_STAND_IN_CONFIG,
+    secrets: { bgg: [], push: [], signIn: [] },
+  };
+  const functions = createFunctions(dependencies);
+
+  const backEnd = {
+    dependencies,
+    firestore,
+    functions,
+
+    createId: () => firestore.collection('ids').doc().id,
+
+    /** Calls the callable `name` as `userId`, or signed out when `userId` is null. */
+    callFunction: (userId, name, data) =>
+      functions[name].run({ auth: userId ? { uid: userId, token: {} } : undefined, data }),
+
+    getRecord: async (path) => toRecord(await firestore.doc(path).get()),
+
+    /** Returns the records of `collectionName` whose fields equal those of `filters`. */
+    async listRecords(collectionName, filters) {
+      const query = Object.entries(filters).reduce(
+        (filteredQuery, [field, value]) => filteredQuery.where(field, '==', value),
+        firestore.collection(collectionName),
+      );
+      return toRecords(await query.get());
+    },
+
+    /** Merges `fields` into the document at `path`, to arrange a state that no callable allows. */
+    setFields: (path, fields) => firestore.doc(path).set(toDocument(fields), { merge: true }),
+  };
+  return { ...backEnd, ...createFixtures(backEnd) };
+}

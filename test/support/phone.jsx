@@ -1,0 +1,113 @@
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { deleteApp } from 'firebase/app';
+import {
+  connectAuthEmulator,
+  getReactNativePersistence,
+  signInWithEmailAndPassword,
+} from 'firebase/auth';
+import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { AppProviders } from '../../components/shell/AppProviders';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID, REGION } from '../../dev/environment';
+import { initializeFirebase } from '../../firebase/initializeFirebase';
+import { createMemoryStorage } from './memoryStorage';
+import { startTcpProxy } from './tcpProxy';
+import { createTestClock } from './testClock';
+
+/** The project that the app and the Functions emulator use, so its triggers fire. */
+export const backEnd = global.getBackEnd();
+
+// The first call to each function starts a process in the Functions emulator.
+configure({ asyncUtilTimeout: 30_000 });
+// The SDK logs every lost connection, which tests cause on purpose.
+setLogLevel('silent');
+
+const cleanups = [];
+
+afterEach(async () => {
+  for (const runCleanup of cleanups.splice(0)) await runCleanup();
+});
+
+function connectFirebase(storage, proxies) {
+  const clients = initializeFirebase({
+    options: { projectId: PROJECT_ID, apiKey: 'test-api-key' },
+    region: REGION,
+    appName: 'phone',
+    persistence: getReactNativePersistence(storage),
+  });
+  connectAuthEmulator(clients.auth, `http://${LOOPBACK_HOST}:${proxies.auth.port}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(clients.firestore, LOOPBACK_HOST, proxies.firestore.port);
+  connectFunctionsEmulator(clients.functions, LOOPBACK_HOST, proxies.functions.port);
+  return clients;
+}
+
+/**
+ * Creates a phone with its own storage, clock and network. `now` fixes its clock, and `services`
+ * adds to or replaces what the app receives.
+ */
+export async function createPhone({ now, storage = createMemoryStorage(), services } = {}) {
+  const proxies = {
+    auth: await startTcpProxy(PORTS.auth),
+    firestore: await startTcpProxy(PORTS.firestore),
+    functions: await startTcpProxy(PORTS.functions),
+  };
+  let isAppOpen = false;
+
+  const phone = {
+    proxies,
+    storage,
+    clock: createTestClock(now),
+    services: null,
+
+    /** Starts the app at `path`, after signing `user` in if given. */
+    async openApp({ user, path = '/' } = {}) {
+      phone.services = {
+        ...connectFirebase(storage, proxies),
+        storage,
+        clock: phone.clock,
+        config: { operatorEmail: 'support@example.test' },
+        ...services,
+      };
+      isAppOpen = true;
+      if (user) await phone.signIn(user);
+      renderRouter('./app', {
+        initialUrl: path,
+        wrapper: ({ children }) => (
+          <AppProviders services={phone.services}>{children}</AppProviders>
+        ),
+      });
+      jest.useRealTimers();
+      // Listeners update the screens at any time, as on a phone, and not only inside `act`.
+      global.IS_REACT_ACT_ENVIRONMENT = false;
+    },
+
+    /** Ends the app's process: only `storage` survives. */
+    async closeApp() {
+      if (!isAppOpen) return;
+      isAppOpen = false;
+      await cleanupAsync();
+      await deleteApp(phone.services.auth.app);
+    },
+
+    signIn: (user) => signInWithEmailAndPassword(phone.services.auth, user.email, user.password),
+
+    /** Sets every connection to a mode of `startTcpProxy`. */
+    setNetworkMode: (mode) => Object.values(proxies).forEach((proxy) => proxy.setMode(mode)),
+  };
+
+  cleanups.push(async () => {
+    await phone.closeApp();
+    Object.values(proxies).forEach((proxy) => proxy.stopProxy());
+  });
+  return phone;
+}
+
+/** Creates a phone and starts the app on it. */
+export async function openApp({ user, path, ...phoneOptions } = {}) {
+  const phone = await createPhone(phoneOptions);
+  await phone.openApp({ user, path });
+  return phone;
+}
