@@ -6,6 +6,7 @@ export const LIMITS = {
   reserveCount: 100,
   activePostCount: 3,
   blockedUserCount: 500,
+  deviceCount: 10,
   joinCodeLength: 6,
   wrongJoinCodeCount: 10,
   wrongJoinCodeWindowMin: 10,

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { NotificationCenter } from '../../components/notifications/NotificationCenter';
 import { useStackOptions } from '../../components/shell/useStackOptions';
 import { useFormerConventionCleanup } from '../../hooks/useFormerConventionCleanup';
 
@@ -10,9 +11,12 @@ export default function MainLayout() {
   useFormerConventionCleanup();
 
   return (
-    <Stack screenOptions={stackOptions}>
-      <Stack.Screen name="conventions/index" />
-      <Stack.Screen name="index" options={{ animation: 'none' }} />
-    </Stack>
+    <>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Screen name="conventions/index" />
+        <Stack.Screen name="index" options={{ animation: 'none' }} />
+      </Stack>
+      <NotificationCenter />
+    </>
   );
 }

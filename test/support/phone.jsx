@@ -10,6 +10,7 @@ import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { AppProviders } from '../../components/shell/AppProviders';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID, REGION } from '../../dev/environment';
+import { createFakePushService } from '../../dev/standIns/pushDevice';
 import { initializeFirebase } from '../../firebase/initializeFirebase';
 import { createMemoryStorage } from './memoryStorage';
 import { startTcpProxy } from './tcpProxy';
@@ -19,7 +20,7 @@ import { createTestClock } from './testClock';
 export const backEnd = global.getBackEnd();
 
 // The first call to each function starts a process in the Functions emulator.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 15_000 });
 // The SDK logs every lost connection, which tests cause on purpose.
 setLogLevel('silent');
 
@@ -69,6 +70,7 @@ export async function createPhone({ now, storage = createMemoryStorage(), servic
         storage,
         clock: phone.clock,
         config: { operatorEmail: 'support@example.test' },
+        pushService: createFakePushService({ permissionAnswer: 'denied' }),
         ...services,
       };
       isAppOpen = true;

@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router';
+import { ScheduleWatcher } from '../../../../../components/notifications/ScheduleWatcher';
 import { Icon } from '../../../../../components/ui/Icon';
 import { TabBar } from '../../../../../components/ui/TabBar';
 
@@ -13,11 +14,14 @@ function getTabOptions(title, iconName) {
 
 export default function ConventionTabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="tables" options={getTabOptions('Tables', 'dice')} />
-      <Tabs.Screen name="schedule" options={getTabOptions('My Schedule', 'calendar')} />
-      <Tabs.Screen name="chat" options={getTabOptions('Chat', 'chatbubbles')} />
-      <Tabs.Screen name="looking" options={getTabOptions('Looking', 'people')} />
-    </Tabs>
+    <>
+      <ScheduleWatcher />
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        <Tabs.Screen name="tables" options={getTabOptions('Tables', 'dice')} />
+        <Tabs.Screen name="schedule" options={getTabOptions('My Schedule', 'calendar')} />
+        <Tabs.Screen name="chat" options={getTabOptions('Chat', 'chatbubbles')} />
+        <Tabs.Screen name="looking" options={getTabOptions('Looking', 'people')} />
+      </Tabs>
+    </>
   );
 }

@@ -1,0 +1,86 @@
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
+import pLimit from 'p-limit';
+import { readRecord } from '../shared/access.js';
+import { toRecord } from '../shared/records.js';
+import { filterNewTableSubscribers, iterateMemberPages } from './broadcastAudience.js';
+import { isPushStale } from './staleness.js';
+
+const MAX_CONCURRENT_SEND_COUNT = 10;
+
+/** Drops the broadcasts whose table was cancelled while they waited for the digest. */
+async function filterCurrentTables(firestore, broadcasts) {
+  const references = broadcasts
+    .filter(({ tableId }) => tableId)
+    .map(({ tableId }) => firestore.doc(`tables/${tableId}`));
+  const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
+  const tables = snapshots.map(toRecord).filter((table) => table && table.status !== 'cancelled');
+  const tableIds = new Set(tables.map(({ id }) => id));
+  return broadcasts.filter(({ tableId }) => !tableId || tableIds.has(tableId));
+}
+
+/** Completes an announcement with its message's text, or drops it when that is deleted. */
+async function resolveAnnouncement(firestore, broadcast) {
+  const reference = firestore.doc(`messages/${broadcast.params.messageId}`);
+  const message = await readRecord(firestore, reference);
+  if (!message || message.deleted) return [];
+  return [{ ...broadcast, params: { messageText: message.text } }];
+}
+
+function mergeBroadcasts(broadcasts) {
+  const [first] = broadcasts;
+  if (broadcasts.length === 1 && (first.tableId || first.type === 'announcement')) return first;
+  const gameTitles = uniq(broadcasts.map(({ params }) => params.gameTitle).filter(Boolean));
+  return {
+    tableId: null,
+    params: { tableCount: sumBy(broadcasts, 'params.tableCount'), gameTitles },
+  };
+}
+
+/** Pushes `broadcasts` to `userIds` as one payload each, which omits what that user sent. */
+async function sendToPage(pushService, userIds, broadcasts, { conventionName, ...identity }) {
+  const senderIds = new Set(broadcasts.map(({ senderId }) => senderId));
+  const audiences = groupBy(userIds, (userId) => (senderIds.has(userId) ? userId : ''));
+  await pLimit(MAX_CONCURRENT_SEND_COUNT).map(Object.values(audiences), async (audience) => {
+    const othersBroadcasts = broadcasts.filter(({ senderId }) => senderId !== audience[0]);
+    if (othersBroadcasts.length === 0) return;
+    const { tableId, params } = mergeBroadcasts(othersBroadcasts);
+    const payload = { ...identity, tableId, params: { ...params, conventionName } };
+    await pushService.sendToMany(audience, payload);
+  });
+}
+
+async function sendToMembers({ firestore, pushService }, broadcasts) {
+  const [first] = broadcasts;
+  const { id, type, conventionId } = first;
+  const isAnnouncement = type === 'announcement';
+  const convention = await readRecord(firestore, firestore.doc(`conventions/${conventionId}`));
+  const currentBroadcasts = isAnnouncement
+    ? await resolveAnnouncement(firestore, first)
+    : await filterCurrentTables(firestore, broadcasts);
+  if (!convention || currentBroadcasts.length === 0) return;
+
+  const header = { id, type, conventionId, conventionName: convention.name };
+  for await (const page of iterateMemberPages(firestore, conventionId, first.cursor)) {
+    const userIds = isAnnouncement
+      ? page.userIds
+      : await filterNewTableSubscribers(firestore, page.userIds);
+    await sendToPage(pushService, userIds, currentBroadcasts, header);
+    await firestore.doc(`broadcasts/${id}`).update({ cursor: page.cursor });
+  }
+}
+
+/**
+ * Pushes `broadcasts`, which share a convention and a type, as one notification and deletes them.
+ * The first one records the progress, so that a retry resumes at the page that failed.
+ */
+export async function deliverBroadcasts(dependencies, broadcasts) {
+  const { firestore, getNow } = dependencies;
+  const [{ dueAt, createdAt }] = broadcasts;
+  if (!isPushStale(dueAt ?? createdAt, getNow())) await sendToMembers(dependencies, broadcasts);
+
+  const batch = firestore.batch();
+  for (const { id } of broadcasts) batch.delete(firestore.doc(`broadcasts/${id}`));
+  await batch.commit();
+}

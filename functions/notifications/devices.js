@@ -1,0 +1,53 @@
+import { createHash } from 'node:crypto';
+import chunk from 'lodash/chunk.js';
+import sortBy from 'lodash/sortBy.js';
+import { LIMITS } from '../../domain/limits.js';
+import { readRecord, requireProfile } from '../shared/access.js';
+import { toDocument, toRecords } from '../shared/records.js';
+import { runTransaction } from '../shared/transaction.js';
+
+// Firestore allows 30 values in an `in` filter.
+const MAX_IN_FILTER_LENGTH = 30;
+
+/** The id depends only on `token`, so that a token has one owner at a time. */
+function getDeviceReference(firestore, token) {
+  return firestore.doc(`deviceTokens/${createHash('sha256').update(token).digest('hex')}`);
+}
+
+/** Assigns `device.token` to `userId`. Past the limit, the least recently registered device goes. */
+export async function registerDevice({ firestore, getNow }, userId, device) {
+  const reference = getDeviceReference(firestore, device.token);
+  const collection = firestore.collection('deviceTokens');
+  await runTransaction(firestore, async (transaction) => {
+    await requireProfile(firestore, transaction, userId);
+    const devices = toRecords(await transaction.get(collection.where('userId', '==', userId)));
+    const otherDevices = devices.filter(({ id }) => id !== reference.id);
+    const excessDevices = sortBy(otherDevices, 'registeredAt').slice(0, 1 - LIMITS.deviceCount);
+    for (const { id } of excessDevices) transaction.delete(collection.doc(id));
+    transaction.set(reference, toDocument({ ...device, userId, registeredAt: getNow() }));
+  });
+}
+
+/** Deletes `token`, unless another account has registered it since. */
+export async function unregisterDevice({ firestore }, userId, { token }) {
+  const reference = getDeviceReference(firestore, token);
+  await runTransaction(firestore, async (transaction) => {
+    const device = await readRecord(transaction, reference);
+    if (device?.userId === userId) transaction.delete(reference);
+  });
+}
+
+export async function listDevices(firestore, userIds) {
+  const snapshots = await Promise.all(
+    chunk(userIds, MAX_IN_FILTER_LENGTH).map((ids) =>
+      firestore.collection('deviceTokens').where('userId', 'in', ids).get(),
+    ),
+  );
+  return snapshots.flatMap(toRecords);
+}
+
+export async function deleteDevices(firestore, devices) {
+  const batch = firestore.batch();
+  for (const { token } of devices) batch.delete(getDeviceReference(firestore, token));
+  await batch.commit();
+}
