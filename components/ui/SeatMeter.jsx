@@ -5,12 +5,16 @@ import { AppText } from './AppText';
 
 const MAX_DOT_COUNT = 8;
 
+export function formatSeatCount(seatedCount, seats) {
+  return `${seatedCount} of ${seats} seats taken`;
+}
+
 export function SeatMeter({ seatedCount, seats }) {
   const { tw } = useTheme();
   return (
     <View
       accessible
-      accessibilityLabel={`${seatedCount} of ${seats} seats taken`}
+      accessibilityLabel={formatSeatCount(seatedCount, seats)}
       style={tw`flex-row items-center gap-1.5`}
     >
       {seats > MAX_DOT_COUNT ? (

@@ -11,7 +11,7 @@ export function SectionHeader({ title, detail, action, style }) {
         {title}
       </AppText>
       {Boolean(detail) && (
-        <AppText variant="caption" tone="muted" style={tw`max-w-1/2 text-right`}>
+        <AppText variant="caption" tone="muted" style={tw`max-w-2/3 text-right`}>
           {detail}
         </AppText>
       )}

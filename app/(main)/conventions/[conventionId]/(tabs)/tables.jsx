@@ -1,0 +1,5 @@
+import { TableBrowser } from '../../../../../components/tables/TableBrowser';
+
+export default function TablesScreen() {
+  return <TableBrowser />;
+}

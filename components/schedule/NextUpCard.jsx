@@ -1,0 +1,51 @@
+import { useRouter } from 'expo-router';
+import { View } from 'react-native';
+import { useConvention } from '../../context/ConventionContext';
+import { getTablePath } from '../../domain/links';
+import { getTableEndAt } from '../../domain/tableState';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { formatDuration } from '../../domain/timeFormat';
+import { useNow } from '../../hooks/useNow';
+import { useTheme } from '../../hooks/useTheme';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+const MAX_COUNTDOWN_MS = 3 * HOUR_MS;
+
+function formatLeadText(table, now, { formatDay, formatTime }) {
+  const remainingMs = table.startAt - now;
+  if (remainingMs <= 0) return `Playing now, until ${formatTime(getTableEndAt(table))}`;
+  if (remainingMs <= MAX_COUNTDOWN_MS) {
+    return `Next up, in ${formatDuration(remainingMs / MINUTE_MS)}`;
+  }
+  return `Next up · ${formatDay(table.startAt, now)}, ${formatTime(table.startAt)}`;
+}
+
+export function NextUpCard({ table }) {
+  const { tw } = useTheme();
+  const router = useRouter();
+  const { convention, rooms } = useConvention();
+  const timeFormatter = useTimeFormatter();
+  const now = useNow();
+  const roomName = rooms.find((room) => room.id === table.roomId)?.name;
+
+  return (
+    <Touchable
+      onPress={() => router.push(getTablePath(convention.id, table.id))}
+      style={tw`mb-1 flex-row items-center gap-3 rounded-card bg-success-fill p-3.5`}
+    >
+      <Icon name="alarm" size={26} tone="success" />
+      <View style={tw`flex-1`}>
+        <AppText variant="caption" tone="success">
+          {formatLeadText(table, now, timeFormatter)}
+        </AppText>
+        <AppText variant="heading" tone="success" numberOfLines={2}>
+          {[table.gameTitle, roomName].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} tone="success" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,124 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useConvention } from '../../context/ConventionContext';
+import { formatDateRange } from '../../domain/timeFormat';
+import { useConnection } from '../../hooks/useConnection';
+import { useFilteredTables } from '../../hooks/useFilteredTables';
+import { useTableFilter } from '../../hooks/useTableFilter';
+import { useTables } from '../../hooks/useTables';
+import { useTheme } from '../../hooks/useTheme';
+import { ConventionTabScreen } from '../conventions/ConventionTabScreen';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { FloatingButton } from '../ui/FloatingButton';
+import { Notice } from '../ui/Notice';
+import { QueryState } from '../ui/QueryState';
+import { NoTablesState } from './NoTablesState';
+import { TableFilterChips } from './TableFilterChips';
+import { TableFilterSheet } from './TableFilterSheet';
+import { TableList } from './TableList';
+import { TableListHeader } from './TableListHeader';
+import { TableSearchBar } from './TableSearchBar';
+
+export function TableBrowser() {
+  const { tw } = useTheme();
+  const router = useRouter();
+  const { convention } = useConvention();
+  const { isOffline } = useConnection();
+  const { tablesById, isPartial, status, retry } = useTables();
+  const { filter, updateFilter, resetFilter } = useTableFilter();
+  const { records, inactiveCount, otherDayCount } = useFilteredTables(filter);
+  const [grouping, setGrouping] = useState('room');
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+
+  function handleOpenTable() {
+    const query = filter.day ? `?day=${filter.day}` : '';
+    router.push(`/conventions/${convention.id}/table/new${query}`);
+  }
+
+  function handleOpenFilters() {
+    Keyboard.dismiss();
+    setIsFilterSheetOpen(true);
+  }
+
+  // A partial cache cannot prove that nothing matches.
+  const isResultUnknown = isPartial && records.length === 0;
+  const pendingStatus = isOffline ? 'offline' : 'loading';
+  const hasTables = tablesById.size > 0;
+  const inactiveToggle = inactiveCount > 0 && (
+    <Button
+      variant="text"
+      label={`${filter.includesInactive ? 'Hide' : 'Show'} ${inactiveCount} finished or cancelled`}
+      onPress={() => updateFilter({ includesInactive: !filter.includesInactive })}
+    />
+  );
+
+  return (
+    <ConventionTabScreen
+      title={convention.name}
+      subtitle={formatDateRange(convention.startDate, convention.endDate)}
+      headerContent={
+        <TableSearchBar filter={filter} onChange={updateFilter} onOpenFilters={handleOpenFilters} />
+      }
+    >
+      {(hasTables || status === 'loading') && (
+        <TableFilterChips filter={filter} onChange={updateFilter} />
+      )}
+      <QueryState query={{ status: isResultUnknown ? pendingStatus : status, retry }}>
+        {!hasTables && (
+          <EmptyState
+            icon="dice-outline"
+            title="No tables yet"
+            message="Be the first: pick a game, a room and a time."
+            action={{ label: 'Open a table', onPress: handleOpenTable }}
+          />
+        )}
+        {hasTables && records.length === 0 && (
+          <NoTablesState
+            filter={filter}
+            otherDayCount={otherDayCount}
+            onChange={updateFilter}
+            onReset={resetFilter}
+            onOpenTable={handleOpenTable}
+          >
+            {inactiveToggle}
+          </NoTablesState>
+        )}
+        {records.length > 0 && (
+          <TableList
+            records={records}
+            filter={filter}
+            grouping={grouping}
+            header={
+              <>
+                {isPartial && isOffline && (
+                  <Notice
+                    tone="warning"
+                    message="Some tables aren’t downloaded yet."
+                    style={tw`mt-2`}
+                  />
+                )}
+                <TableListHeader
+                  tableCount={records.length}
+                  grouping={grouping}
+                  onGroupingChange={setGrouping}
+                />
+              </>
+            }
+            footer={inactiveToggle || null}
+          />
+        )}
+      </QueryState>
+      <FloatingButton label="New table" onPress={handleOpenTable} />
+      <TableFilterSheet
+        visible={isFilterSheetOpen}
+        filter={filter}
+        tableCount={records.length}
+        onChange={updateFilter}
+        onReset={resetFilter}
+        onClose={() => setIsFilterSheetOpen(false)}
+      />
+    </ConventionTabScreen>
+  );
+}

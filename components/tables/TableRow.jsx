@@ -1,0 +1,90 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useConvention } from '../../context/ConventionContext';
+import { formatWeight } from '../../domain/games';
+import { getTablePath } from '../../domain/links';
+import { getTableEndAt, isTableActive } from '../../domain/tableState';
+import { useNow } from '../../hooks/useNow';
+import { useTheme } from '../../hooks/useTheme';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Cover } from '../ui/Cover';
+import { Icon } from '../ui/Icon';
+import { formatSeatCount, SeatMeter } from '../ui/SeatMeter';
+import { formatWeekdayMarker } from './formatWeekdayMarker';
+import { getTableBadge } from './TableStatusBadge';
+
+/**
+ * `day` is the day that the list shows, or null; a table on another date is marked with its
+ * weekday. Memoized because FlashList creates a new element for every visible row on each change.
+ */
+export const TableRow = memo(function TableRow({ table, day, role, position }) {
+  const { tw } = useTheme();
+  const router = useRouter();
+  const { convention, rooms } = useConvention();
+  const { formatTimeRange } = useTimeFormatter();
+  const now = useNow();
+
+  const { gameTitle, startAt, seats, seatedCount, reserveCount, weight } = table;
+  const weekday = formatWeekdayMarker(startAt, day, convention.timezone);
+  const timeRange = formatTimeRange(startAt, getTableEndAt(table));
+  const timeText = `${weekday} ${timeRange}`.trim();
+  const roomName = rooms.find((room) => room.id === table.roomId)?.name;
+  const reserveText = reserveCount > 0 ? `${reserveCount} in reserve` : null;
+  const badge = getTableBadge({ table, now, role, position });
+  const labelParts = [
+    gameTitle,
+    timeText,
+    roomName,
+    badge.label,
+    formatSeatCount(seatedCount, seats),
+    reserveText,
+    weight !== null && `weight ${formatWeight(weight)}`,
+  ];
+
+  return (
+    <Card
+      testID="table-row"
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() => router.push(getTablePath(convention.id, table.id))}
+      style={tw`mb-2 flex-row items-center gap-3 p-2.5`}
+    >
+      <Cover
+        title={gameTitle}
+        uri={table.thumbUrl}
+        style={!isTableActive(table, now) && tw`opacity-50`}
+      />
+      <View style={tw`flex-1 gap-0.5`}>
+        <View style={tw`flex-row items-start gap-2`}>
+          <AppText variant="heading" numberOfLines={2} style={tw`flex-1`}>
+            {gameTitle}
+          </AppText>
+          {weight !== null && (
+            <View style={tw`flex-row items-center gap-1 pr-0.5 pt-0.5`}>
+              <Icon name="barbell-outline" size={15} tone="muted" />
+              <AppText variant="caption" tone="muted">
+                {formatWeight(weight)}
+              </AppText>
+            </View>
+          )}
+        </View>
+        <AppText variant="caption" tone="muted" numberOfLines={2}>
+          <AppText variant="label">{timeText}</AppText>
+          {roomName && ` · ${roomName}`}
+        </AppText>
+        <View style={tw`mt-0.5 flex-row flex-wrap items-center gap-x-1.5 gap-y-1`}>
+          <SeatMeter seatedCount={seatedCount} seats={seats} />
+          {reserveText && (
+            <AppText variant="caption" tone="muted">
+              {reserveText}
+            </AppText>
+          )}
+          <Badge {...badge} style={tw`ml-auto`} />
+        </View>
+      </View>
+    </Card>
+  );
+});
