@@ -6,7 +6,10 @@ import { getFreeSeatCount } from './tableState.js';
 import { foldText } from './text.js';
 import { getDayInterval, HOUR_MS } from './time.js';
 
-// Each function takes tables that are not cancelled.
+/** Returns the tables that the other functions of this module take. */
+export function listUncancelledTables(tablesById) {
+  return [...tablesById.values()].filter((table) => table.status !== 'cancelled');
+}
 
 export function summarizeSeats(tables) {
   return {

@@ -1,6 +1,7 @@
-import { foldText } from './text.js';
+import sortBy from 'lodash/sortBy.js';
 
-/** Room names that differ only in case, accents or spacing count as the same name. */
-export function hasRoomName(roomNames, name) {
-  return roomNames.map(foldText).includes(foldText(name));
+/** Sorts `rooms` as in `roomIds`, which can be stale: rooms that it omits go last. */
+export function applyRoomOrder(rooms, roomIds) {
+  const indexById = new Map(roomIds.map((roomId, index) => [roomId, index]));
+  return sortBy(rooms, (room) => indexById.get(room.id) ?? roomIds.length);
 }

@@ -4,3 +4,8 @@ import deburr from 'lodash/deburr.js';
 export function foldText(text) {
   return deburr(text.normalize('NFKD')).toLowerCase().replace(/\s+/g, ' ').trim();
 }
+
+/** Formats `count` with its noun, as "1 table" or "1,200 tables". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}

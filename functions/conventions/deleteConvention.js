@@ -1,10 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { foldText } from '../../domain/text.js';
+import { isConventionName } from '../../domain/conventionName.js';
 import { readRecord, requireOrganizer } from '../shared/access.js';
+import { deleteDocuments } from '../shared/bulkWrites.js';
 import { createRefusal } from '../shared/refusal.js';
 import { runTransaction } from '../shared/transaction.js';
-
-const PAGE_SIZE = 500;
 
 // The marker is permanent, so that the id is never reused.
 function getMarkerReference(firestore, conventionId) {
@@ -23,25 +22,18 @@ export function markConventionDeleted(firestore, writer, conventionId) {
   });
 }
 
-async function deleteConventionDocuments(firestore, collection, conventionId) {
-  const firstPageQuery = collection.where('conventionId', '==', conventionId).limit(PAGE_SIZE);
-  let page = await firstPageQuery.select().get();
-  while (!page.empty) {
-    const batch = firestore.batch();
-    page.docs.forEach((snapshot) => batch.delete(snapshot.ref));
-    await batch.commit();
-    page = await firstPageQuery.select().startAfter(page.docs.at(-1)).get();
-  }
+function deleteConventionDocuments(collection, conventionId) {
+  return deleteDocuments(collection.where('conventionId', '==', conventionId));
 }
 
 /** Deletes a marked convention and each document that has its `conventionId`. Idempotent. */
 export async function deleteConventionData(firestore, conventionId) {
   // Without memberships, nobody can read the convention or add to it.
-  await deleteConventionDocuments(firestore, firestore.collection('memberships'), conventionId);
+  await deleteConventionDocuments(firestore.collection('memberships'), conventionId);
   await firestore.doc(`conventions/${conventionId}`).delete();
   const collections = await firestore.listCollections();
   await Promise.all(
-    collections.map((collection) => deleteConventionDocuments(firestore, collection, conventionId)),
+    collections.map((collection) => deleteConventionDocuments(collection, conventionId)),
   );
 }
 
@@ -51,7 +43,7 @@ export async function deleteConvention({ firestore }, userId, { conventionId, na
     if (await isConventionDeleted(firestore, transaction, conventionId)) return;
     await requireOrganizer(firestore, transaction, conventionId, userId);
     const convention = await readRecord(transaction, firestore.doc(`conventions/${conventionId}`));
-    if (foldText(name) !== foldText(convention.name)) {
+    if (!isConventionName(convention, name)) {
       throw createRefusal(
         'failed-precondition',
         'convention-name-mismatch',

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
-import union from 'lodash/union.js';
 import { LIMITS } from '../../domain/limits.js';
-import { hasRoomName } from '../../domain/rooms.js';
+import { applyRoomOrder } from '../../domain/rooms.js';
+import { foldText } from '../../domain/text.js';
 import { readRecord, requireOrganizer } from '../shared/access.js';
 import { toRecords } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
@@ -18,12 +18,7 @@ async function runRoomTransaction(firestore, userId, conventionId, update) {
 }
 
 function assertNameUnused(rooms, name) {
-  if (
-    hasRoomName(
-      rooms.map((room) => room.name),
-      name,
-    )
-  ) {
+  if (rooms.some((room) => foldText(room.name) === foldText(name))) {
     throw createRefusal('already-exists', 'room-name-taken', `another room has name "${name}"`);
   }
 }
@@ -61,15 +56,10 @@ export function renameRoom({ firestore }, userId, { conventionId, roomId, name }
   });
 }
 
-/** `roomIds` can be stale: deleted rooms are ignored, and rooms that it omits go last. */
 export function reorderRooms({ firestore }, userId, { conventionId, roomIds }) {
   return runRoomTransaction(firestore, userId, conventionId, (transaction, rooms) => {
-    const orderById = new Map(rooms.map((room) => [room.id, room.order]));
-    const orderedIds = union(roomIds, [...orderById.keys()]).filter((id) => orderById.has(id));
-    orderedIds.forEach((roomId, order) => {
-      if (orderById.get(roomId) !== order) {
-        transaction.update(firestore.doc(`rooms/${roomId}`), { order });
-      }
+    applyRoomOrder(rooms, roomIds).forEach((room, order) => {
+      if (room.order !== order) transaction.update(firestore.doc(`rooms/${room.id}`), { order });
     });
   });
 }

@@ -1,0 +1,1 @@
+export { ConventionsScreen as default } from '../../../components/conventions/ConventionsScreen';

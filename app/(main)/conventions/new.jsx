@@ -1,0 +1,1 @@
+export { NewConventionScreen as default } from '../../../components/conventions/NewConventionScreen';

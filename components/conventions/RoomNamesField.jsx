@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { LIMITS } from '../../domain/limits';
+import { useTheme } from '../../hooks/useTheme';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { IconButton } from '../ui/IconButton';
+import { TextField } from '../ui/TextField';
+
+export function RoomNamesField({ error, value: roomNames, onChange }) {
+  const { tw } = useTheme();
+
+  function handleRename(roomIndex, newName) {
+    onChange(roomNames.map((name, index) => (index === roomIndex ? newName : name)));
+  }
+
+  return (
+    <Field error={error}>
+      {roomNames.map((name, roomIndex) => (
+        <View key={roomIndex} style={tw`flex-row items-center gap-1`}>
+          <TextField
+            accessibilityLabel={`Room ${roomIndex + 1}`}
+            placeholder="Room name"
+            value={name}
+            maxLength={LIMITS.nameLength}
+            autoCapitalize="words"
+            autoFocus={name === ''}
+            returnKeyType="done"
+            onChange={(newName) => handleRename(roomIndex, newName)}
+            style={tw`flex-1`}
+          />
+          {roomNames.length > 1 && (
+            <IconButton
+              icon="trash-outline"
+              label={`Remove room ${roomIndex + 1}`}
+              variant="plain"
+              onPress={() => onChange(roomNames.filter((_, index) => index !== roomIndex))}
+            />
+          )}
+        </View>
+      ))}
+      {roomNames.length < LIMITS.roomCount && (
+        <Button
+          label="Add a room"
+          icon="add"
+          variant="text"
+          onPress={() => onChange([...roomNames, ''])}
+          style={tw`self-start`}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { useSession } from '../../context/SessionContext';
+import { useTheme } from '../../hooks/useTheme';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { QueryState } from '../ui/QueryState';
+import { SkeletonList } from '../ui/Skeleton';
+import { RoleBadge } from './RoleBadge';
+
+const NO_RESULTS_STATE = {
+  icon: 'search',
+  title: 'Nobody found',
+  message: 'Type the name from its first letter, or check the spelling.',
+};
+
+function MemberRow({ member, onSelect }) {
+  const { tw } = useTheme();
+  const { userId } = useSession();
+  return (
+    <Card padded={false} style={tw`mb-2`}>
+      <ListRow
+        title={member.displayName}
+        subtitle={member.userId === userId ? 'You' : null}
+        leading={<Avatar name={member.displayName} />}
+        trailing={member.role === 'organizer' ? <RoleBadge role={member.role} /> : undefined}
+        onPress={() => onSelect(member)}
+      />
+    </Card>
+  );
+}
+
+function MemberSkeleton({ rowCount }) {
+  return <SkeletonList rowCount={rowCount} imageSize={36} imageRadius={18} />;
+}
+
+function NextPageState({ search }) {
+  if (search.hasNextPageError) {
+    return (
+      <Notice
+        message="Couldn’t load more members."
+        action={{ label: 'Try again', onPress: search.loadNextPage }}
+      />
+    );
+  }
+  return search.hasNextPage && <MemberSkeleton rowCount={1} />;
+}
+
+/** `search` is the result of `useMemberSearch`; `emptyState` holds the props of an EmptyState. */
+export function MemberList({ search, excludedUserIds = [], emptyState, onSelect, contentStyle }) {
+  return (
+    <FlashList
+      data={search.members.filter((member) => !excludedUserIds.includes(member.userId))}
+      keyExtractor={(member) => member.id}
+      renderItem={({ item }) => <MemberRow member={item} onSelect={onSelect} />}
+      onEndReached={search.loadNextPage}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentStyle}
+      ListEmptyComponent={
+        <QueryState inline query={search} skeleton={<MemberSkeleton rowCount={6} />}>
+          <EmptyState inline {...(search.isSearching ? NO_RESULTS_STATE : emptyState)} />
+        </QueryState>
+      }
+      ListFooterComponent={<NextPageState search={search} />}
+    />
+  );
+}
