@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { ADMIN_SDK_VARIABLES } from '../../dev/environment.js';
 import { BGG_STAND_IN_CONFIG } from '../../dev/standIns/bggConfig.js';
+import { createStandInSignInConfig } from '../../dev/standIns/identity/config.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { toDocument, toRecord, toRecords } from '../../functions/shared/records.js';
 import { createFixtures } from './fixtures.js';
@@ -18,6 +19,7 @@ export function createBackEnd(projectId) {
     auth: getAuth(app),
     getNow: () => Date.now(),
     getBggConfig: () => BGG_STAND_IN_CONFIG,
+    getSignInConfig: createStandInSignInConfig,
     secrets: { bgg: [], push: [], signIn: [] },
   };
   const functions = createFunctions(dependencies);

@@ -1,0 +1,36 @@
+import { useSharedMembership } from '../../hooks/useSharedMembership';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { SkeletonList } from '../ui/Skeleton';
+
+const AVATAR_SIZE = 36;
+
+export function BlockedUserRow({ userId, onUnblock }) {
+  const { data: membership, status } = useSharedMembership(userId);
+  if (status === 'loading') {
+    return <SkeletonList rowCount={1} imageSize={AVATAR_SIZE} imageRadius={AVATAR_SIZE / 2} />;
+  }
+
+  const name = membership?.displayName;
+  const title =
+    name ?? (status === 'ready' ? 'Someone from a past convention' : 'Name not downloaded');
+  return (
+    <Card padded={false}>
+      <ListRow
+        leading={<Avatar name={name} size={AVATAR_SIZE} />}
+        title={title}
+        trailing={
+          <Button
+            label="Unblock"
+            accessibilityLabel={`Unblock ${title}`}
+            variant="secondary"
+            compact
+            onPress={() => onUnblock(userId)}
+          />
+        }
+      />
+    </Card>
+  );
+}

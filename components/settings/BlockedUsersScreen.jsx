@@ -1,0 +1,42 @@
+import { FlatList } from 'react-native';
+import { removeBlockedUser } from '../../firebase/profileWrites';
+import { useBlockedUsers } from '../../hooks/useBlockedUsers';
+import { useProfileMutation } from '../../hooks/useProfileMutation';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { useBottomInset } from '../ui/useBottomInset';
+import { BlockedUserRow } from './BlockedUserRow';
+
+export function BlockedUsersScreen() {
+  const { tw } = useTheme();
+  const bottomInset = useBottomInset();
+  const { blockedUserIds } = useBlockedUsers();
+  const { mutate: unblockUser, errorMessage } = useProfileMutation(removeBlockedUser);
+
+  return (
+    <Screen title="Blocked people" footer={errorMessage && <Notice message={errorMessage} />}>
+      {blockedUserIds.length === 0 ? (
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title="You haven’t blocked anyone"
+          message="To block someone, press and hold one of their messages."
+        />
+      ) : (
+        <FlatList
+          data={blockedUserIds}
+          keyExtractor={(userId) => userId}
+          contentContainerStyle={[tw`gap-2 p-4`, { paddingBottom: bottomInset + 16 }]}
+          ListHeaderComponent={
+            <AppText variant="caption" tone="muted" style={tw`pb-1`}>
+              You don’t see their messages or posts. They aren’t told that you blocked them.
+            </AppText>
+          }
+          renderItem={({ item }) => <BlockedUserRow userId={item} onUnblock={unblockUser} />}
+        />
+      )}
+    </Screen>
+  );
+}

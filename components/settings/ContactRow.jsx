@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { ListRow } from '../ui/ListRow';
+
+export function ContactRow({ divider }) {
+  const { operatorEmail } = useServices().config;
+  const { mutate: openMailApp, isError } = useMutation({
+    mutationFn: () => Linking.openURL(`mailto:${operatorEmail}`),
+  });
+  return (
+    <ListRow
+      icon="mail-outline"
+      title="Contact us"
+      subtitle={isError ? `This phone has no mail app. Write to ${operatorEmail}.` : operatorEmail}
+      divider={divider}
+      onPress={() => openMailApp()}
+    />
+  );
+}

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { getErrorMessage } from '../../constants/refusals';
+import { useConnection } from '../../hooks/useConnection';
+import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useMemberships } from '../../hooks/useMemberships';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ListRow } from '../ui/ListRow';
+import { QueryState } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+import { SectionHeader } from '../ui/SectionHeader';
+import { SkeletonList } from '../ui/Skeleton';
+import { SwitchField } from '../ui/SwitchField';
+import { SuccessorCard } from './SuccessorCard';
+
+const CONSEQUENCES = [
+  {
+    icon: 'swap-horizontal-outline',
+    title: 'Your seats are freed',
+    subtitle: 'They go to the next players in reserve.',
+  },
+  {
+    icon: 'close-circle-outline',
+    title: 'Tables you host are cancelled',
+    subtitle: 'Their players are told.',
+  },
+  {
+    icon: 'person-remove-outline',
+    title: 'Your data is removed',
+    subtitle: 'Your profile, posts, inbox and sign-in details.',
+  },
+  {
+    icon: 'chatbubbles-outline',
+    title: 'Your messages lose your name',
+    subtitle: 'They stay in the chat under “Deleted user”.',
+  },
+];
+
+function getDeletionErrorMessage(error) {
+  if (error.reason === 'member-not-found') {
+    return 'The person you chose to take over has left the convention. Choose someone else.';
+  }
+  return error.isOutcomeUnknown
+    ? 'We didn’t hear back, so the deletion may have started. Try again to finish it.'
+    : getErrorMessage(error);
+}
+
+export function DeleteAccountScreen() {
+  const { isOffline } = useConnection();
+  const memberships = useMemberships();
+  const deletion = useDeleteAccount();
+  const [eraseMessages, setEraseMessages] = useState(false);
+  const [successorsByConventionId, setSuccessorsByConventionId] = useState({});
+  const [isConfirming, setIsConfirming] = useState(false);
+  const organizerMemberships = memberships.data?.filter(({ role }) => role === 'organizer') ?? [];
+
+  function handleSelectSuccessor(successor) {
+    setSuccessorsByConventionId({
+      ...successorsByConventionId,
+      [successor.conventionId]: successor,
+    });
+  }
+
+  function handleConfirm() {
+    // An interrupted deletion has already ended some memberships, and with them the right to choose.
+    const successors = organizerMemberships.flatMap(
+      ({ conventionId }) => successorsByConventionId[conventionId] ?? [],
+    );
+    deletion.mutate({ eraseMessages, successors });
+  }
+
+  function handleClose() {
+    setIsConfirming(false);
+    deletion.reset();
+  }
+
+  return (
+    <Screen
+      title="Delete account"
+      scroll
+      footer={
+        <Button
+          label="Delete my account"
+          variant="danger"
+          disabled={memberships.status !== 'ready'}
+          disabledReason={isOffline && 'Connect to delete your account.'}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+    >
+      <QueryState query={memberships} inline skeleton={<SkeletonList rowCount={1} />}>
+        {organizerMemberships.map((membership) => (
+          <SuccessorCard
+            key={membership.id}
+            membership={membership}
+            successor={successorsByConventionId[membership.conventionId]}
+            onSelect={handleSelectSuccessor}
+          />
+        ))}
+      </QueryState>
+
+      <SectionHeader title="What happens" />
+      <Card padded={false}>
+        {CONSEQUENCES.map((consequence, index) => (
+          <ListRow key={consequence.title} divider={index > 0} {...consequence} />
+        ))}
+      </Card>
+      <SwitchField
+        label="Erase my messages too"
+        hint="Removes the text of every message you sent."
+        value={eraseMessages}
+        onChange={setEraseMessages}
+      />
+
+      <ConfirmSheet
+        visible={isConfirming}
+        title="Delete your account?"
+        message="This can’t be undone."
+        confirmLabel="Delete for good"
+        cancelLabel="Keep my account"
+        destructive
+        pending={deletion.isPending}
+        error={deletion.error && getDeletionErrorMessage(deletion.error)}
+        onConfirm={handleConfirm}
+        onClose={handleClose}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { updateSettings } from '../../firebase/profileWrites';
+import { useProfileMutation } from '../../hooks/useProfileMutation';
+import { usePushPermission } from '../../hooks/usePushPermission';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { SwitchField } from '../ui/SwitchField';
+
+const TOGGLES = [
+  {
+    field: 'pushMyGames',
+    label: 'My games',
+    hint: 'A seat opens up, or a game moves or is cancelled',
+  },
+  { field: 'pushNewTables', label: 'New tables', hint: 'Someone opens a table at your convention' },
+  {
+    field: 'remindersEnabled',
+    label: 'Reminders',
+    hint: '15 minutes before each game, even without signal',
+  },
+];
+
+export function NotificationSettings({ profile }) {
+  const permission = usePushPermission();
+  const { mutate: saveSettings, errorMessage } = useProfileMutation(updateSettings);
+
+  function handleToggle(field, isEnabled) {
+    saveSettings({ [field]: isEnabled });
+    if (isEnabled) permission.requestPermission();
+  }
+
+  return (
+    <>
+      {permission.status === 'denied' && (
+        <Notice
+          tone="warning"
+          icon="notifications-off"
+          title="Notifications are off in system settings"
+          message="Your inbox and schedule still update."
+          action={{ label: 'Open system settings', onPress: permission.openSystemSettings }}
+        />
+      )}
+      {permission.status === 'undetermined' && (
+        <Notice
+          tone="info"
+          icon="notifications"
+          message="Tablecall needs your permission to notify you on this phone."
+          action={{ label: 'Allow notifications', onPress: permission.requestPermission }}
+        />
+      )}
+      <Card padded={false}>
+        {TOGGLES.map(({ field, label, hint }, index) => (
+          <SwitchField
+            key={field}
+            bare
+            divider={index > 0}
+            label={label}
+            hint={hint}
+            value={profile[field] ?? true}
+            onChange={(isEnabled) => handleToggle(field, isEnabled)}
+          />
+        ))}
+      </Card>
+      <Notice message={errorMessage} />
+    </>
+  );
+}

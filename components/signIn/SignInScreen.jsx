@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { Wordmark } from '../ui/Wordmark';
+import { SignInPanel } from './SignInPanel';
+import { TileArt } from './TileArt';
+
+const MAX_ART_WIDTH = 380;
+
+export function SignInScreen() {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [artWidth, setArtWidth] = useState(0);
+
+  function handleArtLayout({ nativeEvent: { layout } }) {
+    setArtWidth(Math.min(layout.width, layout.height, MAX_ART_WIDTH));
+  }
+
+  return (
+    <ScrollView
+      bounces={false}
+      style={tw`flex-1 bg-brand`}
+      contentContainerStyle={[tw`grow`, { paddingTop: insets.top }]}
+    >
+      <View onLayout={handleArtLayout} style={tw`m-3 min-h-32 grow`}>
+        <View style={tw`absolute inset-0 items-center justify-center`}>
+          <TileArt width={artWidth} />
+        </View>
+      </View>
+      <View style={tw`gap-1 px-6 pb-6`}>
+        <Wordmark large />
+        <AppText tone="onBrandMuted" style={tw`text-[16px] leading-6`}>
+          Find a table, take a seat, and play more of your convention.
+        </AppText>
+      </View>
+      <View
+        style={[tw`rounded-t-sheet bg-background px-5 pt-6`, { paddingBottom: insets.bottom + 16 }]}
+      >
+        <SignInPanel />
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,3 @@
+export function buildUrl(baseUrl, params) {
+  return `${baseUrl}?${new URLSearchParams(params)}`;
+}
