@@ -1,0 +1,57 @@
+import { useRouter } from 'expo-router';
+import { ConventionTabScreen } from '../../../../../components/conventions/ConventionTabScreen';
+import { PostList } from '../../../../../components/posts/PostList';
+import { PostMenu } from '../../../../../components/posts/PostMenu';
+import { EmptyState } from '../../../../../components/ui/EmptyState';
+import { FloatingButton } from '../../../../../components/ui/FloatingButton';
+import { QueryState } from '../../../../../components/ui/QueryState';
+import { SkeletonList } from '../../../../../components/ui/Skeleton';
+import { useConvention } from '../../../../../context/ConventionContext';
+import { listPostDays } from '../../../../../domain/posts';
+import { formatCount } from '../../../../../domain/text';
+import { useMenuTarget } from '../../../../../hooks/useMenuTarget';
+import { useNow } from '../../../../../hooks/useNow';
+import { usePosts } from '../../../../../hooks/usePosts';
+
+export default function LookingScreen() {
+  const router = useRouter();
+  const { convention } = useConvention();
+  const { posts, activePostCount, status, retry } = usePosts();
+  const menu = useMenuTarget();
+  const canPost = listPostDays(convention, useNow()).length > 0;
+
+  return (
+    <ConventionTabScreen
+      title="Looking for a game"
+      subtitle={activePostCount > 0 ? formatCount(activePostCount, 'open post') : convention.name}
+    >
+      {posts.length > 0 ? (
+        <PostList posts={posts} query={{ status, retry }} onOpenMenu={menu.openMenu} />
+      ) : (
+        <QueryState
+          query={{ status, retry }}
+          skeleton={<SkeletonList rowCount={4} imageSize={36} imageRadius={18} />}
+        >
+          <EmptyState
+            icon="people-outline"
+            title="No open posts"
+            message={
+              canPost
+                ? 'Tap + to say what you’d like to play and when. Others can join you from here.'
+                : 'This convention has ended.'
+            }
+          />
+        </QueryState>
+      )}
+      {canPost && (
+        <FloatingButton
+          label="New post"
+          onPress={() => router.push(`/conventions/${convention.id}/post/new`)}
+        />
+      )}
+      {menu.target && (
+        <PostMenu post={menu.target} visible={menu.visible} onClose={menu.closeMenu} />
+      )}
+    </ConventionTabScreen>
+  );
+}

@@ -1,0 +1,5 @@
+import { AnnouncementForm } from '../../../../../components/chat/AnnouncementForm';
+
+export default function AnnouncementScreen() {
+  return <AnnouncementForm />;
+}

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ConversationSkeleton } from '../../../../../components/chat/ConversationSkeleton';
+import { TableThread } from '../../../../../components/chat/TableThread';
+import { PostThread } from '../../../../../components/posts/PostThread';
+import { EmptyState } from '../../../../../components/ui/EmptyState';
+import { QueryState } from '../../../../../components/ui/QueryState';
+import { Screen } from '../../../../../components/ui/Screen';
+import { usePost } from '../../../../../hooks/usePost';
+import { combineResults } from '../../../../../hooks/useResource';
+import { useTable } from '../../../../../hooks/useTables';
+
+export default function ThreadScreen() {
+  const { threadId } = useLocalSearchParams();
+  const tableQuery = useTable(threadId);
+  const postQuery = usePost(tableQuery.table ? null : threadId);
+
+  if (tableQuery.table) return <TableThread key={threadId} table={tableQuery.table} />;
+  if (postQuery.data) return <PostThread key={threadId} post={postQuery.data} />;
+  return (
+    <Screen title="Thread">
+      <QueryState
+        query={combineResults([tableQuery, postQuery])}
+        skeleton={<ConversationSkeleton />}
+      >
+        <EmptyState
+          icon="chatbubbles-outline"
+          title="Thread not found"
+          message="Its table or post has been removed."
+        />
+      </QueryState>
+    </Screen>
+  );
+}

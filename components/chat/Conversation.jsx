@@ -1,0 +1,70 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { useConversation } from '../../hooks/useConversation';
+import { useDraftActions } from '../../hooks/useDraft';
+import { useMenuTarget } from '../../hooks/useMenuTarget';
+import { useOutbox } from '../../hooks/useOutbox';
+import { usePushPermission } from '../../hooks/usePushPermission';
+import { useTheme } from '../../hooks/useTheme';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryState } from '../ui/QueryState';
+import { Composer } from './Composer';
+import { ConversationSkeleton } from './ConversationSkeleton';
+import { KeyboardInsetView } from './KeyboardInsetView';
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+
+/** The messages and composer of `threadId`, which is null for the convention's main channel. */
+export function Conversation({ threadId, hostId, header, emptyMessage, placeholder }) {
+  const { tw } = useTheme();
+  const listRef = useRef(null);
+  const { rows, history, isScrolledUp, setIsScrolledUp } = useConversation(threadId);
+  const { discardItem } = useOutbox('sendMessage');
+  const { appendText } = useDraftActions(threadId);
+  const { requestPermission } = usePushPermission();
+  const menu = useMenuTarget();
+
+  function handleSend() {
+    if (isScrolledUp) listRef.current?.scrollToEnd();
+    // Replies in a thread arrive as notifications.
+    if (threadId) requestPermission();
+  }
+
+  function handleEditRefused(item) {
+    appendText(item.payload.text);
+    discardItem(item);
+  }
+
+  return (
+    <KeyboardInsetView>
+      {header}
+      <View style={tw`flex-1`}>
+        {rows.length > 0 || history.hasOlderMessages ? (
+          <MessageList
+            listRef={listRef}
+            rows={rows}
+            history={history}
+            hostId={hostId}
+            isScrolledUp={isScrolledUp}
+            onScrolledUpChange={setIsScrolledUp}
+            onOpenMenu={menu.openMenu}
+            onEditRefused={handleEditRefused}
+          />
+        ) : (
+          <QueryState query={history} skeleton={<ConversationSkeleton />}>
+            <EmptyState icon="chatbubbles-outline" title="No messages yet" message={emptyMessage} />
+          </QueryState>
+        )}
+      </View>
+      <Composer
+        threadId={threadId}
+        placeholder={placeholder}
+        hint={threadId && 'All convention members can read this thread.'}
+        onSend={handleSend}
+      />
+      {menu.target && (
+        <MessageMenu message={menu.target} visible={menu.visible} onClose={menu.closeMenu} />
+      )}
+    </KeyboardInsetView>
+  );
+}

@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { SHADOWS } from '../../constants/theme';
+import { useConnection } from '../../hooks/useConnection';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { MessageRow } from './MessageRow';
+
+// In window heights. Within this distance of the end, the list follows new messages.
+const END_THRESHOLD = 0.25;
+// In window heights. Loading early keeps the first row, which the next page changes, off screen.
+const START_THRESHOLD = 1;
+
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+};
+
+// FlashList calls `onStartReached` once per approach, so a failed page needs this button.
+function OlderMessagesControl({ history }) {
+  const { tw } = useTheme();
+  const { isOffline } = useConnection();
+  const { status, hasOlderMessages, olderPageStatus, loadOlderMessages } = history;
+  if (status === 'ready' && !hasOlderMessages) return null;
+
+  return (
+    <View style={tw`min-h-14 items-center justify-center px-4`}>
+      {isOffline ? (
+        <AppText variant="caption" tone="muted" style={tw`text-center`}>
+          Earlier messages aren’t downloaded yet.
+        </AppText>
+      ) : (
+        <Button
+          variant="text"
+          label={
+            olderPageStatus === 'error' || status === 'error'
+              ? 'Couldn’t load earlier messages. Try again'
+              : 'Show earlier messages'
+          }
+          pending={olderPageStatus === 'pending' || status === 'loading'}
+          onPress={status === 'error' ? history.retry : loadOlderMessages}
+        />
+      )}
+    </View>
+  );
+}
+
+export function MessageList({
+  listRef,
+  rows,
+  history,
+  isScrolledUp,
+  onScrolledUpChange,
+  ...rowProps
+}) {
+  const { tw } = useTheme();
+
+  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    const isAwayFromEnd = distanceToEnd > END_THRESHOLD * layoutMeasurement.height;
+    if (isAwayFromEnd !== isScrolledUp) onScrolledUpChange(isAwayFromEnd);
+  }
+
+  return (
+    <View style={tw`flex-1`}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item }) => <MessageRow row={item} {...rowProps} />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={history.loadOlderMessages}
+        onStartReachedThreshold={START_THRESHOLD}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<OlderMessagesControl history={history} />}
+        contentContainerStyle={tw`py-1`}
+      />
+      {isScrolledUp && (
+        <IconButton
+          icon="chevron-down"
+          label="Jump to newest"
+          variant="plain"
+          tone="primary"
+          onPress={() => listRef.current.scrollToEnd()}
+          style={[tw`absolute bottom-2 right-4 border border-border bg-surface`, SHADOWS.floating]}
+        />
+      )}
+    </View>
+  );
+}

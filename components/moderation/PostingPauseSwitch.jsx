@@ -1,0 +1,18 @@
+import { useConvention } from '../../context/ConventionContext';
+import { useCallable } from '../../hooks/useCallable';
+import { SwitchField } from '../ui/SwitchField';
+
+export function PostingPauseSwitch() {
+  const { convention } = useConvention();
+  const { mutate, isPending, variables, errorMessage } = useCallable('setPostingPaused');
+  return (
+    <SwitchField
+      label="Pause posting"
+      hint="Everyone can still read. Only organizers can send messages and posts."
+      error={errorMessage}
+      value={isPending ? variables.postingPaused : Boolean(convention.postingPaused)}
+      disabled={isPending}
+      onChange={(postingPaused) => mutate({ conventionId: convention.id, postingPaused })}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useReports } from '../../hooks/useReports';
+import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
+import { QueryState } from '../ui/QueryState';
+import { SkeletonList } from '../ui/Skeleton';
+import { ReportCard } from './ReportCard';
+
+export function ReportList() {
+  const reports = useReports();
+
+  if (reports.data?.reportGroups.length === 0) {
+    return (
+      <EmptyState
+        inline
+        icon="shield-checkmark-outline"
+        title="No reports"
+        message="Messages, posts and tables that members report will appear here."
+      />
+    );
+  }
+  return (
+    <QueryState inline query={reports} skeleton={<SkeletonList rowCount={3} imageSize={0} />}>
+      {reports.data?.reportGroups.map((reportGroup) => (
+        <ReportCard
+          key={reportGroup.targetId}
+          reportGroup={reportGroup}
+          onDismissed={reports.retry}
+        />
+      ))}
+      {reports.data?.hasMore && (
+        <Notice tone="neutral" message="More reports will appear as you deal with these." />
+      )}
+    </QueryState>
+  );
+}

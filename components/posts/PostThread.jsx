@@ -1,0 +1,84 @@
+import { useRouter } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSession } from '../../context/SessionContext';
+import { getPostTitle, isPostActive } from '../../domain/posts';
+import { formatCount } from '../../domain/text';
+import { useMenuTarget } from '../../hooks/useMenuTarget';
+import { useNow } from '../../hooks/useNow';
+import { useTheme } from '../../hooks/useTheme';
+import { Conversation } from '../chat/Conversation';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { PostMenu } from './PostMenu';
+import { PostSummary } from './PostSummary';
+
+function PostHeader({ post, isActive }) {
+  const { tw } = useTheme();
+  const router = useRouter();
+  const { userId } = useSession();
+  const isKeyboardVisible = useKeyboardState((keyboardState) => keyboardState.isVisible);
+  const tablePath = `/conventions/${post.conventionId}/table`;
+  const style = tw`mx-4 mt-4`;
+
+  // A small phone has no room for the header, the messages and the keyboard together.
+  if (isKeyboardVisible) return null;
+  if (post.tableId) {
+    return (
+      <Notice
+        tone="success"
+        message="A table is open for this post."
+        action={{ label: 'View table', onPress: () => router.push(`${tablePath}/${post.tableId}`) }}
+        style={style}
+      />
+    );
+  }
+  if (!isActive) return <Notice tone="neutral" message="This post has closed." style={style} />;
+  return (
+    <Card style={[tw`gap-2`, style]}>
+      <PostSummary post={post} titleLineCount={1} />
+      {Boolean(post.note) && <AppText numberOfLines={2}>{post.note}</AppText>}
+      {post.userId === userId && (
+        <Button
+          label="Open a table"
+          compact
+          onPress={() => router.push(`${tablePath}/new?postId=${post.id}`)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function PostThread({ post }) {
+  const isActive = isPostActive(post, useNow());
+  const menu = useMenuTarget();
+
+  return (
+    <Screen
+      title={getPostTitle(post)}
+      subtitle={isActive ? `${formatCount(post.playersWanted, 'player')} wanted` : 'Closed post'}
+      actions={
+        isActive && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Post options"
+            onPress={() => menu.openMenu(post)}
+          />
+        )
+      }
+    >
+      <Conversation
+        threadId={post.id}
+        header={<PostHeader post={post} isActive={isActive} />}
+        placeholder="Reply"
+        emptyMessage="Agree on a time and a place here."
+      />
+      {menu.target && (
+        <PostMenu post={menu.target} visible={menu.visible} onClose={menu.closeMenu} />
+      )}
+    </Screen>
+  );
+}
