@@ -1,12 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
-import { assignSeats, getPlayerCapacity } from '../../domain/seating.js';
+import { getPlayerCapacity } from '../../domain/seating.js';
 import { appendSignup, findSignup } from './tableDraft.js';
-import {
-  assertCanSignUp,
-  assertTableActive,
-  assertTableMember,
-  createTableRefusal,
-} from './tableGuards.js';
+import { assertCanSignUp, assertTableMember, createTableRefusal } from './tableGuards.js';
 import { enqueueTableTask } from './tableQueue.js';
 import { runTableTransaction } from './tableTransaction.js';
 
@@ -22,13 +17,12 @@ function assertReserveBelowLimit(draft) {
 
 async function signUpUser(draft, userId) {
   assertTableMember(draft, userId);
-  assertTableActive(draft);
   if (!findSignup(draft, userId)) {
     assertCanSignUp(draft, userId);
     assertReserveBelowLimit(draft);
     appendSignup(draft, { userId });
   }
-  const { kind, position } = findSignup(assignSeats(draft.table, draft.signups), userId);
+  const { kind, position } = findSignup(draft, userId);
   return { kind, position };
 }
 

@@ -9,6 +9,14 @@ import {
 } from './tableGuards.js';
 import { changeTables } from './tableTransaction.js';
 
+function takeTargetSeat(draft, userId) {
+  assertCanSignUp(draft, userId);
+  if (isSeated(draft.signups, userId)) return;
+
+  assertFreeSeat(draft);
+  appendSignup(draft, { userId });
+}
+
 function leaveSourceTable(draft, userId) {
   const signup = findSignup(draft, userId);
   if (!signup) throw createTableRefusal(draft, 'not-signed-up', `has no signup of user ${userId}`);
@@ -20,20 +28,17 @@ function leaveSourceTable(draft, userId) {
 }
 
 /** Leaves `fromTableId` and takes a seat at `toTableId`. Without a free seat, nothing changes. */
-export async function switchTable(dependencies, userId, { fromTableId, toTableId }) {
+export function switchTable(dependencies, userId, { fromTableId, toTableId }) {
   const options = { tableIds: [fromTableId, toTableId], actorId: userId };
-  await changeTables(dependencies, options, ([source, target]) => {
+  return changeTables(dependencies, options, ([source, target]) => {
     assertTableMember(source, userId);
     assertTableMember(target, userId);
-    const hasTargetSeat = isSeated(target.signups, userId);
-    if (hasTargetSeat && !findSignup(source, userId)) return;
-
-    assertCanSignUp(target, userId);
-    if (!hasTargetSeat) {
-      assertFreeSeat(target);
-      appendSignup(target, { userId });
+    const isRepeat = findSignup(target, userId) && !findSignup(source, userId);
+    if (!isRepeat) {
+      takeTargetSeat(target, userId);
+      leaveSourceTable(source, userId);
     }
-    leaveSourceTable(source, userId);
+    const { kind, position } = findSignup(target, userId);
+    return { kind, position };
   });
-  return { kind: 'seated', position: null };
 }

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import { getSignupId } from '../../domain/ids.js';
+import { assignSeats } from '../../domain/seating.js';
 import { getMembershipReference, readRecord } from '../shared/access.js';
 import { toRecord, toRecords } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
@@ -57,7 +58,7 @@ export function appendSignup(draft, { id, userId = null, guestName = null }) {
     sequenceNumber: lastSequenceNumber + 1,
     createdAt: draft.now,
   };
-  draft.signups = [...draft.signups, signup];
+  draft.signups = assignSeats(draft.table, [...draft.signups, signup]).signups;
 }
 
 export function removeSignup(draft, signup) {
