@@ -1,6 +1,6 @@
-export const BGG_STAND_IN_PORT = 9201;
+import { LOOPBACK_HOST, PORTS } from '../environment.js';
 
-export const BGG_STAND_IN_ORIGIN = `http://127.0.0.1:${BGG_STAND_IN_PORT}`;
+export const BGG_STAND_IN_ORIGIN = `http://${LOOPBACK_HOST}:${PORTS.bgg}`;
 
 /** The result of `getBggConfig` for the local stand-in, which needs no pause between requests. */
 export const BGG_STAND_IN_CONFIG = {

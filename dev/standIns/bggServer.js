@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
-import { BGG_STAND_IN_CONFIG, BGG_STAND_IN_PORT } from './bggConfig.js';
+import { LOOPBACK_HOST, PORTS } from '../environment.js';
+import { BGG_STAND_IN_CONFIG } from './bggConfig.js';
 import { renderCoverSvg, renderSearchXml, renderThingXml } from './bggResponses.js';
 
 const MODES = ['normal', 'slow', 'throttled', 'down'];
@@ -40,9 +41,9 @@ function parseBggIds(searchParams) {
  * requests for that game, so that tests can share one server.
  */
 export async function startBggServer({
-  host = '127.0.0.1',
-  publicHost = '127.0.0.1',
-  port = BGG_STAND_IN_PORT,
+  host = LOOPBACK_HOST,
+  publicHost = LOOPBACK_HOST,
+  port = PORTS.bgg,
 } = {}) {
   let defaultMode = 'normal';
   const modesByBggId = new Map();

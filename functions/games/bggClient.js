@@ -15,6 +15,9 @@ async function fetchXml({ token, timeoutMs }, url) {
   const response = await fetch(url, {
     headers: { Authorization: `Bearer ${token}` },
     signal: AbortSignal.timeout(timeoutMs),
+  }).catch((error) => {
+    // `fetch` reports every network failure as "fetch failed"; the cause says which one.
+    throw new Error(`GET ${url.pathname} failed: ${(error.cause ?? error).message}`);
   });
   const body = await response.text();
   if (response.status === 200) return body;

@@ -17,29 +17,33 @@ const RUN_DURATION_MS = 5 * MINUTE_MS;
 /** Leaves time for the batch that starts just before `RUN_DURATION_MS` has passed. */
 export const WORKER_TIMEOUT_SECONDS = (RUN_DURATION_MS + LEASE_MS) / 1000;
 
+async function isLeaseHeld({ firestore, getNow }, reader) {
+  const lease = await readRecord(reader, firestore.doc(LEASE_PATH));
+  return lease !== null && lease.expiresAt > getNow();
+}
+
 /**
  * Takes the lease and returns the snapshots of the next due requests. Returns none when nothing is
  * due or another worker holds the lease, so that all instances together send one batch at a time.
  */
-async function claimRequests({ firestore, getNow }) {
-  const leaseReference = firestore.doc(LEASE_PATH);
-  const now = getNow();
-  const isHeld = (lease) => lease !== null && lease.expiresAt > now;
-
+async function claimRequests(dependencies) {
+  const { firestore, getNow } = dependencies;
   // An import starts thousands of workers. This read ends them without contending for a lock.
-  if (isHeld(await readRecord(firestore, leaseReference))) return [];
-
-  const { docs } = await firestore
-    .collection('gameRequests')
-    .where('dueAt', '<=', Timestamp.fromMillis(now))
-    .orderBy('dueAt')
-    .limit(BGG_BATCH_SIZE)
-    .get();
-  if (docs.length === 0) return [];
+  if (await isLeaseHeld(dependencies, firestore)) return [];
 
   return runTransaction(firestore, async (transaction) => {
-    if (isHeld(await readRecord(transaction, leaseReference))) return [];
-    transaction.set(leaseReference, toDocument({ expiresAt: now + LEASE_MS }));
+    if (await isLeaseHeld(dependencies, transaction)) return [];
+
+    // The query takes no locks, so it cannot delay a table that is being saved.
+    const { docs } = await firestore
+      .collection('gameRequests')
+      .where('dueAt', '<=', Timestamp.fromMillis(getNow()))
+      .orderBy('dueAt')
+      .limit(BGG_BATCH_SIZE)
+      .get();
+    if (docs.length > 0) {
+      transaction.set(firestore.doc(LEASE_PATH), toDocument({ expiresAt: getNow() + LEASE_MS }));
+    }
     return docs;
   });
 }
