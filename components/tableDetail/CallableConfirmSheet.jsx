@@ -1,0 +1,22 @@
+import { useCallable } from '../../hooks/useCallable';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+/** A ConfirmSheet that calls `callableName` with `data`, and closes when that succeeds. */
+export function CallableConfirmSheet({ callableName, data, onClose, ...sheetProps }) {
+  const callable = useCallable(callableName);
+
+  function handleClose() {
+    callable.reset();
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      pending={callable.isPending}
+      error={callable.errorMessage}
+      onConfirm={() => callable.mutate(data, { onSuccess: handleClose })}
+      onClose={handleClose}
+      {...sheetProps}
+    />
+  );
+}

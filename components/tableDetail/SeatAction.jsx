@@ -1,0 +1,76 @@
+import { getErrorMessage, getRefusalMessage } from '../../constants/refusals';
+import { useConvention } from '../../context/ConventionContext';
+import { getFreeSeatCount, getSignupClosedReason, isTableActive } from '../../domain/tableState';
+import { useConnection } from '../../hooks/useConnection';
+import { useNow } from '../../hooks/useNow';
+import { useSeatRequest } from '../../hooks/useSeatRequest';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SeatStatus } from './SeatStatus';
+import { SignUpSheet } from './SignUpSheet';
+
+function useDisabledReason(table, entry) {
+  const { convention, membership } = useConvention();
+  const { formatDateTime } = useTimeFormatter();
+  const { isOffline } = useConnection();
+  const closedReason = getSignupClosedReason(convention, table, useNow());
+
+  if (closedReason === 'signup-not-open') {
+    return `Sign-up opens ${formatDateTime(convention.signupOpensAt)}.`;
+  }
+  if (closedReason) return getRefusalMessage(closedReason);
+  if (table.removedUserIds.includes(membership.userId)) {
+    return getRefusalMessage('removed-from-table');
+  }
+  if (isOffline) return entry ? 'Connect to leave.' : 'Connect to sign up.';
+  return null;
+}
+
+function getActionLabel(table, entry, now) {
+  if (entry) return entry.role === 'reserve' ? 'Leave reserve' : 'Leave';
+  return isTableActive(table, now) && getFreeSeatCount(table) === 0 ? 'Join reserve' : 'Sign up';
+}
+
+function describeLeaving(table, entry) {
+  if (entry?.role === 'reserve')
+    return 'If you join again, you’ll start at the end of the reserve.';
+  return table.reserveCount > 0
+    ? 'Your seat goes to the first player in reserve.'
+    : 'Your seat will be free for someone else.';
+}
+
+/** The main action of a user who is not the host. `entry` is their schedule entry, if any. */
+export function SeatAction({ table, entry, isScheduleLoading }) {
+  const now = useNow();
+  const request = useSeatRequest(table.id, entry);
+  const disabledReason = useDisabledReason(table, entry);
+  const isConfirming = request.status === 'confirming';
+
+  return (
+    <>
+      {isTableActive(table, now) && <SeatStatus entry={entry} request={request} />}
+      <Button
+        label={getActionLabel(table, entry, now)}
+        variant={entry ? 'secondary' : 'primary'}
+        pending={request.status === 'accepted'}
+        disabled={isScheduleLoading}
+        disabledReason={disabledReason}
+        onPress={request.openConfirmation}
+      />
+      <SignUpSheet table={table} request={request} visible={isConfirming && !entry} />
+      <ConfirmSheet
+        destructive
+        visible={isConfirming && Boolean(entry)}
+        title={`Leave ${table.gameTitle}?`}
+        message={describeLeaving(table, entry)}
+        confirmLabel={entry?.role === 'reserve' ? 'Leave the reserve' : 'Give up my seat'}
+        cancelLabel="Stay"
+        pending={request.isSending}
+        error={request.error && getErrorMessage(request.error)}
+        onConfirm={request.leaveTable}
+        onClose={request.closeConfirmation}
+      />
+    </>
+  );
+}

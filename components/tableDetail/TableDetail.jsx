@@ -1,0 +1,89 @@
+import { useConvention } from '../../context/ConventionContext';
+import { canManageTable } from '../../domain/tableAccess';
+import { isTableActive } from '../../domain/tableState';
+import { useNow } from '../../hooks/useNow';
+import { useSchedule } from '../../hooks/useSchedule';
+import { GameSection } from '../games/GameSection';
+import { useShareTable } from '../sharing/useShareTable';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { CoverBackdrop } from './CoverBackdrop';
+import { ManageSection } from './ManageSection';
+import { PlayerSections } from './PlayerSections';
+import { RemovedPlayers } from './RemovedPlayers';
+import { SeatAction } from './SeatAction';
+import { TableDetailLayout } from './TableDetailLayout';
+import { TableFacts } from './TableFacts';
+import { TableHero } from './TableHero';
+import { TableSheets } from './TableSheets';
+import { useSheetSequence } from './useSheetSequence';
+import { useTableNavigation } from './useTableNavigation';
+
+export function TableDetail({ table }) {
+  const { membership } = useConvention();
+  const schedule = useSchedule();
+  const shareTable = useShareTable();
+  const sheets = useSheetSequence();
+  const { openEditForm, openCopyForm, openThread } = useTableNavigation(table.id);
+  const isActive = isTableActive(table, useNow());
+
+  const entry = schedule.entries.find((scheduleEntry) => scheduleEntry.table.id === table.id);
+  const isHost = table.hostId === membership.userId;
+  const canManagePlayers = isActive && canManageTable(membership, table);
+
+  const hostAction = isActive ? (
+    <Button label="Edit table" onPress={openEditForm} />
+  ) : (
+    <Button label="Host again" onPress={openCopyForm} />
+  );
+  const seatAction = (
+    <SeatAction table={table} entry={entry} isScheduleLoading={schedule.status === 'loading'} />
+  );
+
+  return (
+    <>
+      <TableDetailLayout
+        title={table.gameTitle}
+        actions={
+          <IconButton icon="share-outline" label="Share table" onPress={() => shareTable(table)} />
+        }
+        backdrop={<CoverBackdrop table={table} />}
+        hero={<TableHero table={table} entry={entry} />}
+        footer={isHost ? hostAction : seatAction}
+      >
+        <TableFacts table={table} />
+        <PlayerSections
+          table={table}
+          canManagePlayers={canManagePlayers}
+          onSelectPlayer={(player) => sheets.openSheet('player', { player })}
+        />
+        {canManagePlayers && <RemovedPlayers table={table} />}
+        <Card padded={false}>
+          <ListRow
+            icon="chatbubbles-outline"
+            title="Table chat"
+            subtitle={
+              isHost ? 'Send word to your players' : 'Questions and updates about this game'
+            }
+            onPress={openThread}
+          />
+        </Card>
+        {canManagePlayers && (
+          <ManageSection table={table} isHost={isHost} openSheet={sheets.openSheet} />
+        )}
+        {table.gameBggId && <GameSection bggId={table.gameBggId} />}
+        {!canManageTable(membership, table) && (
+          <Button
+            variant="dangerText"
+            icon="flag-outline"
+            label="Report this table"
+            onPress={() => sheets.openSheet('report')}
+          />
+        )}
+      </TableDetailLayout>
+      <TableSheets table={table} canManagePlayers={canManagePlayers} sheets={sheets} />
+    </>
+  );
+}

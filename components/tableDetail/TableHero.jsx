@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { formatWeight, getWeightLabel } from '../../domain/games';
+import { LIMITS } from '../../domain/limits';
+import { useNow } from '../../hooks/useNow';
+import { useTheme } from '../../hooks/useTheme';
+import { TableStatusBadge } from '../tables/TableStatusBadge';
+import { AppText } from '../ui/AppText';
+import { Cover } from '../ui/Cover';
+import { Icon } from '../ui/Icon';
+
+export const HERO_COVER_SIZE = 108;
+
+const MAX_FONT_SCALE = 1.3;
+
+/** The title shares its row with the cover, so a longer one is set smaller. */
+function getTitleVariant(title) {
+  if (title.length <= 10) return 'display';
+  return title.length <= 48 ? 'title' : 'heading';
+}
+
+export function TableHero({ table, entry }) {
+  const { tw } = useTheme();
+  const now = useNow();
+  const { gameTitle, thumbUrl, weight } = table;
+  return (
+    <View testID="table-hero" style={tw`flex-row items-end gap-3.5 px-4 pb-4`}>
+      <Cover title={gameTitle} uri={thumbUrl} size={HERO_COVER_SIZE} />
+      <View style={tw`flex-1 items-start gap-1`}>
+        <TableStatusBadge table={table} now={now} role={entry?.role} position={entry?.position} />
+        <AppText
+          accessibilityRole="header"
+          variant={getTitleVariant(gameTitle)}
+          tone="onBrand"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={tw`self-stretch`}
+        >
+          {gameTitle}
+        </AppText>
+        {weight !== null && (
+          <View accessible style={tw`flex-row flex-wrap items-center gap-x-1.5`}>
+            <Icon name="barbell" size={16} tone="onBrand" />
+            <AppText variant="label" tone="onBrand" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {`Weight ${formatWeight(weight)} / ${LIMITS.weight.max}`}
+            </AppText>
+            <AppText variant="caption" tone="onBrand" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {getWeightLabel(weight)}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

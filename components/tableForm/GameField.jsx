@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import { formatPlayerRange, formatWeight } from '../../domain/games';
+import { useGame } from '../../hooks/useGame';
+import { useTheme } from '../../hooks/useTheme';
+import { GameSearchSheet } from '../games/GameSearchSheet';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Cover } from '../ui/Cover';
+import { Field } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+
+const COVER_SIZE = 60;
+
+function describeGame({ title, bggId, game, isLoadingDetails }) {
+  if (!title) return 'Search BoardGameGeek or type a title';
+  if (!bggId) return 'Your own title';
+  if (!game) return isLoadingDetails ? 'Getting the details…' : 'Cover and details will follow';
+  const weightText = game.weight && `Weight ${formatWeight(game.weight)}`;
+  return [formatPlayerRange(game), weightText].filter(Boolean).join(' · ');
+}
+
+function SearchTile() {
+  const { tw } = useTheme();
+  return (
+    <View
+      style={[
+        tw`items-center justify-center rounded-cover bg-success-fill`,
+        { width: COVER_SIZE, height: COVER_SIZE },
+      ]}
+    >
+      <Icon name="search" size={26} tone="success" />
+    </View>
+  );
+}
+
+/** `selection` is the result of `useGameSelection`. */
+export function GameField({ control, selection }) {
+  const { tw } = useTheme();
+  const [isSearching, setIsSearching] = useState(false);
+  const [title, bggId] = useWatch({ control, name: ['gameTitle', 'gameBggId'] });
+  const error = useFormState({ control }).errors.gameTitle?.message;
+  const game = useGame(bggId).data;
+  const { isLoadingDetails, selectGame } = selection;
+  const description = describeGame({ title, bggId, game, isLoadingDetails });
+
+  function handleClose() {
+    Keyboard.dismiss();
+    setIsSearching(false);
+  }
+
+  function handleSelect(selectedGame) {
+    selectGame(selectedGame);
+    handleClose();
+  }
+
+  return (
+    <Field error={error}>
+      <Card
+        accessibilityLabel={title ? `Change the game: ${title}` : 'Choose a game'}
+        accessibilityHint={description}
+        onPress={() => setIsSearching(true)}
+        style={tw.style('flex-row items-center gap-3 p-2.5 pr-3.5', error && 'border-danger')}
+      >
+        {title ? <Cover title={title} uri={game?.thumbUrl} size={COVER_SIZE} /> : <SearchTile />}
+        <View style={tw`flex-1`}>
+          <AppText variant="heading" numberOfLines={3}>
+            {title || 'Choose a game'}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {description}
+          </AppText>
+        </View>
+        {title ? (
+          <AppText variant="label" tone="primary" maxFontSizeMultiplier={1.3}>
+            Change
+          </AppText>
+        ) : (
+          <Icon name="chevron-forward" size={18} tone="muted" />
+        )}
+      </Card>
+      <GameSearchSheet
+        visible={isSearching}
+        initialText={bggId ? '' : title}
+        onSelect={handleSelect}
+        onClose={handleClose}
+      />
+    </Field>
+  );
+}
