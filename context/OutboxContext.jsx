@@ -23,36 +23,42 @@ function createUserStores(services, { userId, connection }) {
         throw error;
       }),
   });
-  return { outbox, drafts: createUserMap('drafts'), readMarkers: createUserMap('readMarkers') };
-}
-
-function UserOutboxProvider({ children }) {
-  const services = useServices();
-  const session = useSession();
-  const { isOffline } = useConnection();
-  const [stores] = useState(() => createUserStores(services, session));
-  const { outbox, drafts, readMarkers } = stores;
-  const canSend = Boolean(session.userId) && !isOffline;
-
-  useEffect(() => {
-    Promise.all([outbox.loadItems(), drafts.loadValues(), readMarkers.loadValues()]).catch(
-      console.error,
-    );
-  }, [outbox, drafts, readMarkers]);
-
-  useEffect(() => {
-    if (!canSend) return undefined;
-    outbox.startSending();
-    return outbox.stopSending;
-  }, [outbox, canSend]);
-
-  return <OutboxContext value={stores}>{children}</OutboxContext>;
+  return {
+    connection,
+    outbox,
+    drafts: createUserMap('drafts'),
+    readMarkers: createUserMap('readMarkers'),
+  };
 }
 
 /** Sends the signed-in user's unsent messages and posts whenever the device is online. */
 export function OutboxProvider({ children }) {
-  const { userId } = useSession();
-  return <UserOutboxProvider key={userId}>{children}</UserOutboxProvider>;
+  const services = useServices();
+  const session = useSession();
+  const { isOffline } = useConnection();
+  const [stores, setStores] = useState(null);
+  const isSignedIn = session.status === 'signed-in';
+
+  // Each session has its own connection, and gets its own stores before any screen renders.
+  if (isSignedIn && stores?.connection !== session.connection) {
+    setStores(createUserStores(services, session));
+  }
+
+  useEffect(() => {
+    if (!stores) return;
+    const { outbox, drafts, readMarkers } = stores;
+    Promise.all([outbox.loadItems(), drafts.loadValues(), readMarkers.loadValues()]).catch(
+      console.error,
+    );
+  }, [stores]);
+
+  useEffect(() => {
+    if (!isSignedIn || isOffline) return undefined;
+    stores.outbox.startSending();
+    return stores.outbox.stopSending;
+  }, [stores, isSignedIn, isOffline]);
+
+  return <OutboxContext value={stores}>{children}</OutboxContext>;
 }
 
 /** Returns `{ outbox, drafts, readMarkers }`, the user's data that exists only on this phone. */

@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 import { NotificationCenter } from '../../components/notifications/NotificationCenter';
 import { useStackOptions } from '../../components/shell/useStackOptions';
-import { OutboxProvider } from '../../context/OutboxContext';
 import { useFormerConventionCleanup } from '../../hooks/useFormerConventionCleanup';
 
 // The list of conventions lies under whichever screen a link opens.
@@ -12,12 +11,12 @@ export default function MainLayout() {
   useFormerConventionCleanup();
 
   return (
-    <OutboxProvider>
+    <>
       <Stack screenOptions={stackOptions}>
         <Stack.Screen name="conventions/index" />
         <Stack.Screen name="index" options={{ animation: 'none' }} />
       </Stack>
       <NotificationCenter />
-    </OutboxProvider>
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { OutboxProvider } from '../../context/OutboxContext';
 import { ServicesContext } from '../../context/ServicesContext';
 import { SessionProvider } from '../../context/SessionContext';
 
@@ -6,7 +7,9 @@ export function AppProviders({ services, children }) {
   return (
     <ServicesContext value={services}>
       <SessionProvider>
-        <KeyboardProvider>{children}</KeyboardProvider>
+        <OutboxProvider>
+          <KeyboardProvider>{children}</KeyboardProvider>
+        </OutboxProvider>
       </SessionProvider>
     </ServicesContext>
   );
