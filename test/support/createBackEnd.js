@@ -6,6 +6,7 @@ import { BGG_STAND_IN_CONFIG } from '../../dev/standIns/bggConfig.js';
 import { createStandInSignInConfig } from '../../dev/standIns/identity/config.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { toDocument, toRecord, toRecords } from '../../functions/shared/records.js';
+import { createChatFixtures } from './chatFixtures.js';
 import { createFixtures } from './fixtures.js';
 
 /** Connects to `projectId` on the emulators and runs the real functions in this process. */
@@ -49,5 +50,5 @@ export function createBackEnd(projectId) {
     /** Merges `fields` into the document at `path`, to arrange a state that no callable allows. */
     setFields: (path, fields) => firestore.doc(path).set(toDocument(fields), { merge: true }),
   };
-  return { ...backEnd, ...createFixtures(backEnd) };
+  return { ...backEnd, ...createFixtures(backEnd), ...createChatFixtures(backEnd) };
 }
