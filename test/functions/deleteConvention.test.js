@@ -1,0 +1,108 @@
+import times from 'lodash/times.js';
+import { markConventionDeleted } from '../../functions/conventions/deleteConvention.js';
+import { backEnd, expectRefusal } from '../support/server.js';
+
+const { firestore } = backEnd;
+
+let convention;
+
+beforeEach(async () => {
+  convention = await backEnd.createConvention({ name: 'Maya’s Café Con' });
+});
+
+function deleteConvention(name = convention.name) {
+  return convention.organizer.callFunction('deleteConvention', {
+    conventionId: convention.id,
+    name,
+  });
+}
+
+async function listDocumentPaths({ id }) {
+  const collections = await firestore.listCollections();
+  const results = await Promise.all(
+    collections.map((collection) => collection.where('conventionId', '==', id).get()),
+  );
+  const snapshots = [
+    await firestore.doc(`conventions/${id}`).get(),
+    ...results.flatMap(({ docs }) => docs),
+  ];
+  return snapshots.filter((snapshot) => snapshot.exists).map((snapshot) => snapshot.ref.path);
+}
+
+async function interruptDeletion() {
+  const batch = firestore.batch();
+  markConventionDeleted(firestore, batch, convention.id);
+  await batch.commit();
+}
+
+test('deletes the convention’s documents in every collection', async () => {
+  const players = await backEnd.createMembers(convention, 2);
+  const table = await backEnd.createTable(convention, { players });
+  await table.host.callFunction('cancelTable', { tableId: table.id });
+
+  await deleteConvention();
+
+  expect(await listDocumentPaths(convention)).toEqual([]);
+});
+
+test('deletes more documents than one page holds', async () => {
+  const batch = firestore.batch();
+  times(501, () =>
+    batch.create(firestore.collection('messages').doc(), { conventionId: convention.id }),
+  );
+  await batch.commit();
+
+  await deleteConvention();
+
+  expect(await listDocumentPaths(convention)).toEqual([]);
+});
+
+test('keeps the documents of another convention', async () => {
+  const otherConvention = await backEnd.createConvention({ organizer: convention.organizer });
+  const pathsBefore = await listDocumentPaths(otherConvention);
+
+  await deleteConvention();
+
+  expect(await listDocumentPaths(otherConvention)).toEqual(pathsBefore);
+});
+
+test('accepts the name in another case, without accents and with a straight apostrophe', async () => {
+  await deleteConvention("maya's cafe con");
+
+  expect(await listDocumentPaths(convention)).toEqual([]);
+});
+
+test('refuses another name', async () => {
+  await expectRefusal(deleteConvention('Maya’s Con'), 'convention-name-mismatch');
+});
+
+test('accepts a repeat', async () => {
+  await deleteConvention();
+
+  await expect(deleteConvention()).resolves.toBeUndefined();
+});
+
+test('never reuses the id', async () => {
+  await deleteConvention();
+
+  const call = backEnd.createConvention({
+    organizer: convention.organizer,
+    conventionId: convention.id,
+  });
+
+  await expectRefusal(call, 'id-taken');
+});
+
+test('admits nobody once the deletion has started', async () => {
+  await interruptDeletion();
+
+  await expectRefusal(backEnd.createMember(convention), 'join-code-unknown');
+});
+
+test('finishes an interrupted deletion on its schedule', async () => {
+  await interruptDeletion();
+
+  await backEnd.functions.resumeConventionDeletions.run();
+
+  expect(await listDocumentPaths(convention)).toEqual([]);
+});
