@@ -7,6 +7,7 @@ export const LIMITS = {
   activePostCount: 3,
   blockedUserCount: 500,
   deviceCount: 10,
+  printedTableCount: 500,
   joinCodeLength: 6,
   wrongJoinCodeCount: 10,
   wrongJoinCodeWindowMin: 10,

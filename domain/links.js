@@ -3,7 +3,7 @@ const LINK_PREFIX = 'tablecall://';
 const INVITATION_PATH_PATTERN = /^\/join\/[A-Za-z0-9]{6}$/;
 const TABLE_PATH_PATTERN = /^\/conventions\/[A-Za-z0-9]{20}\/table\/[A-Za-z0-9]{20}$/;
 
-function getTablePath(conventionId, tableId) {
+export function getTablePath(conventionId, tableId) {
   return `/conventions/${conventionId}/table/${tableId}`;
 }
 

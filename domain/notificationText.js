@@ -1,5 +1,6 @@
 import truncate from 'lodash/truncate.js';
 import { getTableEndAt } from './tableState.js';
+import { formatCount } from './text.js';
 import { getCalendarDate } from './time.js';
 import { createTimeFormatter, formatDate, formatWeekday } from './timeFormat.js';
 
@@ -18,7 +19,8 @@ function formatTableDetails(table, timeSettings) {
   const zoneLabel = formatZoneLabel(startAt, timeSettings.timezone ?? timezone);
   const date = formatDate(getCalendarDate(startAt, timezone));
   const timeRange = formatTimeRange(startAt, getTableEndAt(table));
-  return `${date}, ${timeRange}${zoneLabel ? ` ${zoneLabel}` : ''} · ${roomName}`;
+  const time = [`${date},`, timeRange, zoneLabel].filter(Boolean).join(' ');
+  return roomName ? `${time} · ${roomName}` : time;
 }
 
 /** Formats the new start as "15:00", or as "Sun 15:00" when the date changed too. */
@@ -68,32 +70,31 @@ function describeTableEvent({ type, params }, timeSettings) {
   };
 }
 
-function describeThreadMessage({ threadKind, title, isFromHost, authorName, messageText }) {
-  const tableTitle = isFromHost ? `Message from the host of ${title}` : `New message at ${title}`;
-  const postTitle = title ? `New reply about ${title}` : 'New reply about finding a game';
+function formatExcerpt({ authorName, messageText, isMessageDeleted }) {
+  if (isMessageDeleted) return 'This message was deleted.';
+  if (!messageText) return 'Open the thread to read it.';
   const excerpt = truncate(messageText, { length: EXCERPT_LENGTH, omission: '…' });
-  return {
-    title: threadKind === 'table' ? tableTitle : postTitle,
-    body: excerpt
-      ? [authorName, excerpt].filter(Boolean).join(': ')
-      : 'Open the thread to read it.',
-  };
+  return authorName ? `${authorName}: ${excerpt}` : excerpt;
+}
+
+function describeThreadMessage(params) {
+  const { threadKind, title, isFromHost } = params;
+  const tableTitle = isFromHost ? `Message from the host of ${title}` : `New message at ${title}`;
+  const postTitle = `New reply to the post “${title}”`;
+  return { title: threadKind === 'table' ? tableTitle : postTitle, body: formatExcerpt(params) };
 }
 
 function describeDigest({ conventionName, tableCount, gameTitles }) {
   const namedTitles = gameTitles.slice(0, DIGEST_TITLE_COUNT);
   const suffix = tableCount > namedTitles.length ? ' and more' : '';
   return {
-    title: `${tableCount} new ${tableCount === 1 ? 'table' : 'tables'} at ${conventionName}`,
+    title: `${formatCount(tableCount, 'new table')} at ${conventionName}`,
     body: namedTitles.length > 0 ? `${namedTitles.join(', ')}${suffix}` : 'See what’s on.',
   };
 }
 
-function describeAnnouncement({ conventionName, messageText }) {
-  return {
-    title: `Announcement from ${conventionName}`,
-    body: truncate(messageText, { length: EXCERPT_LENGTH, omission: '…' }),
-  };
+function describeAnnouncement(params) {
+  return { title: `Announcement from ${params.conventionName}`, body: formatExcerpt(params) };
 }
 
 /**

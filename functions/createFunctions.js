@@ -7,6 +7,7 @@ import { createMemberFunctions } from './members/index.js';
 import { createModerationFunctions } from './moderation/index.js';
 import { createNotificationFunctions } from './notifications/index.js';
 import { createPostFunctions } from './posts/index.js';
+import { createPrintFunctions } from './print/index.js';
 import { createSeatFunctions } from './seats/index.js';
 import { createSignInFunctions } from './signIn/index.js';
 import { createTableFunctions } from './tables/index.js';
@@ -33,6 +34,7 @@ export function createFunctions(dependencies) {
     ...createModerationFunctions(dependencies),
     ...createNotificationFunctions(dependencies),
     ...createPostFunctions(dependencies),
+    ...createPrintFunctions(dependencies),
     ...createSeatFunctions(dependencies),
     ...createSignInFunctions(dependencies),
     ...createTableFunctions(dependencies),

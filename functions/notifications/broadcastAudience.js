@@ -1,9 +1,10 @@
 import { FieldPath } from 'firebase-admin/firestore';
+import { readRecordsById } from '../shared/bulkReads.js';
 
 const PAGE_SIZE = 500;
 
 /**
- * Yields the active members of `conventionId` after the membership id `cursor`, a page at a time,
+ * Yields the active members of `conventionId` after the membership id `initialCursor`, a page at a time,
  * as `{ userIds, cursor }`. Memory use does not grow with the number of members.
  */
 export async function* iterateMemberPages(firestore, conventionId, initialCursor) {
@@ -23,11 +24,7 @@ export async function* iterateMemberPages(firestore, conventionId, initialCursor
   }
 }
 
-/** Returns those of `userIds`, which is not empty, whose `pushNewTables` setting is on. */
 export async function filterNewTableSubscribers(firestore, userIds) {
-  const profiles = await firestore.getAll(
-    ...userIds.map((userId) => firestore.doc(`users/${userId}`)),
-    { fieldMask: ['pushNewTables'] },
-  );
-  return profiles.filter((profile) => profile.get('pushNewTables')).map(({ id }) => id);
+  const profiles = await readRecordsById(firestore, 'users', userIds);
+  return profiles.filter(({ pushNewTables }) => pushNewTables).map(({ id }) => id);
 }

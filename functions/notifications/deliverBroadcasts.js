@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import pLimit from 'p-limit';
 import { readRecord } from '../shared/access.js';
-import { toRecord } from '../shared/records.js';
+import { readRecordsById } from '../shared/bulkReads.js';
 import { filterNewTableSubscribers, iterateMemberPages } from './broadcastAudience.js';
 import { isPushStale } from './staleness.js';
 
@@ -11,13 +11,12 @@ const MAX_CONCURRENT_SEND_COUNT = 10;
 
 /** Drops the broadcasts whose table was cancelled while they waited for the digest. */
 async function filterCurrentTables(firestore, broadcasts) {
-  const references = broadcasts
-    .filter(({ tableId }) => tableId)
-    .map(({ tableId }) => firestore.doc(`tables/${tableId}`));
-  const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
-  const tables = snapshots.map(toRecord).filter((table) => table && table.status !== 'cancelled');
-  const tableIds = new Set(tables.map(({ id }) => id));
-  return broadcasts.filter(({ tableId }) => !tableId || tableIds.has(tableId));
+  const tableIds = broadcasts.map(({ tableId }) => tableId).filter(Boolean);
+  const tables = await readRecordsById(firestore, 'tables', tableIds);
+  const currentIds = new Set(
+    tables.filter(({ status }) => status !== 'cancelled').map(({ id }) => id),
+  );
+  return broadcasts.filter(({ tableId }) => !tableId || currentIds.has(tableId));
 }
 
 /** Completes an announcement with its message's text, or drops it when that is deleted. */

@@ -1,13 +1,10 @@
 import { createHash } from 'node:crypto';
-import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
 import { LIMITS } from '../../domain/limits.js';
 import { readRecord, requireProfile } from '../shared/access.js';
+import { readRecordsByField } from '../shared/bulkReads.js';
 import { toDocument, toRecords } from '../shared/records.js';
 import { runTransaction } from '../shared/transaction.js';
-
-// Firestore allows 30 values in an `in` filter.
-const MAX_IN_FILTER_LENGTH = 30;
 
 /** The id depends only on `token`, so that a token has one owner at a time. */
 function getDeviceReference(firestore, token) {
@@ -37,13 +34,8 @@ export async function unregisterDevice({ firestore }, userId, { token }) {
   });
 }
 
-export async function listDevices(firestore, userIds) {
-  const snapshots = await Promise.all(
-    chunk(userIds, MAX_IN_FILTER_LENGTH).map((ids) =>
-      firestore.collection('deviceTokens').where('userId', 'in', ids).get(),
-    ),
-  );
-  return snapshots.flatMap(toRecords);
+export function listDevices(firestore, userIds) {
+  return readRecordsByField(firestore, 'deviceTokens', 'userId', userIds);
 }
 
 export async function deleteDevices(firestore, devices) {

@@ -1,16 +1,10 @@
 import keyBy from 'lodash/keyBy.js';
-import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { getConventionInterval } from '../../domain/time.js';
 import { requireProfile } from '../shared/access.js';
-import { toRecord, toRecords } from '../shared/records.js';
-
-async function readRecordsById(firestore, collectionName, ids) {
-  if (ids.length === 0) return [];
-  const references = uniq(ids).map((id) => firestore.collection(collectionName).doc(id));
-  const snapshots = await firestore.getAll(...references);
-  return snapshots.map(toRecord).filter(Boolean);
-}
+import { readRecordsById } from '../shared/bulkReads.js';
+import { toRecords } from '../shared/records.js';
+import { getTableParams } from '../tables/tableDocument.js';
 
 async function listConventionGames(firestore, convention, userId, now) {
   const [signupSnapshot, hostedSnapshot] = await Promise.all([
@@ -33,14 +27,10 @@ async function listConventionGames(firestore, convention, userId, now) {
   );
   const roomIds = tables.map(({ roomId }) => roomId);
   const roomsById = keyBy(await readRecordsById(firestore, 'rooms', roomIds), 'id');
-  return tables.map(({ id, gameTitle, startAt, durationMin, roomId }) => ({
+  return tables.map((table) => ({
     conventionId: convention.id,
-    tableId: id,
-    gameTitle,
-    startAt,
-    durationMin,
-    roomName: roomsById[roomId].name,
-    timezone: convention.timezone,
+    tableId: table.id,
+    ...getTableParams(table, roomsById[table.roomId], convention),
   }));
 }
 

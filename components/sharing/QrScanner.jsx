@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CameraView } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { parseLink } from '../../domain/links';
+import { useTheme } from '../../hooks/useTheme';
+import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
+
+const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+
+/** Calls `onScan(path)` once, for the first invitation or table code in view. */
+export function QrScanner({ onScan }) {
+  const { tw } = useTheme();
+  const isFocused = useIsFocused();
+  const hasScanned = useRef(false);
+  const [isCodeUnknown, setIsCodeUnknown] = useState(false);
+  const [hasMountError, setHasMountError] = useState(false);
+
+  // The camera reports a code many times a second for as long as it is in view.
+  function handleBarcodeScanned({ data }) {
+    if (hasScanned.current) return;
+    const path = parseLink(data);
+    setIsCodeUnknown(!path);
+    if (!path) return;
+    hasScanned.current = true;
+    onScan(path);
+  }
+
+  if (hasMountError) {
+    return (
+      <EmptyState
+        icon="camera-outline"
+        title="The camera didn’t start"
+        message="Another app may be using it."
+        action={{ label: 'Try again', onPress: () => setHasMountError(false) }}
+      />
+    );
+  }
+
+  return (
+    <View style={tw`flex-1 items-center justify-center bg-scrim`}>
+      {isFocused && (
+        <CameraView
+          testID="camera"
+          style={StyleSheet.absoluteFill}
+          barcodeScannerSettings={SCANNER_SETTINGS}
+          onBarcodeScanned={handleBarcodeScanned}
+          onMountError={() => setHasMountError(true)}
+        />
+      )}
+      <View
+        accessible
+        accessibilityLabel="Point the camera at a Tablecall QR code"
+        style={tw`aspect-square w-2/3 max-w-72 rounded-sheet border-4 border-on-brand`}
+      />
+      {isCodeUnknown && (
+        <Notice
+          tone="warning"
+          message="That isn’t a Tablecall code. Scan an invitation or a table’s code."
+          style={tw`absolute inset-x-4 top-4`}
+        />
+      )}
+    </View>
+  );
+}

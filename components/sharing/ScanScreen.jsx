@@ -1,0 +1,64 @@
+import { useCameraPermissions } from 'expo-camera';
+import { selectionAsync } from 'expo-haptics';
+import { useRouter } from 'expo-router';
+import { Linking } from 'react-native';
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { QrScanner } from './QrScanner';
+
+function CameraPermissionPrompt({ canAskAgain, onRequest }) {
+  if (canAskAgain) {
+    return (
+      <EmptyState
+        icon="qr-code-outline"
+        title="Scan with your camera"
+        message="Tablecall uses it only to read the code. It takes no pictures."
+        action={{ label: 'Continue', onPress: onRequest }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="camera-outline"
+      title="Camera access is off"
+      message="Allow the camera in system settings to scan a code."
+      action={{ label: 'Open system settings', onPress: () => Linking.openSettings() }}
+    />
+  );
+}
+
+export function ScanScreen() {
+  const router = useRouter();
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions();
+  useForegroundEffect(refreshPermission);
+
+  function handleScan(path) {
+    selectionAsync();
+    router.replace(path, { withAnchor: true });
+  }
+
+  return (
+    <Screen
+      title="Scan a code"
+      subtitle="An invitation or a table"
+      leading="close"
+      footer={
+        <Button
+          variant="secondary"
+          label="Enter a join code instead"
+          onPress={() => router.dismissTo('/conventions')}
+        />
+      }
+    >
+      {permission?.granted && <QrScanner onScan={handleScan} />}
+      {permission?.granted === false && (
+        <CameraPermissionPrompt
+          canAskAgain={permission.canAskAgain}
+          onRequest={() => requestPermission()}
+        />
+      )}
+    </Screen>
+  );
+}
