@@ -1,15 +1,12 @@
 import { useCalendars } from 'expo-localization';
 import { useConvention } from '../context/ConventionContext';
-import { getConventionInterval, isTimezone } from '../domain/time';
+import { getConventionInterval } from '../domain/time';
 import { createTimeFormatter } from '../domain/timeFormat';
+import { toTimeSettings } from '../services/timeSettings';
 
 /** Returns the phone's `{ timezone, uses24HourClock }`. */
 export function usePhoneTimeSettings() {
-  const [{ timeZone, uses24hourClock }] = useCalendars();
-  return {
-    timezone: timeZone && isTimezone(timeZone) ? timeZone : 'UTC',
-    uses24HourClock: uses24hourClock ?? true,
-  };
+  return toTimeSettings(useCalendars());
 }
 
 /** Returns the formatter for `timezone` that follows the phone's 12- or 24-hour setting. */

@@ -1,11 +1,26 @@
+import { router } from 'expo-router';
+import { JoinCodeForm } from '../conventions/JoinCodeForm';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
+import { FormScreen } from '../ui/FormScreen';
 import { Wordmark } from '../ui/Wordmark';
 
-export function NotMemberScreen() {
+/** After a join with this convention's code, the gate opens the screen that the link names. */
+export function NotMemberScreen({ conventionId }) {
+  function handleJoined(joinedConventionId) {
+    if (joinedConventionId !== conventionId) {
+      router.replace(`/conventions/${joinedConventionId}/tables`);
+    }
+  }
+
   return (
-    <Screen title={<Wordmark />}>
-      <EmptyState icon="ticket-outline" title="You’re not in this convention" />
-    </Screen>
+    <FormScreen title={<Wordmark />} leading="back">
+      <EmptyState
+        inline
+        icon="ticket-outline"
+        title="You’re not in this convention"
+        message="Enter its join code to continue. If you were a member, you’ve left or been removed, or the convention was deleted."
+      />
+      <JoinCodeForm onJoined={handleJoined} />
+    </FormScreen>
   );
 }

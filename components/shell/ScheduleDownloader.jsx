@@ -18,13 +18,12 @@ function MemberDownloader({ userId }) {
 
 function TableDownloader({ table }) {
   const { signups } = useTableSignups(table.id);
-  const imageUrl = useGame(table.gameBggId).data?.imageUrl;
   const { thumbUrl } = table;
+  useGame(table.gameBggId);
 
   useEffect(() => {
-    const urls = compact([thumbUrl, imageUrl]);
-    if (urls.length > 0) Image.prefetch(urls, 'disk');
-  }, [thumbUrl, imageUrl]);
+    if (thumbUrl) Image.prefetch(thumbUrl, 'disk');
+  }, [thumbUrl]);
 
   const seatedUserIds = signups.filter(({ kind }) => kind === 'seated').map(({ userId }) => userId);
   return compact([table.hostId, ...seatedUserIds]).map((userId) => (

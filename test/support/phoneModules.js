@@ -1,6 +1,11 @@
 // Native modules that jest-expo does not cover, replaced by their makers' mocks.
 
-global.XMLHttpRequest = require('xhr2');
+// Firestore sends an empty string with each GET, and xhr2 warns about any body there.
+global.XMLHttpRequest = class extends require('xhr2') {
+  send(body) {
+    super.send(body || null);
+  }
+};
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -12,6 +17,12 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// Reanimated's mock, which expo-router's testing library also installs, lacks `useReducedMotion`.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -28,3 +39,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('expo-localization', () => ({
   useCalendars: jest.fn(() => [{ timeZone: 'Europe/Helsinki', uses24hourClock: true }]),
 }));
+
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalStandIn'));
+
+// The picker's Android entry point requires all four dialog modules when it loads.
+for (const dialogName of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialogName}`, () => ({
+    __esModule: true,
+    default: { open: jest.fn(), dismiss: jest.fn() },
+  }));
+}
+
+// An icon would otherwise load its font, and render again, after its test has ended.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
