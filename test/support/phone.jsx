@@ -8,6 +8,7 @@ import {
 } from 'firebase/auth';
 import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
+import mapValues from 'lodash/mapValues';
 import { AppProviders } from '../../components/shell/AppProviders';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID, REGION } from '../../dev/environment';
 import { createFakePushService } from '../../dev/standIns/pushDevice';
@@ -30,11 +31,11 @@ afterEach(async () => {
   for (const runCleanup of cleanups.splice(0)) await runCleanup();
 });
 
-function connectFirebase(storage, proxies) {
+function connectFirebase(storage, proxies, appName = 'phone') {
   const clients = initializeFirebase({
     options: { projectId: PROJECT_ID, apiKey: 'test-api-key' },
     region: REGION,
-    appName: 'phone',
+    appName,
     persistence: getReactNativePersistence(storage),
   });
   connectAuthEmulator(clients.auth, `http://${LOOPBACK_HOST}:${proxies.auth.port}`, {
@@ -112,4 +113,13 @@ export async function openApp({ user, path, ...phoneOptions } = {}) {
   const phone = await createPhone(phoneOptions);
   await phone.openApp({ user, path });
   return phone;
+}
+
+/** Signs `user` in on a second set of SDK clients. The router allows one rendered app at a time. */
+export async function connectSecondDevice(user) {
+  const endpoints = mapValues(PORTS, (port) => ({ port }));
+  const clients = connectFirebase(createMemoryStorage(), endpoints, 'second-device');
+  cleanups.push(() => deleteApp(clients.auth.app));
+  await signInWithEmailAndPassword(clients.auth, user.email, user.password);
+  return clients;
 }
