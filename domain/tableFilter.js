@@ -1,7 +1,7 @@
 import { LIMITS } from './limits.js';
 import { isCommitment } from './schedule.js';
 import { getConventionMinute } from './tableIndex.js';
-import { getFreeSeatCount, getTableEndAt, isTableWithinInterval } from './tableState.js';
+import { getTableEndAt, isTableWithinInterval } from './tableState.js';
 import { foldText } from './text.js';
 import { getDayInterval } from './time.js';
 
@@ -52,57 +52,50 @@ export function doesTableFitGap(table, gap, now) {
   return table.status === 'open' && table.startAt > now && isTableWithinInterval(table, gap);
 }
 
-/** Returns one predicate per criterion in use, so that an unused one costs nothing per table. */
-function listPredicates(filter, now) {
-  const { day, roomId, minWeight, maxWeight, minFreeSeatCount, gap } = filter;
-  const { earliest, latest } = getStartBounds(filter);
-  const searchText = foldText(filter.searchText);
-  return [
-    day !== null && ((record) => record.day === day),
-    roomId !== null && (({ table }) => table.roomId === roomId),
-    searchText !== '' && (({ searchTitle }) => searchTitle.includes(searchText)),
-    (earliest > 0 || latest < Infinity) &&
-      (({ conventionMinute }) => conventionMinute >= earliest && conventionMinute <= latest),
-    isWeightNarrowed(filter) &&
-      (({ table: { weight } }) => weight !== null && weight >= minWeight && weight <= maxWeight),
-    minFreeSeatCount > 0 && (({ table }) => getFreeSeatCount(table) >= minFreeSeatCount),
-    gap !== null && (({ table }) => doesTableFitGap(table, gap, now)),
-  ].filter(Boolean);
-}
-
-/** `records` and `scheduleEntries` are both in time order, so one pass over each is enough. */
-function excludeOverlappingRecords(records, scheduleEntries) {
-  const busyIntervals = scheduleEntries
+function listBusyIntervals(scheduleEntries) {
+  return scheduleEntries
     .filter(isCommitment)
     .map(({ table }) => ({ startAt: table.startAt, endAt: getTableEndAt(table) }));
-  let busyIndex = 0;
-  return records.filter(({ startAt, endAt }) => {
-    while (busyIndex < busyIntervals.length && busyIntervals[busyIndex].endAt <= startAt) {
-      busyIndex += 1;
-    }
-    return busyIndex === busyIntervals.length || busyIntervals[busyIndex].startAt >= endAt;
-  });
 }
 
 /**
  * Returns the `records` of `createTableIndexer` that match `filter`, and `inactiveCount`, the
  * number of finished and cancelled matches that the user can show or hide. A day that is over
  * always shows them.
+ *
+ * This runs on every keystroke for up to 10,000 records, on an engine without a JIT. It is one
+ * indexed loop because a callback per criterion measured three times slower.
  */
 export function filterTables(records, filter, { convention, scheduleEntries, now }) {
-  let matches = records;
-  for (const predicate of listPredicates(filter, now)) matches = matches.filter(predicate);
-  if (filter.fitsSchedule) matches = excludeOverlappingRecords(matches, scheduleEntries);
+  const { day, roomId, minWeight, maxWeight, minFreeSeatCount, gap, includesInactive } = filter;
+  const { earliest, latest } = getStartBounds(filter);
+  const searchText = foldText(filter.searchText);
+  const checksWeight = isWeightNarrowed(filter);
+  const isDayOver = now >= getDayInterval(day ?? convention.endDate, convention.timezone).endAt;
+  const busyIntervals = filter.fitsSchedule ? listBusyIntervals(scheduleEntries) : [];
 
-  const isDayOver =
-    now >= getDayInterval(filter.day ?? convention.endDate, convention.timezone).endAt;
-  if (isDayOver) return { records: matches, inactiveCount: 0 };
+  const matches = [];
+  let inactiveCount = 0;
+  let nextBusyInterval = busyIntervals.shift();
+  for (let index = 0; index < records.length; index += 1) {
+    const record = records[index];
+    if (day !== null && record.day !== day) continue;
+    if (roomId !== null && record.roomId !== roomId) continue;
+    if (record.conventionMinute < earliest || record.conventionMinute > latest) continue;
+    if (record.freeSeatCount < minFreeSeatCount) continue;
+    if (checksWeight && !(record.weight >= minWeight && record.weight <= maxWeight)) continue;
 
-  const activeMatches = matches.filter(
-    ({ table, endAt }) => endAt > now && table.status !== 'cancelled',
-  );
-  return {
-    records: filter.includesInactive ? matches : activeMatches,
-    inactiveCount: matches.length - activeMatches.length,
-  };
+    // Both lists are in time order, so an interval that has ended overlaps no later record.
+    while (nextBusyInterval && nextBusyInterval.endAt <= record.startAt) {
+      nextBusyInterval = busyIntervals.shift();
+    }
+    if (nextBusyInterval && nextBusyInterval.startAt < record.endAt) continue;
+    if (gap !== null && !doesTableFitGap(record.table, gap, now)) continue;
+    if (searchText !== '' && !record.searchTitle.includes(searchText)) continue;
+
+    const isInactive = !isDayOver && (record.isCancelled || record.endAt <= now);
+    if (isInactive) inactiveCount += 1;
+    if (includesInactive || !isInactive) matches.push(record);
+  }
+  return { records: matches, inactiveCount };
 }

@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import { getTableEndAt } from './tableState.js';
+import { getFreeSeatCount, getTableEndAt } from './tableState.js';
 import { foldText } from './text.js';
 import { DAY_START_MINUTE, getConventionDay, getMinuteOfDay, MINUTE_MS } from './time.js';
 
@@ -33,13 +33,20 @@ export function createTableIndexer(timezone) {
 
   function createRecord(table) {
     const searchTitle = foldText(table.gameTitle);
+    const { day, conventionMinute, hourStartAt } = getStartFields(table.startAt);
     const record = {
       table,
+      roomId: table.roomId,
+      weight: table.weight,
+      freeSeatCount: getFreeSeatCount(table),
+      isCancelled: table.status === 'cancelled',
       startAt: table.startAt,
       endAt: getTableEndAt(table),
       searchTitle,
       sortKey: `${searchTitle}\t${table.id}`,
-      ...getStartFields(table.startAt),
+      day,
+      conventionMinute,
+      hourStartAt,
     };
     recordsByTable.set(table, record);
     return record;

@@ -38,7 +38,7 @@ export function TableList({ records, filter, grouping, header, footer }) {
   }, [resultKey]);
 
   function renderItem({ item }) {
-    if (item.sectionKind) return <TableSectionHeader header={item} day={filter.day} />;
+    if (item.sectionKind) return <TableSectionHeader {...item} day={filter.day} />;
     const entry = entries.find(({ table }) => table.id === item.id);
     return <TableRow table={item} day={filter.day} role={entry?.role} position={entry?.position} />;
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useConvention } from '../../context/ConventionContext';
 import { formatCount } from '../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
@@ -7,28 +8,30 @@ import { formatWeekdayMarker } from './formatWeekdayMarker';
 
 const SECTION_TITLES = { soon: 'Starting soon', playing: 'Playing now', finished: 'Earlier' };
 
-/** `header` is a header item of `listTableItems`. */
-export function TableSectionHeader({ header, day }) {
+/** Takes the fields of a header item of `listTableItems`. Memoized for the same reason as TableRow. */
+export const TableSectionHeader = memo(function TableSectionHeader({
+  sectionKind,
+  roomId,
+  startAt,
+  tableCount,
+  day,
+}) {
   const { tw } = useTheme();
   const { convention, rooms } = useConvention();
   const { formatTime } = useTimeFormatter();
 
   function getTitle() {
-    if (header.sectionKind === 'room') {
-      return rooms.find((room) => room.id === header.roomId)?.name ?? 'Room removed';
+    if (sectionKind === 'room') {
+      return rooms.find((room) => room.id === roomId)?.name ?? 'Room removed';
     }
-    if (header.sectionKind === 'hour') {
-      const weekday = formatWeekdayMarker(header.startAt, day, convention.timezone);
-      return `${weekday} ${formatTime(header.startAt)}`.trim();
+    if (sectionKind === 'hour') {
+      const weekday = formatWeekdayMarker(startAt, day, convention.timezone);
+      return `${weekday} ${formatTime(startAt)}`.trim();
     }
-    return SECTION_TITLES[header.sectionKind];
+    return SECTION_TITLES[sectionKind];
   }
 
   return (
-    <SectionHeader
-      title={getTitle()}
-      detail={formatCount(header.tableCount, 'table')}
-      style={tw`pb-2`}
-    />
+    <SectionHeader title={getTitle()} detail={formatCount(tableCount, 'table')} style={tw`pb-2`} />
   );
-}
+});

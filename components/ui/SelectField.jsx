@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -14,20 +14,24 @@ function renderPickerItems(options) {
   ));
 }
 
+/** An invisible Picker covers the box and receives its touches; screen readers use the box. */
 function DialogSelect({ options, selectedIndex, onSelect, ...buttonProps }) {
   const { tw } = useTheme();
   const pickerRef = useRef(null);
   return (
     <View>
       <FieldButton {...buttonProps} onPress={() => pickerRef.current.focus()} />
-      <View aria-hidden style={tw`absolute h-px w-px overflow-hidden opacity-0`}>
+      <View aria-hidden style={tw`absolute inset-0 opacity-0`}>
         <Picker
           ref={pickerRef}
           testID={`${buttonProps.label} picker`}
           mode="dialog"
+          enabled={!buttonProps.disabled}
           prompt={buttonProps.label}
           selectedValue={selectedIndex}
-          onValueChange={(optionIndex) => optionIndex >= 0 && onSelect(optionIndex)}
+          onValueChange={(optionIndex) => options[optionIndex] && onSelect(optionIndex)}
+          onFocus={Keyboard.dismiss}
+          style={tw`h-full`}
         >
           {/* Android reports only a changed selection, so an empty field needs its own item. */}
           {selectedIndex < 0 && (

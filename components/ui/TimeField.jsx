@@ -1,10 +1,9 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useCalendars } from 'expo-localization';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { getMinuteOfDay } from '../../domain/time';
 import { useTheme } from '../../hooks/useTheme';
-import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
+import { usePhoneTimeFormatter, usePhoneTimeSettings } from '../../hooks/useTimeFormatter';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Field } from './Field';
@@ -21,27 +20,19 @@ function parsePickerDate(date) {
   return getMinuteOfDay(date.getTime(), PICKER_TIMEZONE);
 }
 
-function TimeDialog({ label, draftValue, clearLabel, onSelect, onClose }) {
-  const [{ uses24hourClock }] = useCalendars();
-
-  function handleChange(event, date) {
-    if (event.type === 'set') onSelect(parsePickerDate(date));
-    else if (event.type === 'neutralButtonPressed') onSelect(null);
-    else onClose();
-  }
-
-  if (draftValue === null) return null;
-  return (
-    <DateTimePicker
-      testID={`${label} picker`}
-      mode="time"
-      value={createPickerDate(draftValue)}
-      timeZoneName={PICKER_TIMEZONE}
-      is24Hour={Boolean(uses24hourClock)}
-      neutralButton={clearLabel ? { label: clearLabel } : undefined}
-      onChange={handleChange}
-    />
-  );
+// The imperative API, because the component reopens its dialog whenever its parent renders.
+function openAndroidDialog({ minuteOfDay, uses24HourClock, clearLabel, onSelect }) {
+  DateTimePickerAndroid.open({
+    mode: 'time',
+    value: createPickerDate(minuteOfDay),
+    timeZoneName: PICKER_TIMEZONE,
+    is24Hour: uses24HourClock,
+    neutralButton: clearLabel ? { label: clearLabel } : undefined,
+    onChange: (event, date) => {
+      if (event.type === 'set') onSelect(parsePickerDate(date));
+      if (event.type === 'neutralButtonPressed') onSelect(null);
+    },
+  });
 }
 
 function TimeWheel({ label, draftValue, clearLabel, onDraftChange, onSelect, onClose }) {
@@ -85,7 +76,17 @@ export function TimeField({
 }) {
   const { formatMinuteOfDay } = usePhoneTimeFormatter();
   const [draftValue, setDraftValue] = useState(null);
-  const TimePicker = Platform.OS === 'android' ? TimeDialog : TimeWheel;
+  const { uses24HourClock } = usePhoneTimeSettings();
+  const clearLabel = clearable ? 'Clear' : null;
+
+  function handleOpen() {
+    const minuteOfDay = value ?? initialValue;
+    if (Platform.OS === 'android') {
+      openAndroidDialog({ minuteOfDay, uses24HourClock, clearLabel, onSelect: onChange });
+    } else {
+      setDraftValue(minuteOfDay);
+    }
+  }
 
   function handleSelect(minuteOfDay) {
     setDraftValue(null);
@@ -101,12 +102,12 @@ export function TimeField({
         icon="time-outline"
         error={error}
         disabled={disabled}
-        onPress={() => setDraftValue(value ?? initialValue)}
+        onPress={handleOpen}
       />
-      <TimePicker
+      <TimeWheel
         label={label}
         draftValue={draftValue}
-        clearLabel={clearable ? 'Clear' : null}
+        clearLabel={clearLabel}
         onDraftChange={setDraftValue}
         onSelect={handleSelect}
         onClose={() => setDraftValue(null)}

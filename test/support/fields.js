@@ -1,17 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-
-async function openField(label) {
-  fireEvent.press(await screen.findByRole('button', { name: label }));
-}
-
-function pressDone() {
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-}
+import { pressButton } from './buttons';
 
 export async function selectOption(label, optionLabel) {
-  await openField(label);
-  const picker = screen.getByTestId(`${label} picker`, { includeHiddenElements: true });
+  // On Android the native picker covers the field and opens itself.
+  if (Platform.OS === 'ios') await pressButton(label);
+  const picker = await screen.findByTestId(`${label} picker`, { includeHiddenElements: true });
   const itemIndex = picker.props.items.findIndex((item) => item.label === optionLabel);
   if (itemIndex < 0) throw new Error(`The "${label}" picker has no option "${optionLabel}"`);
 
@@ -20,16 +14,35 @@ export async function selectOption(label, optionLabel) {
     return;
   }
   fireEvent(picker, 'change', { nativeEvent: { newValue: itemIndex, newIndex: itemIndex } });
-  pressDone();
+  await pressButton('Done');
+}
+
+/** The mock of the native module that shows Android's time dialog. */
+export function getAndroidTimeDialog() {
+  return jest.requireMock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker')
+    .default;
+}
+
+/** Opens Android's time dialog, which answers with `getResult(options)`. */
+export async function answerTimeDialog(label, getResult) {
+  getAndroidTimeDialog().open.mockImplementationOnce(async (options) => getResult(options));
+  const fieldButton = await screen.findByRole('button', { name: label });
+  await fireEventAsync.press(fieldButton);
 }
 
 export async function selectTime(label, minuteOfDay) {
-  await openField(label);
-  const [picker] = screen.UNSAFE_getAllByProps({ testID: `${label} picker` });
-  const date = new Date(picker.props.value);
-  date.setUTCHours(0, minuteOfDay);
-  fireEvent(picker, 'change', { type: 'set' }, date);
-  if (Platform.OS === 'ios') pressDone();
+  if (Platform.OS === 'android') {
+    await answerTimeDialog(label, ({ value }) => ({
+      action: 'timeSetAction',
+      timestamp: new Date(value).setUTCHours(0, minuteOfDay),
+    }));
+    return;
+  }
+  await pressButton(label);
+  const picker = screen.getByTestId(`${label} picker`);
+  const timestamp = new Date(picker.props.date).setUTCHours(0, minuteOfDay);
+  fireEvent(picker, 'change', { nativeEvent: { timestamp } });
+  await pressButton('Done');
 }
 
 function pressCalendarDay(date) {
@@ -45,12 +58,12 @@ function pressCalendarDay(date) {
 }
 
 export async function selectDate(label, date) {
-  await openField(label);
+  await pressButton(label);
   pressCalendarDay(date);
 }
 
 export async function selectDateRange(label, startDate, endDate) {
   await selectDate(label, startDate);
   pressCalendarDay(endDate);
-  pressDone();
+  await pressButton('Done');
 }

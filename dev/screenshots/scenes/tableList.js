@@ -1,0 +1,36 @@
+function getPath({ conventionPath }) {
+  return `${conventionPath}/tables`;
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export default [
+  { name: 'by-room', path: getPath },
+  { name: 'by-room-tall', path: getPath, height: 1900 },
+  {
+    name: 'by-time',
+    path: getPath,
+    steps: (page) => page.getByRole('radio', { name: 'By time' }).click(),
+  },
+  { name: 'long-text', path: getPath, data: 'longText' },
+  { name: 'loading', path: getPath, loading: ['tables'] },
+  { name: 'error', path: getPath, failing: ['tables'] },
+  { name: 'offline', path: getPath, isOffline: true },
+  { name: 'not-downloaded', path: getPath, loading: ['tables'], isOffline: true },
+  { name: 'empty', path: getPath, data: 'empty' },
+  {
+    name: 'no-results',
+    path: getPath,
+    steps: (page) => page.getByPlaceholder('Search games').fill('Monopoly'),
+  },
+  {
+    name: 'filter-sheet',
+    path: getPath,
+    steps: async (page) => {
+      await pressButton(page, 'Filters');
+      await pressButton(page, '1+');
+    },
+  },
+];

@@ -1,0 +1,47 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { ActionSheet } from '../../components/ui/ActionSheet';
+import { BottomSheet } from '../../components/ui/BottomSheet';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+
+function pressAndroidBack() {
+  fireEvent(screen.getByTestId('modal'), 'requestClose');
+}
+
+test('the Android back button closes a sheet', () => {
+  const onClose = jest.fn();
+  render(<BottomSheet visible title="Filter tables" onClose={onClose} />);
+
+  pressAndroidBack();
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a pending confirmation can be neither repeated nor closed', () => {
+  const handler = jest.fn();
+  render(
+    <ConfirmSheet visible pending confirmLabel="Leave" onConfirm={handler} onClose={handler} />,
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Leave' }));
+  pressAndroidBack();
+
+  expect(handler).not.toHaveBeenCalled();
+});
+
+test('an action runs once, after its sheet has closed', () => {
+  const sheetCountsAtPress = [];
+  function Menu() {
+    const [isOpen, setIsOpen] = useState(true);
+    const action = {
+      label: 'Report',
+      onPress: () => sheetCountsAtPress.push(screen.queryAllByTestId('modal').length),
+    };
+    return <ActionSheet visible={isOpen} actions={[action]} onClose={() => setIsOpen(false)} />;
+  }
+  render(<Menu />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Report' }));
+
+  expect(sheetCountsAtPress).toEqual([0]);
+});
