@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { DeletionWatcher } from '../components/settings/DeletionWatcher';
 import { StartupScreen } from '../components/shell/StartupScreen';
 import { useStackOptions } from '../components/shell/useStackOptions';
 import { FONT_SOURCES } from '../constants/fonts';
@@ -30,6 +31,7 @@ export default function RootLayout() {
   return (
     <>
       <StatusBar style="light" />
+      {isSignedIn && <DeletionWatcher />}
       {isSignedIn && profile.status !== 'ready' ? (
         <StartupScreen profile={profile} />
       ) : (

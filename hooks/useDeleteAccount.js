@@ -1,8 +1,7 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useCallFunction } from './useCallable';
 import { useSignOut } from './useSignOut';
 
-const MUTATION_KEY = ['deleteAccount'];
 const DELETION_TIMEOUT_MS = 120_000;
 
 /** Returns the mutation for `{ eraseMessages, successors }`. Each successor is a membership. */
@@ -11,7 +10,6 @@ export function useDeleteAccount() {
   const { mutateAsync: signOut } = useSignOut();
 
   return useMutation({
-    mutationKey: MUTATION_KEY,
     mutationFn: async ({ eraseMessages, successors }) => {
       for (const { conventionId, userId } of successors) {
         await callFunction('setMemberRole', { conventionId, userId, role: 'organizer' });
@@ -20,8 +18,4 @@ export function useDeleteAccount() {
       await signOut();
     },
   });
-}
-
-export function useIsDeletingAccount() {
-  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 }

@@ -22,7 +22,7 @@ export function BlockedUsersScreen() {
         <EmptyState
           icon="shield-checkmark-outline"
           title="You haven’t blocked anyone"
-          message="To block someone, press and hold one of their messages."
+          message="To block someone, tap one of their messages in the chat."
         />
       ) : (
         <FlatList

@@ -1,6 +1,7 @@
 import { updateSettings } from '../../firebase/profileWrites';
 import { useProfileMutation } from '../../hooks/useProfileMutation';
 import { usePushPermission } from '../../hooks/usePushPermission';
+import { PermissionNotice } from '../notifications/PermissionNotice';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { SwitchField } from '../ui/SwitchField';
@@ -20,33 +21,17 @@ const TOGGLES = [
 ];
 
 export function NotificationSettings({ profile }) {
-  const permission = usePushPermission();
+  const { requestPermission } = usePushPermission();
   const { mutate: saveSettings, errorMessage } = useProfileMutation(updateSettings);
 
   function handleToggle(field, isEnabled) {
     saveSettings({ [field]: isEnabled });
-    if (isEnabled) permission.requestPermission();
+    if (isEnabled) requestPermission();
   }
 
   return (
     <>
-      {permission.status === 'denied' && (
-        <Notice
-          tone="warning"
-          icon="notifications-off"
-          title="Notifications are off in system settings"
-          message="Your inbox and schedule still update."
-          action={{ label: 'Open system settings', onPress: permission.openSystemSettings }}
-        />
-      )}
-      {permission.status === 'undetermined' && (
-        <Notice
-          tone="info"
-          icon="notifications"
-          message="Tablecall needs your permission to notify you on this phone."
-          action={{ label: 'Allow notifications', onPress: permission.requestPermission }}
-        />
-      )}
+      <PermissionNotice />
       <Card padded={false}>
         {TOGGLES.map(({ field, label, hint }, index) => (
           <SwitchField

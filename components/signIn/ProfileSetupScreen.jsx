@@ -1,6 +1,5 @@
-import { useIsDeletingAccount } from '../../hooks/useDeleteAccount';
 import { useProfileForm } from '../../hooks/useProfileForm';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useIsSigningOut, useSignOut } from '../../hooks/useSignOut';
 import { ProfileFields } from '../settings/ProfileFields';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -11,14 +10,14 @@ import { Wordmark } from '../ui/Wordmark';
 
 export function ProfileSetupScreen() {
   const { control, submitForm, isPending, errorMessage } = useProfileForm();
-  const signOutMutation = useSignOut();
-  const isDeletingAccount = useIsDeletingAccount();
+  const { mutate: signOut } = useSignOut();
+  const isSigningOut = useIsSigningOut();
 
-  // A deletion removes the profile, which opens this route, shortly before it signs the user out.
-  if (isDeletingAccount) {
+  // An account deletion also opens this route, between the profile's removal and the sign-out.
+  if (isSigningOut) {
     return (
       <Screen title={<Wordmark />} leading="none">
-        <EmptyState icon="trash-outline" title="Deleting your account…" />
+        <EmptyState icon="log-out-outline" title="Signing out…" />
       </Screen>
     );
   }
@@ -36,12 +35,7 @@ export function ProfileSetupScreen() {
       }
     >
       <ProfileFields control={control} />
-      <Button
-        label="Use another account"
-        variant="text"
-        pending={signOutMutation.isPending}
-        onPress={() => signOutMutation.mutate()}
-      />
+      <Button label="Use another account" variant="text" onPress={() => signOut()} />
     </FormScreen>
   );
 }
