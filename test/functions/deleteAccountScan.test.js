@@ -1,0 +1,107 @@
+import uniq from 'lodash/uniq.js';
+import {
+  createIsolatedBackEnd,
+  createMessages,
+  createPost,
+  findDocumentPaths,
+} from '../support/accountDeletion.js';
+
+const backEnd = createIsolatedBackEnd();
+const { createConvention, createMember, createTable } = backEnd;
+
+async function addTableActivity(convention, user, friend) {
+  await createTable(convention, { host: user, hostPlays: true, players: [friend] });
+  const finishedTable = await createTable(convention, { host: user, players: [friend] });
+  await backEnd.setTableFields(finishedTable.id, { status: 'finished' });
+
+  const joinTable = () => createTable(convention, { host: friend, players: [user] });
+  await joinTable();
+  await friend.callFunction('cancelTable', { tableId: (await joinTable()).id });
+  const { id: tableId } = await joinTable();
+  await friend.callFunction('removePlayer', {
+    tableId,
+    signupId: (await backEnd.getSignup(tableId, user.userId)).id,
+  });
+}
+
+async function addChatActivity(convention, user, friend) {
+  const conventionId = convention.id;
+  await createPost(backEnd, convention, user);
+  const postId = await createPost(backEnd, convention, friend);
+  const [messageId] = await createMessages(backEnd, convention, user, { threadId: postId });
+  const data = await backEnd.firestore.doc(`messages/${messageId}`).get();
+  await backEnd.functions.notifyThread.run({ data, params: { messageId } });
+
+  await user.callFunction('createAnnouncement', {
+    conventionId,
+    messageId: backEnd.createId(),
+    text: 'Welcome',
+  });
+  await user.callFunction('createReport', {
+    conventionId,
+    targetKind: 'post',
+    targetId: postId,
+    category: 'spam',
+  });
+  await friend.callFunction('createReport', {
+    conventionId,
+    targetKind: 'message',
+    targetId: messageId,
+    category: 'spam',
+  });
+  await backEnd.setFields(`users/${friend.userId}`, { blockedUserIds: [user.userId] });
+}
+
+async function addFormerMemberships(user) {
+  const [leftConvention, removedConvention] = await Promise.all([
+    createConvention(),
+    createConvention(),
+  ]);
+  await user.callFunction('joinConvention', { joinCode: leftConvention.joinCode });
+  await user.callFunction('leaveConvention', { conventionId: leftConvention.id });
+  await user.callFunction('joinConvention', { joinCode: removedConvention.joinCode });
+  await removedConvention.organizer.callFunction('removeMember', {
+    conventionId: removedConvention.id,
+    userId: user.userId,
+  });
+}
+
+test('leaves the uid, name and contact note in no document except a marker that expires', async () => {
+  const profile = { displayName: 'Quillon Vex', contactNote: 'Wears a teal hat' };
+  const user = await backEnd.createUser(profile);
+  const convention = await createConvention({ organizer: user });
+  const friend = await createMember(convention);
+  await addTableActivity(convention, user, friend);
+  await addChatActivity(convention, user, friend);
+  await addFormerMemberships(user);
+  await user.callFunction('registerDevice', {
+    token: backEnd.createId(),
+    platform: 'ios',
+    uses24HourClock: true,
+  });
+  const personalTexts = [user.userId, user.email, profile.displayName, profile.contactNote];
+  const pathsBefore = await findDocumentPaths(backEnd, personalTexts);
+
+  await user.callFunction('deleteAccount');
+
+  expect(uniq(pathsBefore.map((path) => path.split('/')[0]))).toEqual(
+    expect.arrayContaining([
+      'broadcasts',
+      'conventions',
+      'deviceTokens',
+      'lfgPosts',
+      'memberships',
+      'messages',
+      'notifications',
+      'rateLimits',
+      'reports',
+      'signups',
+      'tables',
+      'threadParticipants',
+      'users',
+    ]),
+  );
+  const markerPath = `deletedUsers/${user.userId}`;
+  expect(await findDocumentPaths(backEnd, personalTexts)).toEqual([markerPath]);
+  expect((await backEnd.getRecord(markerPath)).expiresAt).toBeGreaterThan(Date.now());
+});
