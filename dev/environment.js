@@ -3,10 +3,13 @@ export const PROJECT_ID = 'demo-tablecall';
 export const REGION = 'us-central1';
 export const LOOPBACK_HOST = '127.0.0.1';
 
+export const EXPO_PORT = 8081;
+
 export const PORTS = {
   auth: 9099,
   firestore: 8080,
   functions: 5001,
+  hub: 4400,
   bgg: 9201,
   identity: 9202,
   push: 9203,

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import { CommandError } from '../cli/CommandError.js';
 import { findExecutable } from '../cli/prerequisites.js';
 import { startProcess } from '../cli/processes.js';
-import { ADMIN_SDK_VARIABLES, PORTS, PROJECT_ID } from '../environment.js';
+import { ADMIN_SDK_VARIABLES, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../environment.js';
 import { ROOT_DIRECTORY } from '../paths.js';
 
 // The CLI refuses sources outside its configuration file's directory.
@@ -21,6 +21,7 @@ function createConfig(host) {
       auth: { host, port: PORTS.auth },
       firestore: { host, port: PORTS.firestore },
       functions: { host, port: PORTS.functions },
+      hub: { host: LOOPBACK_HOST, port: PORTS.hub },
       ui: { enabled: false },
       // The function tests use a second project id, in which no trigger fires.
       singleProjectMode: false,
@@ -32,7 +33,7 @@ function waitUntilReady({ child, exitCode }, onLogLine) {
   return new Promise((resolve, reject) => {
     let startupLines = [];
     function rejectStartup(reason) {
-      if (!onLogLine) console.error(startupLines.join('\n'));
+      console.error(startupLines.join('\n'));
       reject(new CommandError(`${reason}; the emulators' log is above.`));
       startupLines = null;
     }

@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
+import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
+import { ROOT_DIRECTORY } from '../paths.js';
 
 const STOP_TIMEOUT_MS = 15_000;
 
@@ -30,4 +32,10 @@ export function startProcess(addCleanup, executable, args, options) {
     if (options.detached) sendSignal(-child.pid, 'SIGKILL');
   });
   return { child, exitCode };
+}
+
+/** Like `startProcess`, for the executable of an installed package. */
+export function startPackageBinary(addCleanup, name, args, options) {
+  const executable = path.join(ROOT_DIRECTORY, 'node_modules', '.bin', name);
+  return startProcess(addCleanup, executable, args, { cwd: ROOT_DIRECTORY, ...options });
 }

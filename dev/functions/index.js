@@ -2,4 +2,4 @@
 const { createFunctions } = require('../../functions/createFunctions.js');
 const { createDevDependencies } = require('../backEnd/dependencies.js');
 
-module.exports = createFunctions(createDevDependencies());
+module.exports = createFunctions(createDevDependencies(process.env.TABLECALL_PUBLIC_HOST));

@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '../App';
+import { DevRoot } from './phone/DevRoot';
+import { BACK_END_HOST, createDevServices } from './phone/devServices';
+import { signInAsUser } from './phone/signInAsUser';
+import { getPushGatewayUrl } from './standIns/pushConfig';
+
+function startDevApp() {
+  const services = createDevServices({
+    gatewayUrl: getPushGatewayUrl(BACK_END_HOST),
+    permissionStatus: 'granted',
+  });
+  registerRootComponent(() => <DevRoot services={services} />);
+}
+
+async function startScreenshotApp({ userId, pushOptions }) {
+  const services = createDevServices(pushOptions);
+  // A scene's steps reach the fake PushService through this.
+  globalThis.services = services;
+  if (userId) await signInAsUser(services.auth, userId);
+  registerRootComponent(() => <App services={services} />);
+}
+
+// `npm run screenshots` defines `screenshotScene` before the bundle loads.
+if (globalThis.screenshotScene) startScreenshotApp(globalThis.screenshotScene);
+else startDevApp();

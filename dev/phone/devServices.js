@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { Platform } from 'react-native';
+import { initializeFirebase } from '../../firebase/initializeFirebase';
+import { createSystemClock } from '../../services/clock';
+import { PORTS, PROJECT_ID, REGION } from '../environment';
+import { createFakePushService } from '../standIns/pushDevice';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The back end runs on the computer that served the bundle. */
+export const BACK_END_HOST = isBrowser
+  ? window.location.hostname
+  : Constants.expoConfig.hostUri.split(':')[0];
+
+/** `pushOptions` are the options of createFakePushService. */
+export function createDevServices(pushOptions) {
+  const { auth, firestore, functions } = initializeFirebase({
+    options: { projectId: PROJECT_ID, apiKey: 'demo-api-key' },
+    region: REGION,
+    persistence: isBrowser ? browserLocalPersistence : undefined,
+  });
+  connectAuthEmulator(auth, `http://${BACK_END_HOST}:${PORTS.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, BACK_END_HOST, PORTS.firestore);
+  connectFunctionsEmulator(functions, BACK_END_HOST, PORTS.functions);
+  return {
+    auth,
+    firestore,
+    functions,
+    storage: AsyncStorage,
+    clock: createSystemClock(),
+    config: { operatorEmail: 'help@tablecall.example', bggLogoUrl: null },
+    pushService: createFakePushService(pushOptions),
+  };
+}

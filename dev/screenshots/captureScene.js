@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import omit from 'lodash/omit.js';
+import { createDemoRecords } from '../seed/demoRecords.js';
+import { createSeedContext } from '../seed/seedContext.js';
+import { deleteRecords, writeRecords } from '../seed/writeRecords.js';
+import { TEST_LOGINS } from '../testLogins.js';
+import { DATA_VARIANTS } from './dataVariants.js';
+import { injectNetworkFaults } from './networkFaults.js';
+import { createIdleWaiter } from './waitForIdle.js';
+
+export const PHONES_BY_WIDTH = {
+  390: { height: 844, insets: { top: 47, bottom: 34 } },
+  320: { height: 568, insets: { top: 20, bottom: 0 } },
+};
+
+const ACTION_TIMEOUT_MS = 10_000;
+const LOAD_QUIET_MS = 900;
+const LAYOUT_QUIET_MS = 300;
+
+async function applyVariant(page, devTools, scene, { width, scheme }) {
+  const { height, insets } = PHONES_BY_WIDTH[width];
+  await page.setViewportSize({ width, height: scene.height ?? height });
+  await page.emulateMedia({ colorScheme: scheme });
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+async function openPage(browserContext, scene, ids, reportProblem) {
+  const page = await browserContext.newPage();
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('pageerror', (error) => reportProblem(error.stack || error.message));
+  page.on('console', (message) => {
+    // React logs a render error that an error boundary caught as an Error object.
+    if (message.type() === 'error' && /^\w*Error\b/.test(message.text())) {
+      reportProblem(message.text());
+    }
+  });
+  await injectNetworkFaults(page, scene);
+  const userId = scene.login && ids.getUserId(TEST_LOGINS[scene.login]?.person ?? scene.login);
+  await page.addInitScript((screenshotScene) => Object.assign(globalThis, { screenshotScene }), {
+    userId,
+    pushOptions: scene.pushOptions,
+  });
+  return page;
+}
+
+async function capturePage(page, scene, sceneContext, { variants, outputDirectory }) {
+  const devTools = await page.context().newCDPSession(page);
+  const waitForIdle = createIdleWaiter(page, scene.loading);
+  await applyVariant(page, devTools, scene, variants[0]);
+  await page.goto(typeof scene.path === 'function' ? scene.path(sceneContext) : scene.path);
+  await waitForIdle(LOAD_QUIET_MS);
+  if (scene.isOffline) {
+    await page.context().setOffline(true);
+    await waitForIdle(LOAD_QUIET_MS);
+  }
+  if (scene.steps) {
+    await scene.steps(page, sceneContext);
+    await page.mouse.move(0, 0);
+    await waitForIdle(LOAD_QUIET_MS);
+  }
+  for (const variant of variants) {
+    await applyVariant(page, devTools, scene, variant);
+    await waitForIdle(LAYOUT_QUIET_MS);
+    const fileName = `${scene.name}.${variant.scheme}.${variant.width}.png`;
+    await page.screenshot({ path: path.join(outputDirectory, scene.feature, fileName) });
+  }
+}
+
+/** Captures each variant of `scene` on a seed of its own, and returns the problems that it met. */
+export async function captureScene(scene, options) {
+  const { browser, firestore, origin, timezone, scale, outputDirectory } = options;
+  const seedContext = createSeedContext({ namespace: randomUUID(), now: Date.now(), timezone });
+  const { ids } = seedContext;
+  const records = DATA_VARIANTS[scene.data](createDemoRecords(seedContext));
+  const conventionPath = `/conventions/${ids.conventionId}`;
+  const sceneContext = { ...seedContext, ...ids, conventionPath, records, firestore };
+  const problems = new Set();
+
+  const browserContext = await browser.newContext({
+    baseURL: origin,
+    deviceScaleFactor: scale,
+    locale: 'en-GB',
+    timezoneId: timezone,
+    reducedMotion: 'reduce',
+  });
+  const page = await openPage(browserContext, scene, ids, (problem) => problems.add(problem));
+  try {
+    await scene.editRecords?.(records, sceneContext);
+    await writeRecords(firestore, records);
+    await capturePage(page, scene, sceneContext, options);
+  } catch (error) {
+    problems.add(error.message);
+    const fileName = `${scene.name}.failed.png`;
+    await page.screenshot({ path: path.join(outputDirectory, scene.feature, fileName) });
+  } finally {
+    await browserContext.close();
+    // Scenes that run at the same time share the games.
+    await deleteRecords(firestore, omit(records, 'games'));
+  }
+  return [...problems];
+}

@@ -1,0 +1,63 @@
+import { LOOPBACK_HOST, PORTS } from '../environment.js';
+
+const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+// No listener has this id, so a request to remove it has no effect.
+const UNUSED_TARGET_ID = 999_998;
+// The rules have no match for this collection, so the server refuses a listener on it.
+const CLOSED_COLLECTION = 'closed';
+
+function getTargetCollection({ query, documents }) {
+  return query?.structuredQuery.from[0].collectionId ?? documents.documents[0].split('/').at(-2);
+}
+
+function rewriteListenMessage(message, { loading, failing }) {
+  if (!message.addTarget) return message;
+  const { database, addTarget } = message;
+  const collectionName = getTargetCollection(addTarget);
+  if (loading.includes(collectionName)) return { database, removeTarget: UNUSED_TARGET_ID };
+  if (!failing.includes(collectionName)) return message;
+  const documents = { documents: [`${database}/documents/${CLOSED_COLLECTION}/document`] };
+  return { database, addTarget: { targetId: addTarget.targetId, documents } };
+}
+
+// Firestore's WebChannel sends each message as JSON in a form field named "req<N>___data__".
+function handleListenRequest(route, faults) {
+  const fields = new URLSearchParams(route.request().postData() ?? '');
+  if (fields.size === 0) return route.continue();
+  for (const [name, value] of [...fields].filter(([name]) => name.endsWith('___data__'))) {
+    fields.set(name, JSON.stringify(rewriteListenMessage(JSON.parse(value), faults)));
+  }
+  return route.continue({ postData: fields.toString() });
+}
+
+async function handleCallableRequest(route, { loading, failing, results, refusals }) {
+  const name = getCallableName(route.request());
+  function sendJson(status, json) {
+    return route.fulfill({ status, json, headers: CORS_HEADERS });
+  }
+  if (loading.includes(name)) return;
+  if (failing.includes(name)) {
+    await sendJson(500, { error: { status: 'INTERNAL', message: 'INTERNAL' } });
+  } else if (name in refusals) {
+    const details = refusals[name];
+    await sendJson(400, { error: { status: 'FAILED_PRECONDITION', message: name, details } });
+  } else if (name in results) {
+    await sendJson(200, { result: results[name] });
+  } else {
+    await route.continue();
+  }
+}
+
+/** Returns the name of the function that `request` calls, or null for any other request. */
+export function getCallableName(request) {
+  const { port, pathname } = new URL(request.url());
+  return Number(port) === PORTS.functions ? pathname.split('/').at(-1) : null;
+}
+
+/** Applies a scene's `loading`, `failing`, `results` and `refusals` to the requests of `page`. */
+export async function injectNetworkFaults(page, faults) {
+  await page.route(`http://${LOOPBACK_HOST}:${PORTS.functions}/**`, (route) =>
+    handleCallableRequest(route, faults),
+  );
+  await page.route(/\/Listen\/channel/, (route) => handleListenRequest(route, faults));
+}

@@ -1,0 +1,10 @@
+export default [
+  { name: 'unknown-link', path: '/no/such/screen' },
+  { name: 'startup-loading', path: '/', loading: ['users'] },
+  { name: 'startup-error', path: '/', failing: ['users'] },
+  {
+    name: 'not-member',
+    login: 'noConventions',
+    path: ({ conventionPath }) => `${conventionPath}/tables`,
+  },
+];
