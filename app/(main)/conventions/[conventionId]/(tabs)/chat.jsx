@@ -1,5 +1,6 @@
 import { Conversation } from '../../../../../components/chat/Conversation';
 import { PinnedAnnouncement } from '../../../../../components/chat/PinnedAnnouncement';
+import { RefusedReplyNotice } from '../../../../../components/chat/RefusedReplyNotice';
 import { ConventionTabScreen } from '../../../../../components/conventions/ConventionTabScreen';
 import { useConvention } from '../../../../../context/ConventionContext';
 import { useTheme } from '../../../../../hooks/useTheme';
@@ -14,7 +15,12 @@ export default function ChatScreen() {
     >
       <Conversation
         threadId={null}
-        header={<PinnedAnnouncement style={tw`mx-3 mt-3`} />}
+        header={
+          <>
+            <PinnedAnnouncement style={tw`mx-3 mt-3`} />
+            <RefusedReplyNotice style={tw`mx-3 mt-3`} />
+          </>
+        }
         placeholder="Message everyone"
         emptyMessage="Say hello, ask the way, or find someone to play with."
       />
