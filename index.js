@@ -4,6 +4,7 @@ import { App } from './App';
 import { initializeFirebase } from './firebase/initializeFirebase';
 import { createSystemClock } from './services/clock';
 import { readEnvironment } from './services/environment';
+import { pickTextFile } from './services/filePicker';
 import { createPushService } from './services/pushService';
 import { registerReminderTask } from './services/reminderTask';
 
@@ -14,6 +15,7 @@ const services = {
   storage: AsyncStorage,
   clock: createSystemClock(),
   config,
+  pickTextFile,
   pushService: createPushService({ storage: AsyncStorage }),
 };
 

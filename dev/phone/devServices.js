@@ -6,7 +6,9 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { initializeFirebase } from '../../firebase/initializeFirebase';
 import { createSystemClock } from '../../services/clock';
+import { pickTextFile } from '../../services/filePicker';
 import { PORTS, PROJECT_ID, REGION } from '../environment';
+import { pickBrowserTextFile } from '../standIns/browserFilePicker';
 import { createFakePushService } from '../standIns/pushDevice';
 
 const isBrowser = Platform.OS === 'web';
@@ -33,6 +35,7 @@ export function createDevServices(pushOptions) {
     storage: AsyncStorage,
     clock: createSystemClock(),
     config: { operatorEmail: 'help@tablecall.example', bggLogoUrl: null },
+    pickTextFile: isBrowser ? pickBrowserTextFile : pickTextFile,
     pushService: createFakePushService(pushOptions),
   };
 }

@@ -1,0 +1,71 @@
+import { getErrorMessage } from '../../constants/refusals';
+import { useConvention } from '../../context/ConventionContext';
+import { LIMITS } from '../../domain/limits';
+import { formatCount } from '../../domain/text';
+import { useConnection } from '../../hooks/useConnection';
+import { useTables } from '../../hooks/useTables';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { ImportRowList } from './ImportRowList';
+import { ImportSummary } from './ImportSummary';
+import { ProgressBar } from './ProgressBar';
+
+function getLimitMessage({ createdRows, newRoomNames }, tableCount, roomCount) {
+  if (tableCount + createdRows.length > LIMITS.tableCount) {
+    return `A convention can have up to ${formatCount(LIMITS.tableCount, 'table')}.`;
+  }
+  if (roomCount + newRoomNames.length > LIMITS.roomCount) {
+    return `A convention can have up to ${formatCount(LIMITS.roomCount, 'room')}.`;
+  }
+  return undefined;
+}
+
+export function ImportPreviewScreen({ preview, importing, progress, onCancel }) {
+  const { rooms } = useConvention();
+  const { tablesById } = useTables();
+  const { isOffline } = useConnection();
+  const rowCount = preview.createdRows.length + preview.updatedRows.length;
+
+  function getDisabledReason() {
+    if (importing.isPending) return undefined;
+    if (rowCount === 0) return 'This file has nothing new to import.';
+    if (isOffline) return 'Connect to import.';
+    // After an interruption the counts already include part of the file.
+    return importing.isIdle ? getLimitMessage(preview, tablesById.size, rooms.length) : undefined;
+  }
+
+  return (
+    <Screen
+      title="Preview"
+      subtitle={preview.fileName}
+      leading={importing.isPending ? 'none' : 'close'}
+      onBack={onCancel}
+      footer={
+        <>
+          {importing.isError && (
+            <Notice title="The import didn’t finish" message={getErrorMessage(importing.error)} />
+          )}
+          <ProgressBar label="Importing" progress={progress} />
+          <Button
+            label={
+              importing.isError ? 'Continue the import' : `Import ${formatCount(rowCount, 'table')}`
+            }
+            pending={importing.isPending}
+            disabledReason={getDisabledReason()}
+            onPress={() => importing.mutate(preview)}
+          />
+        </>
+      }
+    >
+      <ImportRowList
+        header={<ImportSummary preview={preview} />}
+        sections={[
+          { title: 'Left out', rows: preview.rejectedRows },
+          { title: 'Changed tables', rows: preview.updatedRows },
+          { title: 'New tables', rows: preview.createdRows },
+        ]}
+      />
+    </Screen>
+  );
+}

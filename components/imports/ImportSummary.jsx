@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { formatCount } from '../../domain/text';
+import { useNow } from '../../hooks/useNow';
+import { AppText } from '../ui/AppText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+
+const NAMED_ROOM_COUNT = 3;
+
+export function ImportSummary({ preview }) {
+  const now = useNow();
+  const [areRoomsVisible, setAreRoomsVisible] = useState(false);
+  const { createdRows, updatedRows, unchangedCount, rejectedRows, newRoomNames } = preview;
+  const startedCount = createdRows.filter((row) => row.startAt <= now).length;
+  const lines = [
+    { icon: 'add-circle-outline', title: formatCount(createdRows.length, 'new table') },
+    updatedRows.length > 0 && {
+      icon: 'sync-outline',
+      title: formatCount(updatedRows.length, 'changed table'),
+      subtitle: 'Their players are told about a new time, room or game.',
+    },
+    unchangedCount > 0 && {
+      icon: 'checkmark-circle-outline',
+      title: `${formatCount(unchangedCount, 'table')} already imported`,
+    },
+    newRoomNames.length > 0 && {
+      icon: 'location-outline',
+      title: formatCount(newRoomNames.length, 'new room'),
+      subtitle: newRoomNames.slice(0, NAMED_ROOM_COUNT).join(', '),
+      trailing: newRoomNames.length > NAMED_ROOM_COUNT && (
+        <Button compact label="See all" variant="text" onPress={() => setAreRoomsVisible(true)} />
+      ),
+    },
+    rejectedRows.length > 0 && {
+      icon: 'alert-circle-outline',
+      title: `${formatCount(rejectedRows.length, 'row')} left out`,
+      subtitle: 'Fix them and import the file again. Nothing is added twice.',
+    },
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Card padded={false}>
+        {lines.map((line, index) => (
+          <ListRow key={line.icon} divider={index > 0} {...line} />
+        ))}
+      </Card>
+      {startedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`Nobody can sign up for ${formatCount(startedCount, 'table')} whose start has passed.`}
+        />
+      )}
+      {preview.ignoredHeadings.length > 0 && (
+        <Notice
+          tone="neutral"
+          title="Columns not used"
+          message={preview.ignoredHeadings.join(', ')}
+        />
+      )}
+      <BottomSheet
+        visible={areRoomsVisible}
+        title="New rooms"
+        onClose={() => setAreRoomsVisible(false)}
+      >
+        {newRoomNames.map((name) => (
+          <AppText key={name}>{name}</AppText>
+        ))}
+      </BottomSheet>
+    </>
+  );
+}

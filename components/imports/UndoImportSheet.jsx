@@ -1,0 +1,37 @@
+import { useConvention } from '../../context/ConventionContext';
+import { canWithdrawTable } from '../../domain/programme/withdrawal';
+import { formatCount } from '../../domain/text';
+import { useCallable } from '../../hooks/useCallable';
+import { BULK_CALL_OPTIONS } from '../../services/programmeImport';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+/** `tables` are the remaining tables of `selectedImport`, which is null while the sheet is closed. */
+export function UndoImportSheet({ selectedImport, tables, onUndone, onClose }) {
+  const { convention } = useConvention();
+  const undoImport = useCallable('undoImport', BULK_CALL_OPTIONS);
+  const unusedCount = tables.filter(canWithdrawTable).length;
+
+  function handleConfirm() {
+    const data = { conventionId: convention.id, importId: selectedImport.importId };
+    undoImport.mutate(data, { onSuccess: onUndone });
+  }
+
+  return (
+    <ConfirmSheet
+      destructive
+      visible={selectedImport !== null}
+      title="Undo this import?"
+      subtitle={selectedImport?.fileName}
+      message="Its tables that nobody has joined are withdrawn. Tables with players or a host stay, and so do the rooms."
+      confirmLabel={`Withdraw ${formatCount(unusedCount, 'table')}`}
+      disabledReason={
+        unusedCount === 0 && !undoImport.isPending ? 'People have joined every table.' : undefined
+      }
+      pending={undoImport.isPending}
+      error={undoImport.errorMessage}
+      onConfirm={handleConfirm}
+      onClose={onClose}
+      onClosed={undoImport.reset}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../support/buttons';
+import { backEnd, openApp } from '../support/phone';
+
+async function chooseFile(convention, lines, byteCount = 100) {
+  const file = { name: 'programme.csv', byteCount, readText: async () => lines.join('\n') };
+  await openApp({
+    user: convention.organizer,
+    path: `/conventions/${convention.id}/admin/import`,
+    services: { pickTextFile: async () => file },
+  });
+  await pressButton('Choose a CSV file');
+}
+
+function listProgrammeLines({ startDate }) {
+  return [
+    'Game;Room;Date;Start;Duration;Seats',
+    `Catan;Room A;${startDate};2:30 PM;90;4`,
+    `Azul;Attic;${startDate};16:00;45;4`,
+    `Werewolf;Attic;${startDate};20:00;60;30`,
+  ];
+}
+
+test('previews the new tables, the new room and each rejected row', async () => {
+  const convention = await backEnd.createConvention();
+
+  await chooseFile(convention, listProgrammeLines(convention));
+
+  expect(await screen.findByText('2 new tables')).toBeOnTheScreen();
+  expect(screen.getByText('1 new room')).toBeOnTheScreen();
+  expect(await screen.findByText('Line 4')).toBeOnTheScreen();
+  expect(screen.getByText('It has 30 seats. A table can have 1 to 20.')).toBeOnTheScreen();
+});
+
+test('undoes an import from the list of earlier imports', async () => {
+  const convention = await backEnd.createConvention();
+  await chooseFile(convention, listProgrammeLines(convention));
+  await pressButton('Import 2 tables');
+  await screen.findByText('2 tables added.');
+  await pressButton('Done');
+
+  await pressButton('Undo import');
+  await pressButton('Withdraw 2 tables');
+
+  expect(await screen.findByText('2 tables withdrawn.')).toBeOnTheScreen();
+});
+
+test('refuses a file over 5 MB', async () => {
+  const convention = await backEnd.createConvention();
+
+  await chooseFile(convention, [], 6_000_000);
+
+  expect(await screen.findByText(/larger than 5 MB/)).toBeOnTheScreen();
+});
