@@ -1,0 +1,81 @@
+import { createConnection } from '../../services/connection.js';
+
+const WIFI = { type: 'wifi', isConnected: true, isInternetReachable: true };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function startConnection() {
+  let setReachable;
+  const reconnect = jest.fn();
+  const connection = createConnection({
+    cache: { readValue: () => undefined, writeValue: () => {} },
+    getNow: Date.now,
+    subscribeToReachability(onChange) {
+      setReachable = onChange;
+      return () => {};
+    },
+    reconnect,
+  });
+  connection.startMonitoring();
+  connection.handleNetworkState(WIFI);
+  return { connection, getState: connection.store.getState, setReachable, reconnect };
+}
+
+test('is offline on Wi-Fi from which no reply arrives', () => {
+  const { getState } = startConnection();
+
+  jest.advanceTimersByTime(8000);
+
+  expect(getState().isOffline).toBe(true);
+});
+
+test('is offline at once in airplane mode', () => {
+  const { connection, getState, setReachable } = startConnection();
+  setReachable(true);
+
+  connection.handleNetworkState({ type: 'none', isConnected: false });
+
+  expect(getState().isOffline).toBe(true);
+});
+
+test('stays online through an interruption of one second', () => {
+  const { getState, setReachable } = startConnection();
+  setReachable(false);
+  jest.advanceTimersByTime(1000);
+
+  setReachable(true);
+  jest.advanceTimersByTime(60_000);
+
+  expect(getState().isOffline).toBe(false);
+});
+
+test('dates the data to the moment when the connection was lost', () => {
+  const { getState, setReachable } = startConnection();
+  setReachable(true);
+  jest.advanceTimersByTime(600_000);
+  const lostAt = Date.now();
+
+  setReachable(false);
+  jest.advanceTimersByTime(600_000);
+
+  expect(getState()).toEqual({ isOffline: true, lastUpdatedAt: lostAt });
+});
+
+test('tests the connection when the system finds that Wi-Fi reaches nothing', () => {
+  const { connection, setReachable, reconnect } = startConnection();
+  setReachable(true);
+
+  connection.handleNetworkState({ ...WIFI, isInternetReachable: false });
+
+  expect(reconnect).toHaveBeenCalledTimes(1);
+});
+
+test('keeps reconnecting while offline', () => {
+  const { setReachable, reconnect } = startConnection();
+
+  setReachable(false);
+  jest.advanceTimersByTime(62_000);
+
+  expect(reconnect).toHaveBeenCalledTimes(3);
+});
