@@ -36,7 +36,7 @@ export function useDeviceRegistration() {
   const device = tokenQuery.data;
 
   // A query rather than a mutation: the call is idempotent and must be repeated until it succeeds.
-  useQuery({
+  const registrationQuery = useQuery({
     queryKey: ['deviceRegistration', device, timeSettings],
     queryFn: async () => {
       cache.writeValue(TOKEN_CACHE_KEY, device.token, { isPinned: true });
@@ -44,13 +44,17 @@ export function useDeviceRegistration() {
       return device.token;
     },
     enabled: isEnabled && Boolean(device),
-    retry: true,
+    retry: 3,
     staleTime: Infinity,
     gcTime: 0,
   });
 
-  // The system can replace the token while the app is in the background.
-  useForegroundEffect(() => isEnabled && tokenQuery.refetch());
+  useForegroundEffect(() => {
+    if (!isEnabled) return;
+    // The system can replace the token while the app is in the background.
+    tokenQuery.refetch();
+    if (registrationQuery.isError) registrationQuery.refetch();
+  });
 
   // A session can also end without a sign-out, for example when another phone deletes the account.
   useEffect(

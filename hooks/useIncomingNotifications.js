@@ -8,6 +8,12 @@ import { useUnreadNotifications } from './useInbox';
 const DISPLAY_DURATION_MS = 7000;
 const MESSAGE_TYPES = ['thread-message', 'announcement'];
 
+/** A newer notification replaces one of its kind, so that a busy thread builds no backlog. */
+function enqueueNotification(queue, notification) {
+  const { type, path } = notification.data;
+  return [...queue.filter(({ data }) => data.type !== type || data.path !== path), notification];
+}
+
 /**
  * Opens each notification that the user taps, and queues those that arrive in the foreground.
  * Returns `{ notification, openNotification, dismissNotification }` for the head of the queue.
@@ -35,7 +41,8 @@ export function useIncomingNotifications() {
         const isRepeat = data.type !== 'reminder' && receivedIds.current.has(id);
         const isAlreadyVisible = MESSAGE_TYPES.includes(data.type) && data.path === pathname;
         receivedIds.current.add(id);
-        if (!isRepeat && !isAlreadyVisible) setQueue((queued) => [...queued, incoming]);
+        if (!isRepeat && !isAlreadyVisible)
+          setQueue((queued) => enqueueNotification(queued, incoming));
       }),
     [pushService, pathname],
   );

@@ -49,7 +49,7 @@ export function useReminders() {
     queryKey: QUERY_KEY,
     queryFn: () => callFunction('listUpcomingGames'),
     enabled: status === 'granted' && !isSettingOff && !isOffline,
-    retry: true,
+    retry: 5,
   });
   useReminderRefresh([conventionIds, latestChange?.id]);
   useForegroundEffect(() => refreshUpcomingGames(queryClient));

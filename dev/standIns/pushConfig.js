@@ -1,7 +1,7 @@
 import { LOOPBACK_HOST, PORTS } from '../environment.js';
 
-export function getPushGatewayUrl(host = LOOPBACK_HOST) {
-  return `http://${host}:${PORTS.push}`;
+export function getPushGatewayUrl(host = LOOPBACK_HOST, port = PORTS.push) {
+  return `http://${host}:${port}`;
 }
 
 export const PUSH_STAND_IN_CONFIG = {

@@ -4,20 +4,21 @@ import { getInvitationLink } from '../links.js';
 import { formatDateRange } from '../timeFormat.js';
 import { renderPage, WORDMARK_MARKUP } from './page.js';
 
-/** Long names are set smaller, so that the poster fits one page of A4 or Letter paper. */
 function getNameFontSizePt(name) {
   if (name.length <= 24) return 40;
   return name.length <= 56 ? 28 : 19;
 }
 
+// The body fits one page of A4 or Letter paper, and the QR code takes the height that remains.
 function createStyles(colors, name) {
   return `
-    body { text-align: center; }
+    body { display: flex; flex-direction: column; height: 670pt; text-align: center; }
     header { background: ${colors.brand}; border-radius: 24pt; color: ${colors.onBrand}; padding: 22pt 24pt; }
     header p { color: ${colors.onBrandMuted}; font-size: 15pt; }
     h1 { font-size: ${getNameFontSizePt(name)}pt; font-weight: 800; line-height: 1.15; margin: 6pt 0; }
     h2 { font-size: 21pt; margin-top: 22pt; }
-    .qr { margin: 4pt auto; width: 270pt; }
+    .qr { flex: 1; position: relative; }
+    .qr svg { height: 100%; position: absolute; }
     .code { display: flex; justify-content: center; margin: 8pt 0 20pt; }
     .code b { border: 2pt solid ${colors.brand}; border-radius: 12pt; font-size: 38pt; line-height: 62pt; margin: 0 4pt; width: 56pt; }
     .hint, footer { font-size: 14pt; }

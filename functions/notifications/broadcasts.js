@@ -6,6 +6,9 @@ import { toDocument, toRecords } from '../shared/records.js';
 import { runTransaction } from '../shared/transaction.js';
 import { deliverBroadcasts } from './deliverBroadcasts.js';
 
+// The maximum for an event-driven function.
+export const BROADCAST_TIMEOUT_SECONDS = 540;
+
 const DIGEST_INTERVAL_MS = 10 * MINUTE_MS;
 const MAX_CONCURRENT_DIGEST_COUNT = 4;
 

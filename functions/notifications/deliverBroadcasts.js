@@ -1,4 +1,5 @@
-import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
+import reject from 'lodash/reject.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import pLimit from 'p-limit';
@@ -37,17 +38,27 @@ function mergeBroadcasts(broadcasts) {
   };
 }
 
-/** Pushes `broadcasts` to `userIds` as one payload each, which omits what that user sent. */
-async function sendToPage(pushService, userIds, broadcasts, { conventionName, ...identity }) {
-  const senderIds = new Set(broadcasts.map(({ senderId }) => senderId));
-  const audiences = groupBy(userIds, (userId) => (senderIds.has(userId) ? userId : ''));
-  await pLimit(MAX_CONCURRENT_SEND_COUNT).map(Object.values(audiences), async (audience) => {
-    const othersBroadcasts = broadcasts.filter(({ senderId }) => senderId !== audience[0]);
-    if (othersBroadcasts.length === 0) return;
-    const { tableId, params } = mergeBroadcasts(othersBroadcasts);
-    const payload = { ...identity, tableId, params: { ...params, conventionName } };
-    await pushService.sendToMany(audience, payload);
+async function sendMerged(pushService, userIds, broadcasts, { conventionName, ...header }) {
+  if (userIds.length === 0 || broadcasts.length === 0) return;
+  const { tableId, params } = mergeBroadcasts(broadcasts);
+  await pushService.sendToMany(userIds, {
+    ...header,
+    tableId,
+    params: { ...params, conventionName },
   });
+}
+
+/** Pushes one payload to each of `userIds`. A sender's payload omits that sender's broadcasts. */
+async function sendToPage(pushService, userIds, broadcasts, header) {
+  const allSenderIds = new Set(broadcasts.map(({ senderId }) => senderId));
+  const [senderIds, otherIds] = partition(userIds, (userId) => allSenderIds.has(userId));
+  const limit = pLimit(MAX_CONCURRENT_SEND_COUNT);
+  await sendMerged(pushService, otherIds, broadcasts, header);
+  await Promise.all(
+    senderIds.map((senderId) =>
+      limit(sendMerged, pushService, [senderId], reject(broadcasts, { senderId }), header),
+    ),
+  );
 }
 
 async function sendToMembers({ firestore, pushService }, broadcasts) {

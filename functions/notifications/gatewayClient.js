@@ -81,9 +81,9 @@ async function postBatch({ url, token, iosBundleId }, pushes) {
  * A `message` is `{ collapseId, channelId, text, data }`; `text` is null for a silent push.
  */
 export async function postPushes(gatewayConfig, pushes) {
-  const failures = await pLimit(MAX_CONCURRENT_REQUEST_COUNT).map(
-    chunk(pushes, MAX_ENTRY_COUNT),
-    (batch) => postBatch(gatewayConfig, batch),
+  const limit = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
+  const failures = await Promise.all(
+    chunk(pushes, MAX_ENTRY_COUNT).map((batch) => limit(postBatch, gatewayConfig, batch)),
   );
   return failures.flat();
 }

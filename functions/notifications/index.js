@@ -6,13 +6,10 @@ import {
   unregisterDeviceSchema,
 } from '../../domain/schemas/notifications.js';
 import { defineCallable } from '../shared/callable.js';
-import { sendBroadcast, sendDueDigests } from './broadcasts.js';
+import { BROADCAST_TIMEOUT_SECONDS, sendBroadcast, sendDueDigests } from './broadcasts.js';
 import { registerDevice, unregisterDevice } from './devices.js';
 import { listUpcomingGames } from './listUpcomingGames.js';
 import { sendNotification } from './sendNotification.js';
-
-// The maximum for an event-driven function.
-const BROADCAST_TIMEOUT_SECONDS = 540;
 
 export function createNotificationFunctions(dependencies) {
   const secrets = dependencies.secrets.push;

@@ -37,6 +37,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'Europe/Helsinki', uses24hourClock: true }],
   useCalendars: jest.fn(() => [{ timeZone: 'Europe/Helsinki', uses24hourClock: true }]),
 }));
 

@@ -1,0 +1,42 @@
+const GRANTED = { permissionStatus: 'granted' };
+
+function createBannerSteps(title, body) {
+  const notification = { id: 'banner', title, body, data: { type: 'promoted', path: '/inbox' } };
+  return (page) =>
+    page.evaluate(
+      (push) => globalThis.services.pushService.receiveNotification(push),
+      notification,
+    );
+}
+
+export default [
+  {
+    name: 'inbox',
+    path: '/inbox',
+    pushOptions: GRANTED,
+    results: { listUpcomingGames: { games: [] } },
+  },
+  {
+    name: 'inbox-long-text',
+    path: '/inbox',
+    data: 'longText',
+    pushOptions: { permissionStatus: 'denied' },
+  },
+  {
+    name: 'inbox-empty',
+    path: '/inbox',
+    data: 'empty',
+    pushOptions: { permissionStatus: 'undetermined' },
+  },
+  { name: 'inbox-loading', path: '/inbox', loading: ['notifications'] },
+  { name: 'inbox-error', path: '/inbox', failing: ['notifications'] },
+  { name: 'inbox-offline', path: '/inbox', isOffline: true },
+  {
+    name: 'banner',
+    path: ({ conventionPath }) => `${conventionPath}/tables`,
+    steps: createBannerSteps(
+      'You got a seat at Terraforming Mars',
+      'This overlaps Wingspan. Sat 13 March, 17:00–20:00 · Main Hall',
+    ),
+  },
+];

@@ -1,0 +1,72 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { Linking } from 'react-native';
+import { ScanScreen } from '../../components/sharing/ScanScreen';
+import { pressButton } from '../support/buttons';
+
+const mockRouter = { replace: jest.fn() };
+
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
+jest.mock('expo-router', () => ({ useRouter: () => mockRouter }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
+jest.mock('../../components/ui/OfflineBanner', () => ({ OfflineBanner: () => null }));
+
+function renderScreen(permission) {
+  const requestPermission = jest.fn();
+  mockRouter.replace.mockClear();
+  useCameraPermissions.mockReturnValue([permission, requestPermission, jest.fn()]);
+  render(<ScanScreen />);
+  return { requestPermission };
+}
+
+function scanCode(data) {
+  fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data });
+}
+
+test('explains the camera’s purpose before asking for it', async () => {
+  const { requestPermission } = renderScreen({ granted: false, canAskAgain: true });
+  expect(requestPermission).not.toHaveBeenCalled();
+
+  await pressButton('Continue');
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('offers the system settings after a refusal', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  renderScreen({ granted: false, canAskAgain: false });
+
+  await pressButton('Open system settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('opens a code once, however often the camera reports it', () => {
+  renderScreen({ granted: true });
+
+  scanCode('tablecall://join/K7P2QX');
+  scanCode('tablecall://join/K7P2QX');
+
+  expect(mockRouter.replace.mock.calls).toEqual([['/join/K7P2QX', expect.anything()]]);
+});
+
+test('says so, and opens nothing, when the code is not Tablecall’s', () => {
+  renderScreen({ granted: true });
+
+  scanCode('https://example.test/menu');
+
+  expect(screen.getByText(/That isn’t a Tablecall code/)).toBeOnTheScreen();
+  expect(mockRouter.replace).not.toHaveBeenCalled();
+});
+
+test('offers a retry when the camera fails to start', async () => {
+  renderScreen({ granted: true });
+  fireEvent(screen.getByTestId('camera'), 'mountError');
+
+  await pressButton('Try again');
+
+  expect(screen.getByTestId('camera')).toBeOnTheScreen();
+});

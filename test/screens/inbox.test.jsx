@@ -1,0 +1,82 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakePushService } from '../../dev/standIns/pushDevice';
+import { pressButton } from '../support/buttons';
+import { backEnd, openApp } from '../support/phone';
+import { waitUntil } from '../support/waitUntil';
+
+/** Arranges a player whose table, Catan, has moved to the Library. */
+async function createNotifiedPlayer() {
+  const convention = await backEnd.createConvention();
+  const user = await backEnd.createMember(convention);
+  const table = await backEnd.createTable(convention, { players: [user] });
+  await table.host.callFunction('updateTable', {
+    tableId: table.id,
+    roomId: convention.rooms[1].id,
+  });
+  const [{ id }] = await backEnd.listRecords('notifications', { userId: user.userId });
+  const conventionPath = `/conventions/${convention.id}`;
+  const push = {
+    id,
+    title: 'Catan moved to Library',
+    body: '14:00–15:30 · Library',
+    data: { type: 'table-changed', tableId: table.id, path: `${conventionPath}/table/${table.id}` },
+  };
+  return { user, conventionPath, push };
+}
+
+test('the inbox holds an event although push is denied, and reading it clears the dot', async () => {
+  const { user, conventionPath } = await createNotifiedPlayer();
+  const pushService = createFakePushService({ permissionStatus: 'denied' });
+  await openApp({ user, path: `${conventionPath}/tables`, services: { pushService } });
+
+  await pressButton('Inbox, 1 unread');
+  await screen.findByRole('button', { name: /^New\. Catan moved to Library/ });
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
+});
+
+test('an inbox row opens its table', async () => {
+  const { user } = await createNotifiedPlayer();
+  await openApp({ user, path: '/inbox' });
+
+  await pressButton(/Catan moved to Library/);
+
+  expect(await screen.findByText('You have a seat.')).toBeOnTheScreen();
+});
+
+test('a tap that starts the app opens the table above its convention and marks it read', async () => {
+  const { user, push } = await createNotifiedPlayer();
+  const pushService = createFakePushService({ launchNotification: push });
+
+  await openApp({ user, services: { pushService } });
+
+  expect(await screen.findByText('You have a seat.')).toBeOnTheScreen();
+  await waitUntil(async () => (await backEnd.getRecord(`notifications/${push.id}`)).readAt);
+  await pressButton('Back');
+  expect(await screen.findByRole('tab', { name: /Tables/ })).toBeOnTheScreen();
+});
+
+test('a push that is delivered again shows no second banner', async () => {
+  const { user, conventionPath, push } = await createNotifiedPlayer();
+  const { services } = await openApp({ user, path: `${conventionPath}/tables` });
+  await screen.findByRole('button', { name: /^Inbox/ });
+
+  act(() => services.pushService.receiveNotification(push));
+  await pressButton('Dismiss');
+
+  act(() => services.pushService.receiveNotification(push));
+
+  expect(screen.queryByText(push.title)).not.toBeOnTheScreen();
+});
+
+test('an announcement opens the chat from another screen of the convention', async () => {
+  const { user, conventionPath, push } = await createNotifiedPlayer();
+  const { services } = await openApp({ user, path: push.data.path });
+  await screen.findByText('You have a seat.');
+  const data = { type: 'announcement', path: `${conventionPath}/chat` };
+
+  act(() => services.pushService.openNotification({ id: 'announcement', data }));
+
+  expect(await screen.findByLabelText('Message everyone')).toBeOnTheScreen();
+});
