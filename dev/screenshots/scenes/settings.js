@@ -1,0 +1,67 @@
+const DELETION_PATH = '/settings/delete-account';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+function blockPeople(records, { getUserId }) {
+  const profile = records.users.find(({ id }) => id === getUserId('sam'));
+  profile.blockedUserIds = ['tomasz', 'finn', 'noor'].map((person) => getUserId(person));
+}
+
+function makeSoleOrganizer(records, { conventionId, getUserId }) {
+  records.conventions.find(({ id }) => id === conventionId).organizerIds = [getUserId('olivia')];
+}
+
+const SOLE_ORGANIZER = { login: 'organizer', path: DELETION_PATH, editRecords: makeSoleOrganizer };
+
+export default [
+  { name: 'home', path: '/settings', pushOptions: { permissionStatus: 'granted' }, height: 960 },
+  {
+    name: 'permission-denied',
+    path: '/settings',
+    data: 'longText',
+    pushOptions: { permissionStatus: 'denied' },
+  },
+  {
+    name: 'offline',
+    path: '/settings',
+    isOffline: true,
+    steps: (page) => page.getByRole('switch', { name: 'New tables' }).click(),
+  },
+  {
+    name: 'sign-out',
+    path: '/settings',
+    isOffline: true,
+    steps: (page) => pressButton(page, 'Sign out'),
+  },
+  { name: 'profile', path: '/settings/profile', data: 'longText' },
+  { name: 'blocked', path: '/settings/blocked', editRecords: blockPeople },
+  { name: 'blocked-long', path: '/settings/blocked', data: 'longText', editRecords: blockPeople },
+  {
+    name: 'blocked-loading',
+    path: '/settings/blocked',
+    editRecords: blockPeople,
+    loading: ['memberships'],
+  },
+  { name: 'blocked-empty', path: '/settings/blocked' },
+  { name: 'privacy', path: '/settings/privacy' },
+  { name: 'community-rules', path: '/community-rules', login: null },
+  { name: 'delete', path: DELETION_PATH },
+  { name: 'delete-offline', path: DELETION_PATH, isOffline: true },
+  { name: 'delete-sole-organizer', ...SOLE_ORGANIZER },
+  {
+    name: 'delete-successor',
+    ...SOLE_ORGANIZER,
+    steps: (page) => page.getByRole('button', { name: 'Who takes over?' }).first().click(),
+  },
+  {
+    name: 'delete-error',
+    path: DELETION_PATH,
+    failing: ['deleteAccount'],
+    async steps(page) {
+      await pressButton(page, 'Delete my account');
+      await pressButton(page, 'Delete for good');
+    },
+  },
+];

@@ -1,0 +1,81 @@
+import { randomBytes } from 'node:crypto';
+import { MINUTE_MS } from '../../../domain/time.js';
+import { createStandInSignInConfig } from '../../standIns/identity/config.js';
+
+const { pageUrl } = createStandInSignInConfig();
+const SIGNED_OUT = { login: null, path: '/sign-in' };
+const NEW_ACCOUNT = { login: 'newAccount', path: '/profile-setup' };
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+function startSignIn(page) {
+  return pressButton(page, 'Sign in or create an account');
+}
+
+/** A scene of the hosted page at `path`, in a session that has `sessionFields`. */
+function createHostedScene(name, path, { sessionFields, ...scene } = {}) {
+  const sessionId = randomBytes(32).toString('hex');
+  return {
+    name: `hosted-${name}`,
+    login: null,
+    path: `${pageUrl}${path}${path.includes('?') ? '&' : '?'}sessionId=${sessionId}`,
+    editRecords(records, { now }) {
+      const session = { id: sessionId, purpose: 'sign-in', rawNonce: 'nonce', email: null };
+      records.signInSessions = [{ ...session, expiresAt: now + 15 * MINUTE_MS, ...sessionFields }];
+    },
+    ...scene,
+  };
+}
+
+export default [
+  { name: 'start', ...SIGNED_OUT },
+  {
+    name: 'slow',
+    ...SIGNED_OUT,
+    loading: ['startSignIn'],
+    async steps(page) {
+      await startSignIn(page);
+      await page.getByText('This is taking longer than usual.').waitFor();
+    },
+  },
+  {
+    name: 'cancelled',
+    ...SIGNED_OUT,
+    results: { startSignIn: { sessionId: 'id', codeVerifier: 'verifier', url: 'about:blank' } },
+    async steps(page) {
+      const [popup] = await Promise.all([page.waitForEvent('popup'), startSignIn(page)]);
+      await popup.close();
+      await page.getByText('You’re not signed in yet').waitFor();
+    },
+  },
+  ...['refused', 'expired'].map((name) => ({
+    name,
+    ...SIGNED_OUT,
+    refusals: { startSignIn: { reason: `sign-in-${name}` } },
+    steps: startSignIn,
+  })),
+  { name: 'offline', ...SIGNED_OUT, isOffline: true, steps: startSignIn },
+  { name: 'profile-setup', ...NEW_ACCOUNT },
+  { name: 'profile-setup-invalid', ...NEW_ACCOUNT, steps: (page) => pressButton(page, 'Continue') },
+  createHostedScene('methods', '/'),
+  createHostedScene('provider-cancelled', '/google/callback?error=access_denied'),
+  createHostedScene('email-sent', '/', {
+    async steps(page) {
+      await page
+        .getByLabel('E-mail address')
+        .fill(`sam.${randomBytes(2).toString('hex')}@example.test`);
+      await pressButton(page, 'E-mail me a sign-in link');
+    },
+  }),
+  createHostedScene('email-link', '/email/link?oobCode=code', {
+    sessionFields: { email: `${'a-long-address-'.repeat(4)}@example.test` },
+  }),
+  createHostedScene('expired', '/', { sessionFields: { expiresAt: 0 } }),
+  createHostedScene('policies', '/policies'),
+  createHostedScene('deletion-request', '/delete-account'),
+  createHostedScene('deletion-confirmation', '/delete-account/confirm?oobCode=code', {
+    sessionFields: { purpose: 'deletion', email: 'sam@example.test' },
+  }),
+];
