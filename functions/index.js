@@ -13,6 +13,8 @@ setGlobalOptions({
   region: defineString('DEPLOY_REGION', {
     description: 'Region of every function. Choose the one nearest to the Firestore database.',
   }),
+  // An instance serves 80 requests at once. Fewer instances also contend less for a table.
+  maxInstances: 10,
 });
 
 const app = initializeApp();

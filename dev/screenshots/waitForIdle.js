@@ -23,6 +23,10 @@ function readPageState() {
  */
 export function createIdleWaiter(page, loading) {
   const pendingCalls = new Set();
+  let hasPageError = false;
+  page.on('pageerror', () => {
+    hasPageError = true;
+  });
   page.on('request', (request) => {
     const name = getCallableName(request);
     if (name && !loading.includes(name)) pendingCalls.add(request);
@@ -39,6 +43,7 @@ export function createIdleWaiter(page, loading) {
       await setTimeout(POLL_INTERVAL_MS);
       const { signature, isRendered, hasPendingAssets, isBusy } =
         await page.evaluate(readPageState);
+      if (hasPageError && !isRendered) throw new Error('page is blank after an error');
       const isLoading = pendingCalls.size > 0 || (isBusy && loading.length === 0);
       if (signature !== lastSignature || !isRendered || hasPendingAssets || isLoading) {
         lastActivityAt = Date.now();
