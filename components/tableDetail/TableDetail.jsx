@@ -50,7 +50,7 @@ export function TableDetail({ table }) {
           <IconButton icon="share-outline" label="Share table" onPress={() => shareTable(table)} />
         }
         backdrop={<CoverBackdrop table={table} />}
-        hero={<TableHero table={table} entry={entry} />}
+        hero={<TableHero table={table} />}
         footer={isHost ? hostAction : seatAction}
       >
         <TableFacts table={table} />

@@ -18,7 +18,7 @@ function getTitleVariant(title) {
   return title.length <= 48 ? 'title' : 'heading';
 }
 
-export function TableHero({ table, entry }) {
+export function TableHero({ table }) {
   const { tw } = useTheme();
   const now = useNow();
   const { gameTitle, thumbUrl, weight } = table;
@@ -26,7 +26,7 @@ export function TableHero({ table, entry }) {
     <View testID="table-hero" style={tw`flex-row items-end gap-3.5 px-4 pb-4`}>
       <Cover title={gameTitle} uri={thumbUrl} size={HERO_COVER_SIZE} />
       <View style={tw`flex-1 items-start gap-1`}>
-        <TableStatusBadge table={table} now={now} role={entry?.role} position={entry?.position} />
+        <TableStatusBadge table={table} now={now} />
         <AppText
           accessibilityRole="header"
           variant={getTitleVariant(gameTitle)}

@@ -1,0 +1,74 @@
+function getPath(tableKey) {
+  return ({ conventionPath, getTableId }) => `${conventionPath}/table/${getTableId(tableKey)}`;
+}
+
+/** Returns steps that press the buttons named `buttonNames` in order. */
+function pressButtons(...buttonNames) {
+  return async (page) => {
+    for (const name of buttonNames) await page.getByRole('button', { name }).last().click();
+  };
+}
+
+const hostScene = { login: 'host', path: getPath('hostedFull') };
+const walkInScene = { login: 'host', path: getPath('hosted') };
+const contactNoteResults = { getContactNote: { contactNote: 'priya on the con Discord' } };
+
+export default [
+  { name: 'view-open', path: getPath('hosted') },
+  { name: 'view-seated', path: getPath('seated'), height: 1300 },
+  { name: 'view-reserve', path: getPath('reserve') },
+  { name: 'view-host', ...hostScene, height: 1500 },
+  { name: 'view-organizer', login: 'organizer', path: getPath('noHost') },
+  { name: 'view-no-cover', path: getPath('noCover') },
+  { name: 'view-cancelled', path: getPath('cancelled') },
+  { name: 'view-finished', login: 'host', path: getPath('finished') },
+  { name: 'view-long-text', path: getPath('seated'), data: 'longText' },
+  {
+    name: 'view-scrolled',
+    path: getPath('large'),
+    steps: (page) =>
+      page.getByRole('button', { name: 'Report this table' }).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'state-signup-not-open',
+    path: getPath('tomorrowTournament'),
+    editRecords(records, { now }) {
+      records.conventions[0].signupOpensAt = now + 2 * 3_600_000;
+    },
+  },
+  { name: 'state-offline', path: getPath('open'), isOffline: true },
+  { name: 'state-loading', path: getPath('open'), loading: ['tables'] },
+  { name: 'state-error', path: getPath('open'), failing: ['tables'] },
+  { name: 'state-missing', path: ({ conventionPath }) => `${conventionPath}/table/unknown` },
+  { name: 'sheet-sign-up', path: getPath('tomorrowDixit'), steps: pressButtons('Sign up') },
+  { name: 'sheet-overlap', path: getPath('wouldOverlap'), steps: pressButtons('Sign up') },
+  {
+    name: 'sheet-overlap-long-text',
+    path: getPath('hosted'),
+    data: 'longText',
+    steps: pressButtons('Sign up'),
+  },
+  {
+    name: 'sheet-reserve-refused',
+    path: getPath('full'),
+    refusals: { signUpForTable: { reason: 'reserve-full' } },
+    steps: pressButtons('Join reserve', 'Join the reserve'),
+  },
+  { name: 'sheet-leave', path: getPath('seated'), steps: pressButtons('Leave') },
+  {
+    name: 'manage-player',
+    ...hostScene,
+    results: contactNoteResults,
+    steps: pressButtons('Priya'),
+  },
+  {
+    name: 'manage-remove',
+    ...hostScene,
+    results: contactNoteResults,
+    steps: pressButtons('Priya', 'Remove from this table'),
+  },
+  { name: 'manage-change-host', ...hostScene, steps: pressButtons('Change host') },
+  { name: 'manage-cancel', ...hostScene, steps: pressButtons('Cancel table') },
+  { name: 'manage-walk-in', ...walkInScene, steps: pressButtons('Seat a walk-in') },
+  { name: 'manage-guest', ...walkInScene, steps: pressButtons('Seat a walk-in', 'A guest') },
+];

@@ -1,0 +1,58 @@
+import { BGG_CATALOGUE } from '../../standIns/bggCatalogue.js';
+
+const CATAN_GAMES = BGG_CATALOGUE.filter(({ title }) => title.includes('Catan'));
+const newTableScene = { path: ({ conventionPath }) => `${conventionPath}/table/new` };
+
+function getCopyPath({ conventionPath, getTableId }) {
+  return `${conventionPath}/table/new?copyTableId=${getTableId('hosted')}`;
+}
+
+function getEditPath(tableKey) {
+  return ({ conventionPath, getTableId }) => `${conventionPath}/table/${getTableId(tableKey)}/edit`;
+}
+
+function searchFor(text) {
+  return async (page) => {
+    await page.getByRole('button', { name: 'Choose a game' }).click();
+    await page.getByPlaceholder('Game name').fill(text);
+  };
+}
+
+export default [
+  { name: 'empty', ...newTableScene },
+  { name: 'filled', login: 'organizer', path: getCopyPath },
+  {
+    name: 'invalid',
+    ...newTableScene,
+    steps: (page) => page.getByRole('button', { name: 'Open table' }).click(),
+  },
+  { name: 'long-text', login: 'host', path: getEditPath('hosted'), data: 'longText' },
+  { name: 'loading', path: getCopyPath, loading: ['tables'] },
+  { name: 'edit-refused', login: 'host', path: getEditPath('finished') },
+  {
+    name: 'edit-seat-moves',
+    login: 'host',
+    path: getEditPath('hostedFull'),
+    steps: (page) => page.getByRole('button', { name: 'Decrease Seats' }).dblclick(),
+  },
+  { name: 'search-idle', ...newTableScene, steps: searchFor('') },
+  { name: 'search-loading', ...newTableScene, loading: ['searchGames'], steps: searchFor('Catan') },
+  {
+    name: 'search-results',
+    ...newTableScene,
+    results: { searchGames: { games: CATAN_GAMES } },
+    steps: searchFor('Catan'),
+  },
+  {
+    name: 'search-no-results',
+    ...newTableScene,
+    results: { searchGames: { games: [] } },
+    steps: searchFor('Lighthouse prototype'),
+  },
+  {
+    name: 'search-outage',
+    ...newTableScene,
+    refusals: { searchGames: { reason: 'game-data-unavailable' } },
+    steps: searchFor('Catan'),
+  },
+];
