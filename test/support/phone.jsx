@@ -36,6 +36,8 @@ function connectFirebase(storage, proxies, appName = 'phone') {
     options: { projectId: PROJECT_ID, apiKey: 'test-api-key' },
     region: REGION,
     appName,
+    // Unlike a phone's XMLHttpRequest, xhr2 exposes no text until a response ends.
+    firestoreSettings: { experimentalForceLongPolling: true },
     persistence: getReactNativePersistence(storage),
   });
   connectAuthEmulator(clients.auth, `http://${LOOPBACK_HOST}:${proxies.auth.port}`, {
