@@ -12,7 +12,7 @@ import { isPortInUse } from '../cli/prerequisites.js';
 import { runCommand } from '../cli/runCommand.js';
 import { PORTS } from '../environment.js';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from '../paths.js';
-import { captureScene, PHONES_BY_WIDTH } from '../screenshots/captureScene.js';
+import { captureScene, PHONES_BY_WIDTH, writeSharedRecords } from '../screenshots/captureScene.js';
 import { loadScenes } from '../screenshots/loadScenes.js';
 import { exportWebBundle, serveWebBundle } from '../screenshots/webBundle.js';
 
@@ -97,6 +97,7 @@ await runCommand(async (addCleanup) => {
       values.scheme.map((scheme) => ({ width: Number(width), scheme })),
     ),
   };
+  await writeSharedRecords(options);
   const capturedCount = await captureScenes(scenes, options);
   console.log(`Captured ${capturedCount} of ${scenes.length} scenes in ${options.outputDirectory}`);
   return capturedCount === scenes.length ? 0 : 1;

@@ -16,6 +16,8 @@ export const PHONES_BY_WIDTH = {
 
 const ACTION_TIMEOUT_MS = 10_000;
 const LOAD_QUIET_MS = 900;
+// With `loading`, a skeleton does not tell whether the data that should arrive has arrived.
+const PARTIAL_LOAD_QUIET_MS = 2500;
 const LAYOUT_QUIET_MS = 300;
 
 async function applyVariant(page, devTools, scene, { width, scheme }) {
@@ -49,7 +51,7 @@ async function capturePage(page, scene, sceneContext, { variants, outputDirector
   const waitForIdle = createIdleWaiter(page, scene.loading);
   await applyVariant(page, devTools, scene, variants[0]);
   await page.goto(typeof scene.path === 'function' ? scene.path(sceneContext) : scene.path);
-  await waitForIdle(LOAD_QUIET_MS);
+  await waitForIdle(scene.loading.length > 0 ? PARTIAL_LOAD_QUIET_MS : LOAD_QUIET_MS);
   if (scene.isOffline) {
     await page.context().setOffline(true);
     await waitForIdle(LOAD_QUIET_MS);
@@ -67,12 +69,18 @@ async function capturePage(page, scene, sceneContext, { variants, outputDirector
   }
 }
 
+/** Writes the games, which all scenes share: concurrent writes of them would contend for locks. */
+export function writeSharedRecords({ firestore, timezone }) {
+  const { games } = createDemoRecords(createSeedContext({ now: Date.now(), timezone }));
+  return writeRecords(firestore, { games });
+}
+
 /** Captures each variant of `scene` on a seed of its own, and returns the problems that it met. */
 export async function captureScene(scene, options) {
   const { browser, firestore, origin, timezone, scale, outputDirectory } = options;
   const seedContext = createSeedContext({ namespace: randomUUID(), now: Date.now(), timezone });
   const { ids } = seedContext;
-  const records = DATA_VARIANTS[scene.data](createDemoRecords(seedContext));
+  const records = omit(DATA_VARIANTS[scene.data](createDemoRecords(seedContext)), 'games');
   const conventionPath = `/conventions/${ids.conventionId}`;
   const sceneContext = { ...seedContext, ...ids, conventionPath, records, firestore };
   const problems = new Set();
@@ -95,8 +103,7 @@ export async function captureScene(scene, options) {
     await page.screenshot({ path: path.join(outputDirectory, scene.feature, fileName) });
   } finally {
     await browserContext.close();
-    // Scenes that run at the same time share the games.
-    await deleteRecords(firestore, omit(records, 'games'));
+    await deleteRecords(firestore, records);
   }
   return [...problems];
 }

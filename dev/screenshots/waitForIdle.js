@@ -22,29 +22,33 @@ function readPageState() {
  * `quietMs` and nothing loads, apart from the collections and callables named in `loading`.
  */
 export function createIdleWaiter(page, loading) {
-  const pendingCalls = new Set();
+  const pendingRequests = new Set();
+  let lastActivityAt = Date.now();
   let hasPageError = false;
   page.on('pageerror', () => {
     hasPageError = true;
   });
   page.on('request', (request) => {
     const name = getCallableName(request);
-    if (name && !loading.includes(name)) pendingCalls.add(request);
+    // A GET to Firestore is the stream of replies, which stays open.
+    if (request.method() !== 'POST' || loading.includes(name)) return;
+    pendingRequests.add(request);
+    lastActivityAt = Date.now();
   });
-  page.on('requestfinished', (request) => pendingCalls.delete(request));
-  page.on('requestfailed', (request) => pendingCalls.delete(request));
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
 
   return async function waitForIdle(quietMs) {
     const deadline = Date.now() + IDLE_TIMEOUT_MS;
     let lastSignature = null;
-    let lastActivityAt = Date.now();
+    lastActivityAt = Date.now();
     while (Date.now() - lastActivityAt < quietMs) {
       if (Date.now() > deadline) throw new Error(`page still loads after ${IDLE_TIMEOUT_MS} ms`);
       await setTimeout(POLL_INTERVAL_MS);
       const { signature, isRendered, hasPendingAssets, isBusy } =
         await page.evaluate(readPageState);
       if (hasPageError && !isRendered) throw new Error('page is blank after an error');
-      const isLoading = pendingCalls.size > 0 || (isBusy && loading.length === 0);
+      const isLoading = pendingRequests.size > 0 || (isBusy && loading.length === 0);
       if (signature !== lastSignature || !isRendered || hasPendingAssets || isLoading) {
         lastActivityAt = Date.now();
       }
