@@ -1,8 +1,8 @@
 import { LIMITS } from '../../domain/limits.js';
 import { getPlayerCapacity } from '../../domain/seating.js';
+import { enqueueTask } from '../shared/taskQueue.js';
 import { appendSignup, findSignup } from './tableDraft.js';
 import { assertCanSignUp, assertTableMember, createTableRefusal } from './tableGuards.js';
-import { enqueueTableTask } from './tableQueue.js';
 import { runTableTransaction } from './tableTransaction.js';
 
 // The sign-ups that wait in one table's queue commit together, in order of arrival.
@@ -39,7 +39,7 @@ export function commitSignups(dependencies, tableId, userIds) {
 
 function enqueueBatch(dependencies, tableId) {
   const userIds = [];
-  const results = enqueueTableTask([tableId], () => {
+  const results = enqueueTask([tableId], () => {
     waitingBatchByTableId.delete(tableId);
     return commitSignups(dependencies, tableId, userIds);
   });

@@ -21,7 +21,9 @@ export async function readTableDraft({ firestore, getNow }, transaction, tableId
       firestore.doc(`conventions/${conventionId}`),
       ...memberIds.map((userId) => getMembershipReference(firestore, conventionId, userId)),
     ),
-    transaction.get(firestore.collection('signups').where('tableId', '==', tableId)),
+    // The lock on the table covers its signups. Inside the transaction this query would add a range
+    // lock, which the emulator extends to the signups of every table.
+    firestore.collection('signups').where('tableId', '==', tableId).get(),
   ]);
   const [convention, ...memberships] = snapshots.map(toRecord);
   const signups = toRecords(signupSnapshot);

@@ -1,7 +1,8 @@
 import { buildSchedule, findOverlappingEntries } from '../../domain/schedule.js';
 import { addNotification } from '../notifications/addNotification.js';
 import { readRecord } from '../shared/access.js';
-import { toRecord, toRecords } from '../shared/records.js';
+import { readRecordsById } from '../shared/bulkReads.js';
+import { toRecords } from '../shared/records.js';
 import { getTableParams } from '../tables/tableDocument.js';
 
 const NOTIFIED_FIELDS = ['startAt', 'durationMin', 'roomId', 'gameTitle'];
@@ -48,11 +49,10 @@ async function readOverlapTitle(firestore, userId, table) {
     queryConvention('signups').where('userId', '==', userId).get().then(toRecords),
     queryConvention('tables').where('hostId', '==', userId).get().then(toRecords),
   ]);
-  const references = signups
+  const seatedTableIds = signups
     .filter(({ kind }) => kind === 'seated')
-    .map(({ tableId }) => firestore.doc(`tables/${tableId}`));
-  const seatedTables = references.length > 0 ? await firestore.getAll(...references) : [];
-  const tables = [...hostedTables, ...seatedTables.map(toRecord).filter(Boolean)];
+    .map(({ tableId }) => tableId);
+  const tables = [...hostedTables, ...(await readRecordsById(firestore, 'tables', seatedTableIds))];
   const entries = buildSchedule(userId, signups, new Map(tables.map((other) => [other.id, other])));
   return findOverlappingEntries(entries, table)[0]?.table.gameTitle ?? null;
 }

@@ -5,10 +5,10 @@ import pickBy from 'lodash/pickBy.js';
 import { assignSeats, recountSeats } from '../../domain/seating.js';
 import { isTableActive } from '../../domain/tableState.js';
 import { toDocument } from '../shared/records.js';
+import { enqueueTask } from '../shared/taskQueue.js';
 import { runTransaction } from '../shared/transaction.js';
 import { readTableDraft } from './tableDraft.js';
 import { addTableNotifications } from './tableNotifications.js';
-import { enqueueTableTask } from './tableQueue.js';
 
 function getChangedFields(stored, current) {
   return pickBy(current, (value, key) => !isEqual(value, stored[key]));
@@ -43,6 +43,7 @@ async function writeTableDraft(firestore, transaction, draft, actorId) {
   const signupWriteCount = writeSignups(firestore, transaction, draft.storedSignups, signups);
   if (isEmpty(changedFields) && signupWriteCount === 0) return;
 
+  // The table document is the lock of its signups, so it is written whenever they are.
   transaction.update(firestore.doc(`tables/${table.id}`), {
     ...toDocument(changedFields),
     updatedAt: FieldValue.serverTimestamp(),
@@ -76,9 +77,13 @@ export function runTableTransaction(dependencies, { tableIds, memberIds, actorId
   });
 }
 
-/** Runs `runTableTransaction` in the queues of its tables. `memberIds` defaults to the actor. */
+/**
+ * Runs `runTableTransaction` in the queues of its tables, because transactions that contend for a
+ * table abort each other. The queues only lower latency: between processes, the transaction alone
+ * guarantees correctness. `memberIds` defaults to the actor.
+ */
 export function changeTables(dependencies, { tableIds, actorId, memberIds = [actorId] }, update) {
-  return enqueueTableTask(tableIds, () =>
+  return enqueueTask(tableIds, () =>
     runTableTransaction(dependencies, { tableIds, memberIds, actorId }, update),
   );
 }

@@ -3,7 +3,7 @@ import pRetry from 'p-retry';
 import { createRefusal } from './refusal.js';
 
 // The SDK's own retry waits a second or more. These delays are shorter and have jitter.
-const RETRY_OPTIONS = { retries: 12, minTimeout: 25, maxTimeout: 2000, randomize: true };
+const RETRY_OPTIONS = { retries: 10, minTimeout: 100, factor: 1.5, randomize: true };
 
 const UPDATE_PAGE_SIZE = 250;
 
@@ -33,17 +33,23 @@ export async function runTransaction(firestore, update) {
   }
 }
 
+/** Updates the documents of `page`, a query's result, that have not changed since the query. */
+function updatePage(firestore, page, fields) {
+  return runTransaction(firestore, async (transaction) => {
+    const snapshots = await transaction.getAll(...page.docs.map(({ ref }) => ref));
+    snapshots.forEach(({ ref, updateTime }, index) => {
+      if (updateTime?.isEqual(page.docs[index].updateTime)) transaction.update(ref, fields);
+    });
+  });
+}
+
 /**
  * Writes `fields` to every document that matches `query`, in one transaction per page. `fields`
- * must make a document stop matching.
+ * must make a document stop matching. The query runs outside the transaction and locks no range.
  */
 export async function updateMatchingDocuments(firestore, query, fields) {
-  let updatedCount;
-  do {
-    updatedCount = await runTransaction(firestore, async (transaction) => {
-      const page = await transaction.get(query.select().limit(UPDATE_PAGE_SIZE));
-      for (const snapshot of page.docs) transaction.update(snapshot.ref, fields);
-      return page.size;
-    });
-  } while (updatedCount === UPDATE_PAGE_SIZE);
+  const pageQuery = query.select().limit(UPDATE_PAGE_SIZE);
+  for (let page = await pageQuery.get(); !page.empty; page = await pageQuery.get()) {
+    await updatePage(firestore, page, fields);
+  }
 }

@@ -5,6 +5,7 @@ import { closePostForTable, readPostForTable } from '../posts/closePostForTable.
 import { assertActiveMember, getMembershipReference } from '../shared/access.js';
 import { toRecord } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
+import { enqueueTask } from '../shared/taskQueue.js';
 import { runTransaction } from '../shared/transaction.js';
 import { assertValidTime, requireRoom } from './fieldGuards.js';
 import {
@@ -24,10 +25,9 @@ function assertRepeat(existingTable, conventionId, userId) {
   }
 }
 
-/**
- * Counts outside the transaction, where the count would lock every table against sign-ups.
- * Simultaneous requests can therefore pass the limit by their number.
- */
+// Both limits are counted outside the transaction, where a count would lock the tables against
+// sign-ups. Simultaneous requests can therefore pass a limit by their number.
+
 async function assertBelowConventionLimit(firestore, conventionId) {
   if ((await countConventionTables(firestore, conventionId)) >= LIMITS.tableCount) {
     throw createRefusal(
@@ -38,11 +38,11 @@ async function assertBelowConventionLimit(firestore, conventionId) {
   }
 }
 
-async function assertBelowAttendeeLimit(firestore, transaction, { conventionId, userId, role }) {
+async function assertBelowAttendeeLimit(firestore, { conventionId, userId, role }) {
   if (role === 'organizer') return;
 
   const ownTables = queryConventionTables(firestore, conventionId).where('creatorId', '==', userId);
-  const snapshot = await transaction.get(ownTables.count());
+  const snapshot = await ownTables.count().get();
   if (snapshot.data().count >= LIMITS.tablesPerAttendee) {
     throw createRefusal(
       'resource-exhausted',
@@ -52,11 +52,11 @@ async function assertBelowAttendeeLimit(firestore, transaction, { conventionId, 
   }
 }
 
-export async function createTable({ firestore, getNow }, userId, data) {
+function commitTable({ firestore, getNow }, userId, data) {
   const { tableId, conventionId, postId, ...fields } = data;
   const tableReference = firestore.doc(`tables/${tableId}`);
 
-  await runTransaction(firestore, async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const now = getNow();
     const snapshots = await transaction.getAll(
       tableReference,
@@ -76,7 +76,7 @@ export async function createTable({ firestore, getNow }, userId, data) {
       readTableGames(firestore, transaction, [fields.gameBggId], now),
       postId && readPostForTable(firestore, transaction, { postId, conventionId, userId }),
       assertBelowConventionLimit(firestore, conventionId),
-      assertBelowAttendeeLimit(firestore, transaction, membership),
+      assertBelowAttendeeLimit(firestore, membership),
     ]);
 
     const game = games.getTableFields(fields.gameBggId);
@@ -96,5 +96,10 @@ export async function createTable({ firestore, getNow }, userId, data) {
     });
     if (postClosure) closePostForTable(firestore, transaction, postClosure, { tableId, params });
   });
-  return { tableId };
+}
+
+export async function createTable(dependencies, userId, data) {
+  // One user's requests run in turn, so that each counts the tables of the earlier ones.
+  await enqueueTask([userId], () => commitTable(dependencies, userId, data));
+  return { tableId: data.tableId };
 }

@@ -154,13 +154,16 @@ describe('refusals', () => {
 });
 
 describe('limits', () => {
-  test('lets an attendee open the last allowed table and refuses the next', async () => {
+  test('gives the last allowed table of an attendee to one of two simultaneous requests', async () => {
     const attendee = await backEnd.createMember(convention);
     await storeTablesCreatedBy(attendee, LIMITS.tablesPerAttendee - 1);
 
-    await createTable({ host: attendee });
+    const results = await Promise.allSettled(times(2, () => createTable({ host: attendee })));
 
-    await expectRefusal(createTable({ host: attendee }), 'host-table-limit-reached');
+    expect(results).toMatchObject([
+      { status: 'fulfilled' },
+      { reason: { details: { reason: 'host-table-limit-reached' } } },
+    ]);
   });
 
   test('does not apply the attendee limit to an organizer', async () => {

@@ -1,15 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
-import { enqueueTableTask } from '../../functions/seats/tableQueue.js';
+import { enqueueTask } from '../../functions/shared/taskQueue.js';
 
-function enqueueLoggedTask(log, name, tableIds) {
-  return enqueueTableTask(tableIds, async () => {
+function enqueueLoggedTask(log, name, keys) {
+  return enqueueTask(keys, async () => {
     log.push(`start ${name}`);
     await setImmediate();
     log.push(`end ${name}`);
   });
 }
 
-test('runs the tasks of one table in turn', async () => {
+test('runs the tasks of one key in turn', async () => {
   const log = [];
 
   await Promise.all([enqueueLoggedTask(log, 1, ['a']), enqueueLoggedTask(log, 2, ['a'])]);
@@ -17,7 +17,7 @@ test('runs the tasks of one table in turn', async () => {
   expect(log).toEqual(['start 1', 'end 1', 'start 2', 'end 2']);
 });
 
-test('runs the tasks of different tables concurrently', async () => {
+test('runs the tasks of different keys concurrently', async () => {
   const log = [];
 
   await Promise.all([enqueueLoggedTask(log, 1, ['a']), enqueueLoggedTask(log, 2, ['b'])]);
@@ -25,7 +25,7 @@ test('runs the tasks of different tables concurrently', async () => {
   expect(log).toEqual(['start 1', 'start 2', 'end 1', 'end 2']);
 });
 
-test('completes two tasks that name the same tables in opposite order', async () => {
+test('completes two tasks that name the same keys in opposite order', async () => {
   const log = [];
 
   await Promise.all([enqueueLoggedTask(log, 1, ['a', 'b']), enqueueLoggedTask(log, 2, ['b', 'a'])]);
@@ -35,8 +35,8 @@ test('completes two tasks that name the same tables in opposite order', async ()
 
 test('runs the next task after one fails', async () => {
   const results = await Promise.allSettled([
-    enqueueTableTask(['a'], () => Promise.reject(new Error('task failed'))),
-    enqueueTableTask(['a'], () => 'done'),
+    enqueueTask(['a'], () => Promise.reject(new Error('task failed'))),
+    enqueueTask(['a'], () => 'done'),
   ]);
 
   expect(results).toMatchObject([{ status: 'rejected' }, { value: 'done' }]);
