@@ -1,7 +1,7 @@
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
-import { MINUTE_MS } from './time.js';
+import { HOUR_MS } from './time.js';
 
-const STARTING_SOON_MS = 30 * MINUTE_MS;
+const STARTING_SOON_MS = HOUR_MS;
 
 /** Splits `records`, which are in time order, into those that start by `instant` and the rest. */
 function splitRecordsAt(records, instant) {

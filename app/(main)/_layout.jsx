@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { NotificationCenter } from '../../components/notifications/NotificationCenter';
 import { useStackOptions } from '../../components/shell/useStackOptions';
+import { OfflineAnnouncer } from '../../components/ui/OfflineAnnouncer';
 import { useFormerConventionCleanup } from '../../hooks/useFormerConventionCleanup';
 
 // The list of conventions lies under whichever screen a link opens.
@@ -17,6 +18,7 @@ export default function MainLayout() {
         <Stack.Screen name="index" options={{ animation: 'none' }} />
       </Stack>
       <NotificationCenter />
+      <OfflineAnnouncer />
     </>
   );
 }

@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Cover } from '../ui/Cover';
+import { useIsCompact } from '../ui/useIsCompact';
 import { TimelineRow } from './TimelineRow';
 
 const SEATED_BADGE = { label: 'Seated', tone: 'success' };
@@ -30,6 +31,7 @@ export function ScheduleEntryRow({ entry }) {
   const { convention, rooms } = useConvention();
   const { formatTime, formatTimeRange, formatDateOffset } = useTimeFormatter();
   const now = useNow();
+  const isCompact = useIsCompact();
 
   const { table } = entry;
   const { gameTitle, startAt } = table;
@@ -66,12 +68,12 @@ export function ScheduleEntryRow({ entry }) {
         testID="schedule-entry"
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         onPress={() => router.push(getTablePath(convention.id, table.id))}
-        style={tw`flex-row items-center gap-3 p-2.5`}
+        style={tw.style('flex-row p-2.5', isCompact ? 'items-start gap-2' : 'items-center gap-3')}
       >
         <Cover
           title={gameTitle}
           uri={table.thumbUrl}
-          size={58}
+          size={isCompact ? 44 : 58}
           style={!isTableActive(table, now) && tw`opacity-50`}
         />
         <View style={tw`flex-1`}>

@@ -46,6 +46,7 @@ export function TableBrowser() {
   const isResultUnknown = isPartial && records.length === 0;
   const pendingStatus = isOffline ? 'offline' : 'loading';
   const hasTables = tablesById.size > 0;
+  const hasNoResults = hasTables && records.length === 0;
   const inactiveToggle = inactiveCount > 0 && (
     <Button
       variant="text"
@@ -70,11 +71,11 @@ export function TableBrowser() {
           <EmptyState
             icon="dice-outline"
             title="No tables yet"
-            message="Be the first: pick a game, a room and a time."
+            message="Be the first to host a game."
             action={{ label: 'Open a table', onPress: handleOpenTable }}
           />
         )}
-        {hasTables && records.length === 0 && (
+        {hasNoResults && (
           <NoTablesState
             filter={filter}
             otherDayCount={otherDayCount}
@@ -110,7 +111,7 @@ export function TableBrowser() {
           />
         )}
       </QueryState>
-      <FloatingButton label="New table" onPress={handleOpenTable} />
+      {!hasNoResults && <FloatingButton label="New table" onPress={handleOpenTable} />}
       <TableFilterSheet
         visible={isFilterSheetOpen}
         filter={filter}

@@ -11,6 +11,7 @@ import { Chip } from '../ui/Chip';
 const DAYS_PER_WEEK = 7;
 const LEADING_CHIPS_WIDTH = 200;
 
+/** Deselecting the day's chip shows all days. */
 export function TableFilterChips({ filter, onChange }) {
   const { tw } = useTheme();
   const { convention } = useConvention();
@@ -39,14 +40,6 @@ export function TableFilterChips({ filter, onChange }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`items-center gap-1.5 px-4`}
       >
-        {days.length > 1 && (
-          <Chip
-            label="All"
-            accessibilityLabel="All days"
-            selected={filter.day === null}
-            onPress={() => onChange({ day: null })}
-          />
-        )}
         {days.length > 1 &&
           days.map((day) => (
             <Chip
@@ -54,7 +47,7 @@ export function TableFilterChips({ filter, onChange }) {
               label={getDayLabel(day)}
               accessibilityHint={formatDate(day)}
               selected={day === filter.day}
-              onPress={() => onChange({ day })}
+              onPress={() => onChange({ day: day === filter.day ? null : day })}
               onLayout={day === filter.day ? handleSelectedDayLayout : undefined}
             />
           ))}

@@ -14,6 +14,7 @@ import { Card } from '../ui/Card';
 import { Cover } from '../ui/Cover';
 import { Icon } from '../ui/Icon';
 import { formatSeatCount, SeatMeter } from '../ui/SeatMeter';
+import { useIsCompact } from '../ui/useIsCompact';
 import { formatWeekdayMarker } from './formatWeekdayMarker';
 import { getTableBadge } from './TableStatusBadge';
 
@@ -27,6 +28,7 @@ export const TableRow = memo(function TableRow({ table, day, role, position }) {
   const { convention, rooms } = useConvention();
   const { formatTimeRange } = useTimeFormatter();
   const now = useNow();
+  const isCompact = useIsCompact();
 
   const { gameTitle, startAt, seats, seatedCount, reserveCount, weight } = table;
   const weekday = formatWeekdayMarker(startAt, day, convention.timezone);
@@ -50,11 +52,15 @@ export const TableRow = memo(function TableRow({ table, day, role, position }) {
       testID="table-row"
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => router.push(getTablePath(convention.id, table.id))}
-      style={tw`mb-2 flex-row items-center gap-3 p-2.5`}
+      style={tw.style(
+        'mb-2 flex-row p-2.5',
+        isCompact ? 'items-start gap-2' : 'items-center gap-3',
+      )}
     >
       <Cover
         title={gameTitle}
         uri={table.thumbUrl}
+        size={isCompact ? 48 : 68}
         style={!isTableActive(table, now) && tw`opacity-50`}
       />
       <View style={tw`flex-1 gap-0.5`}>
@@ -75,11 +81,11 @@ export const TableRow = memo(function TableRow({ table, day, role, position }) {
           <AppText variant="label">{timeText}</AppText>
           {roomName && ` · ${roomName}`}
         </AppText>
-        <View style={tw`mt-0.5 flex-row flex-wrap items-center gap-x-1.5 gap-y-1`}>
+        <View style={tw`mt-0.5 flex-row flex-wrap items-center gap-1`}>
           <SeatMeter seatedCount={seatedCount} seats={seats} />
           {reserveText && (
             <AppText variant="caption" tone="muted">
-              {reserveText}
+              {`· ${reserveText}`}
             </AppText>
           )}
           <Badge {...badge} style={tw`ml-auto`} />

@@ -1,21 +1,27 @@
 import { View } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
+import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+function formatUpdateTime(updatedAt, now, { formatDay, formatTime, formatDateTime }) {
+  const isToday = formatDay(updatedAt, now) === formatDay(now, now);
+  return isToday ? formatTime(updatedAt) : formatDateTime(updatedAt);
+}
+
 export function OfflineBanner() {
   const { tw } = useTheme();
   const { isOffline, lastUpdatedAt } = useConnection();
-  const { formatTime } = usePhoneTimeFormatter();
+  const timeFormatter = usePhoneTimeFormatter();
+  const now = useNow();
 
   if (!isOffline) return null;
   return (
     <View
       accessible
       accessibilityRole="alert"
-      accessibilityLiveRegion="polite"
       style={tw`flex-row flex-wrap items-center gap-x-2 rounded-cover bg-warning-fill px-3 py-2`}
     >
       <Icon name="cloud-offline" size={16} tone="warning" />
@@ -24,7 +30,7 @@ export function OfflineBanner() {
       </AppText>
       {Boolean(lastUpdatedAt) && (
         <AppText variant="caption" tone="warning">
-          Last updated {formatTime(lastUpdatedAt)}
+          Last updated {formatUpdateTime(lastUpdatedAt, now, timeFormatter)}
         </AppText>
       )}
     </View>

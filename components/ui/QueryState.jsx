@@ -28,7 +28,7 @@ export function QueryState({ query, skeleton, inline = false, children }) {
         inline={inline}
         icon="cloud-offline-outline"
         title="Not downloaded yet"
-        message="This will load as soon as you’re back online."
+        message="It will load once you’re online."
       />
     );
   }

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -13,6 +13,7 @@ const LEADING_BUTTONS = {
 
 // The header does not scroll, so its text scales less than the content's.
 const MAX_FONT_SCALE = 1.3;
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 export function ScreenHeader({
   title,
@@ -26,6 +27,8 @@ export function ScreenHeader({
   const { tw } = useTheme();
   const router = useRouter();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isCrowded = Boolean(actions) && width < MIN_WIDTH_FOR_LARGE_TITLE;
 
   function handleBack() {
     if (router.canGoBack()) router.back();
@@ -46,9 +49,9 @@ export function ScreenHeader({
           {typeof title === 'string' ? (
             <AppText
               accessibilityRole="header"
-              variant="title"
+              variant={isCrowded ? 'heading' : 'title'}
               tone="onBrand"
-              numberOfLines={1}
+              numberOfLines={isCrowded ? 2 : 1}
               adjustsFontSizeToFit
               minimumFontScale={0.75}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -60,9 +63,9 @@ export function ScreenHeader({
           )}
           {Boolean(subtitle) && (
             <AppText
-              variant="caption"
+              variant={isCrowded ? 'small' : 'caption'}
               tone="onBrandMuted"
-              numberOfLines={2}
+              numberOfLines={1}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {subtitle}

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SHADOWS } from '../../constants/theme';
@@ -40,7 +41,7 @@ function TabButton({ options, isFocused, onPress }) {
 }
 
 export function TabBar({ state, descriptors, navigation }) {
-  const { tw, scheme } = useTheme();
+  const { tw, colors, scheme } = useTheme();
   const bottom = useTabBarOffset();
   const isKeyboardVisible = useKeyboardState((keyboardState) => keyboardState.isVisible);
 
@@ -51,25 +52,31 @@ export function TabBar({ state, descriptors, navigation }) {
 
   if (isKeyboardVisible) return null;
   return (
-    <View
-      accessibilityRole="tablist"
-      style={[
-        tw.style(
-          'absolute inset-x-4 flex-row rounded-[26px] border bg-brand p-[5px]',
-          scheme === 'dark' ? 'border-on-brand/12' : 'border-brand',
-        ),
-        SHADOWS.floating,
-        { bottom, height: TAB_BAR_HEIGHT },
-      ]}
-    >
-      {state.routes.map((route, routeIndex) => (
-        <TabButton
-          key={route.key}
-          options={descriptors[route.key].options}
-          isFocused={routeIndex === state.index}
-          onPress={() => handlePress(route, routeIndex === state.index)}
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[tw.color('background/0'), colors.background, colors.background]}
+        style={[tw`absolute inset-x-0 bottom-0`, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View
+        accessibilityRole="tablist"
+        style={[
+          tw.style(
+            'absolute inset-x-4 flex-row rounded-[26px] border bg-brand p-[5px]',
+            scheme === 'dark' ? 'border-on-brand/12' : 'border-brand',
+          ),
+          SHADOWS.floating,
+          { bottom, height: TAB_BAR_HEIGHT },
+        ]}
+      >
+        {state.routes.map((route, routeIndex) => (
+          <TabButton
+            key={route.key}
+            options={descriptors[route.key].options}
+            isFocused={routeIndex === state.index}
+            onPress={() => handlePress(route, routeIndex === state.index)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

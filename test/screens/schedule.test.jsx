@@ -4,6 +4,14 @@ import { shareAsync } from 'expo-sharing';
 import { pressButton } from '../support/buttons';
 import { backEnd, openApp } from '../support/phone';
 
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((directory, name) => ({
+    uri: `${directory}/${name}`,
+    create: jest.fn(),
+    write: jest.fn(),
+  })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** Seats a player at Catan (14:00–15:30) and Root (17:00–18:30). */
@@ -67,9 +75,12 @@ test('shares the schedule as a calendar file', async () => {
   await pressButton('Export to calendar');
 
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const [uri, { mimeType }] = shareAsync.mock.lastCall;
-  expect(mimeType).toBe('text/calendar');
-  expect(await new File(uri).text()).toContain('SUMMARY:Root');
+  const file = File.mock.results.at(-1).value;
+  expect(file.write).toHaveBeenCalledWith(expect.stringContaining('SUMMARY:Root'));
+  expect(shareAsync).toHaveBeenLastCalledWith(
+    file.uri,
+    expect.objectContaining({ mimeType: 'text/calendar' }),
+  );
 });
 
 test('says so when the export fails', async () => {

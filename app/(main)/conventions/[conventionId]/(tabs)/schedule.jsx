@@ -18,7 +18,9 @@ export default function ScheduleScreen() {
     <ConventionTabScreen
       title="My Schedule"
       subtitle={
-        gameCount > 0 ? `${formatCount(gameCount, 'game')} at ${convention.name}` : convention.name
+        status === 'ready' && gameCount > 0
+          ? `${formatCount(gameCount, 'game')} at ${convention.name}`
+          : convention.name
       }
     >
       <QueryState query={{ status, retry }} skeleton={<SkeletonList imageSize={58} />}>
