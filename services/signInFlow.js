@@ -10,7 +10,7 @@ import {
   readPendingSessions,
 } from './signInStorage';
 
-export const SLOW_REQUEST_MS = 6000;
+const SLOW_REQUEST_MS = 6000;
 
 /**
  * Creates the hosted sign-in's state machine. Its `store` holds `{ status, error }`, where `status`
@@ -41,7 +41,7 @@ export function createSignInFlow({ auth, firestore, functions, storage }) {
     step.setStatus('failed', error);
   }
 
-  /** Runs `sendRequest` as a step, then `handleResult` unless a later step has replaced it. */
+  /** Runs `sendRequest` as a step, then `handleResult(result, step)`. */
   async function runRequest(sendRequest, handleResult) {
     const step = beginStep(() => runRequest(sendRequest, handleResult));
     const slowTimer = setTimeout(() => step.setStatus('slow'), SLOW_REQUEST_MS);

@@ -21,6 +21,7 @@ const CLOSED_COLLECTIONS = [
   'digestWindows',
   'gameRequests',
   'gameSearches',
+  'imports',
   'joinCodes',
   'memberCleanups',
   'rateLimits',

@@ -1,8 +1,6 @@
-const DELETION_PATH = '/settings/delete-account';
+import { pressButton } from '../steps.js';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
+const DELETION_PATH = '/settings/delete-account';
 
 function blockPeople(records, { getUserId }) {
   const profile = records.users.find(({ id }) => id === getUserId('sam'));

@@ -1,14 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { createStandInSignInConfig } from '../../standIns/identity/config.js';
+import { pressButton } from '../steps.js';
 
 const { pageUrl } = createStandInSignInConfig();
 const SIGNED_OUT = { login: null, path: '/sign-in' };
 const NEW_ACCOUNT = { login: 'newAccount', path: '/profile-setup' };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 function startSignIn(page) {
   return pressButton(page, 'Sign in or create an account');
@@ -56,7 +53,14 @@ export default [
     refusals: { startSignIn: { reason: `sign-in-${name}` } },
     steps: startSignIn,
   })),
-  { name: 'offline', ...SIGNED_OUT, isOffline: true, steps: startSignIn },
+  {
+    name: 'unreachable',
+    ...SIGNED_OUT,
+    async steps(page) {
+      await page.route('**/startSignIn', (route) => route.abort());
+      await startSignIn(page);
+    },
+  },
   { name: 'profile-setup', ...NEW_ACCOUNT },
   { name: 'profile-setup-invalid', ...NEW_ACCOUNT, steps: (page) => pressButton(page, 'Continue') },
   createHostedScene('methods', '/'),

@@ -3,12 +3,12 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { SIGN_IN_RETURN_URL } from '../../../domain/signInLink.js';
 import { buildUrl } from '../../../functions/signIn/urls.js';
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../environment.js';
+import { EXPO_PORT, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../environment.js';
 import { listEmailLinks } from './emailLinks.js';
 import { renderInboxPage } from './pages.js';
 import { createProviderRoutes } from './providers.js';
 
-const PREVIEW_RETURN_URL = 'http://localhost:8081/sign-in';
+const PREVIEW_RETURN_URL = `http://localhost:${EXPO_PORT}/sign-in`;
 
 async function showInbox() {
   return { page: renderInboxPage(await listEmailLinks(PROJECT_ID)) };
