@@ -14,6 +14,8 @@ export const PHONES_BY_WIDTH = {
   320: { height: 568, insets: { top: 20, bottom: 0 } },
 };
 
+// A phone draws no focus ring.
+const PHONE_STYLE = '* { outline: none !important; }';
 const ACTION_TIMEOUT_MS = 10_000;
 const LOAD_QUIET_MS = 900;
 // With `loading`, a skeleton does not tell whether the data that should arrive has arrived.
@@ -65,7 +67,10 @@ async function capturePage(page, scene, sceneContext, { variants, outputDirector
     await applyVariant(page, devTools, scene, variant);
     await waitForIdle(LAYOUT_QUIET_MS);
     const fileName = `${scene.name}.${variant.scheme}.${variant.width}.png`;
-    await page.screenshot({ path: path.join(outputDirectory, scene.feature, fileName) });
+    await page.screenshot({
+      path: path.join(outputDirectory, scene.feature, fileName),
+      style: PHONE_STYLE,
+    });
   }
 }
 

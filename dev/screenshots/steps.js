@@ -2,3 +2,10 @@
 export function pressButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
+
+/** Returns the `steps` of a scene that presses the buttons named `names` in order. */
+export function pressButtons(...names) {
+  return async (page) => {
+    for (const name of names) await pressButton(page, name);
+  };
+}
