@@ -1,21 +1,22 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from '../App';
+import { PROJECT_ID } from './environment';
 import { DevRoot } from './phone/DevRoot';
 import { BACK_END_HOST, createDevServices } from './phone/devServices';
 import { signInAsUser } from './phone/signInAsUser';
 import { getPushGatewayUrl } from './standIns/pushConfig';
 
 function startDevApp() {
-  const services = createDevServices({
+  const services = createDevServices(PROJECT_ID, {
     gatewayUrl: getPushGatewayUrl(BACK_END_HOST),
     permissionStatus: 'granted',
   });
   registerRootComponent(() => <DevRoot services={services} />);
 }
 
-async function startScreenshotApp({ userId, pushOptions }) {
-  const services = createDevServices(pushOptions);
+async function startScreenshotApp({ projectId, userId, pushOptions }) {
+  const services = createDevServices(projectId, pushOptions);
   // A scene's steps reach the fake PushService through this.
   globalThis.services = services;
   if (userId) await signInAsUser(services.auth, userId);

@@ -3,16 +3,14 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import times from 'lodash/times.js';
 import { listTimezones, toZonedMoment } from '../../domain/time.js';
-import { connectAdminSdk } from '../backEnd/adminSdk.js';
 import { startBackEnd } from '../backEnd/startBackEnd.js';
-import { disableTriggers, enableTriggers } from '../backEnd/triggers.js';
 import { launchChromium } from '../cli/chromium.js';
 import { CommandError } from '../cli/CommandError.js';
 import { isPortInUse } from '../cli/prerequisites.js';
 import { runCommand } from '../cli/runCommand.js';
 import { PORTS } from '../environment.js';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from '../paths.js';
-import { captureScene, PHONES_BY_WIDTH, writeSharedRecords } from '../screenshots/captureScene.js';
+import { captureScene, PHONES_BY_WIDTH } from '../screenshots/captureScene.js';
 import { loadScenes } from '../screenshots/loadScenes.js';
 import { exportWebBundle, serveWebBundle } from '../screenshots/webBundle.js';
 
@@ -81,15 +79,11 @@ await runCommand(async (addCleanup) => {
   const browser = await launchChromium(addCleanup);
   if (!values['skip-bundle']) await exportWebBundle(addCleanup, bundleDirectory);
   const origin = await serveWebBundle(addCleanup, bundleDirectory);
-  const isBackEndRunning = await isPortInUse(PORTS.hub);
-  if (isBackEndRunning) addCleanup(enableTriggers);
-  else await startBackEnd(addCleanup);
-  await disableTriggers();
+  if (!(await isPortInUse(PORTS.hub))) await startBackEnd(addCleanup);
 
   const options = {
     browser,
     origin,
-    firestore: connectAdminSdk().firestore,
     timezone: findAfternoonTimezone(Date.now()),
     scale: Number(values.scale),
     outputDirectory: path.resolve(values.output),
@@ -97,7 +91,6 @@ await runCommand(async (addCleanup) => {
       values.scheme.map((scheme) => ({ width: Number(width), scheme })),
     ),
   };
-  await writeSharedRecords(options);
   const capturedCount = await captureScenes(scenes, options);
   console.log(`Captured ${capturedCount} of ${scenes.length} scenes in ${options.outputDirectory}`);
   return capturedCount === scenes.length ? 0 : 1;

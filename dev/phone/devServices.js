@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { initializeFirebase } from '../../firebase/initializeFirebase';
 import { createSystemClock } from '../../services/clock';
 import { pickTextFile } from '../../services/filePicker';
-import { PORTS, PROJECT_ID, REGION } from '../environment';
+import { PORTS, REGION } from '../environment';
 import { pickBrowserTextFile } from '../standIns/browserFilePicker';
 import { createFakePushService } from '../standIns/pushDevice';
 
@@ -19,9 +19,9 @@ export const BACK_END_HOST = isBrowser
   : Constants.expoConfig.hostUri.split(':')[0];
 
 /** `pushOptions` are the options of createFakePushService. */
-export function createDevServices(pushOptions) {
+export function createDevServices(projectId, pushOptions) {
   const { auth, firestore, functions } = initializeFirebase({
-    options: { projectId: PROJECT_ID, apiKey: 'demo-api-key' },
+    options: { projectId, apiKey: 'demo-api-key' },
     region: REGION,
     persistence: isBrowser ? browserLocalPersistence : undefined,
   });

@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import omit from 'lodash/omit.js';
 import { createDemoRecords } from '../seed/demoRecords.js';
 import { createSeedContext } from '../seed/seedContext.js';
-import { deleteRecords, writeRecords } from '../seed/writeRecords.js';
+import { writeRecords } from '../seed/writeRecords.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { DATA_VARIANTS } from './dataVariants.js';
-import { injectNetworkFaults } from './networkFaults.js';
+import { routeRequests } from './routeRequests.js';
+import { createSceneProject } from './sceneProject.js';
 import { createIdleWaiter } from './waitForIdle.js';
 
 export const PHONES_BY_WIDTH = {
@@ -29,7 +28,7 @@ async function applyVariant(page, devTools, scene, { width, scheme }) {
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-async function openPage(browserContext, scene, ids, reportProblem) {
+async function openPage(browserContext, scene, { projectId, callFunction, ids }, reportProblem) {
   const page = await browserContext.newPage();
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => reportProblem(error.stack || error.message));
@@ -39,9 +38,10 @@ async function openPage(browserContext, scene, ids, reportProblem) {
       reportProblem(message.text());
     }
   });
-  await injectNetworkFaults(page, scene);
   const userId = scene.login && ids.getUserId(TEST_LOGINS[scene.login]?.person ?? scene.login);
+  await routeRequests(page, scene, (name, data) => callFunction(userId, name, data));
   await page.addInitScript((screenshotScene) => Object.assign(globalThis, { screenshotScene }), {
+    projectId,
     userId,
     pushOptions: scene.pushOptions,
   });
@@ -74,18 +74,14 @@ async function capturePage(page, scene, sceneContext, { variants, outputDirector
   }
 }
 
-/** Writes the games, which all scenes share: concurrent writes of them would contend for locks. */
-export function writeSharedRecords({ firestore, timezone }) {
-  const { games } = createDemoRecords(createSeedContext({ now: Date.now(), timezone }));
-  return writeRecords(firestore, { games });
-}
-
-/** Captures each variant of `scene` on a seed of its own, and returns the problems that it met. */
+/** Captures each variant of `scene` in a project of its own, and returns the problems that it met. */
 export async function captureScene(scene, options) {
-  const { browser, firestore, origin, timezone, scale, outputDirectory } = options;
-  const seedContext = createSeedContext({ namespace: randomUUID(), now: Date.now(), timezone });
+  const { browser, origin, timezone, scale, outputDirectory } = options;
+  const project = createSceneProject();
+  const { projectId, firestore } = project;
+  const seedContext = createSeedContext({ namespace: projectId, now: Date.now(), timezone });
   const { ids } = seedContext;
-  const records = omit(DATA_VARIANTS[scene.data](createDemoRecords(seedContext)), 'games');
+  const records = DATA_VARIANTS[scene.data](createDemoRecords(seedContext));
   const conventionPath = `/conventions/${ids.conventionId}`;
   const sceneContext = { ...seedContext, ...ids, conventionPath, records, firestore };
   const problems = new Set();
@@ -97,7 +93,9 @@ export async function captureScene(scene, options) {
     timezoneId: timezone,
     reducedMotion: 'reduce',
   });
-  const page = await openPage(browserContext, scene, ids, (problem) => problems.add(problem));
+  const page = await openPage(browserContext, scene, { ...project, ids }, (problem) =>
+    problems.add(problem),
+  );
   try {
     await scene.editRecords?.(records, sceneContext);
     await writeRecords(firestore, records);
@@ -108,7 +106,7 @@ export async function captureScene(scene, options) {
     await page.screenshot({ path: path.join(outputDirectory, scene.feature, fileName) });
   } finally {
     await browserContext.close();
-    await deleteRecords(firestore, records);
+    await firestore.terminate();
   }
   return [...problems];
 }

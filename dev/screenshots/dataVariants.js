@@ -45,12 +45,14 @@ function applyLongText(records) {
   };
 }
 
-function removeContent({ users, conventions, memberships, rooms }) {
+function removeContent({ users, conventions, joinCodes, memberships, rooms, games }) {
   return {
     users,
     conventions: conventions.map((convention) => ({ ...convention, pinnedMessageId: null })),
+    joinCodes,
     memberships,
     rooms,
+    games,
   };
 }
 

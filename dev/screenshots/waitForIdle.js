@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { getCallableName } from './networkFaults.js';
+import { getCallableName } from './routeRequests.js';
 
 const POLL_INTERVAL_MS = 100;
 const IDLE_TIMEOUT_MS = 15_000;

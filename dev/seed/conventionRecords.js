@@ -19,7 +19,7 @@ export function createUserRecords({ ids, now }) {
 }
 
 /**
- * Returns `{ conventions, memberships, rooms }` for one convention, with PEOPLE as its members.
+ * Returns `{ conventions, joinCodes, memberships, rooms }` for one convention, with PEOPLE as its members.
  * `fields` has its id, name, startDate and endDate, and may replace any default.
  */
 export function createConventionRecords({ ids, now, timezone }, fields, roomNamesByKey) {
@@ -57,5 +57,6 @@ export function createConventionRecords({ ids, now, timezone }, fields, roomName
     name,
     order,
   }));
-  return { conventions: [convention], memberships, rooms };
+  const joinCodes = [{ id: convention.joinCode, conventionId }];
+  return { conventions: [convention], joinCodes, memberships, rooms };
 }

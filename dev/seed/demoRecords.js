@@ -56,6 +56,7 @@ export function createDemoRecords(context) {
   return {
     users: createUserRecords(context),
     conventions: [...current.conventions, ...upcoming.conventions],
+    joinCodes: [...current.joinCodes, ...upcoming.joinCodes],
     memberships: [...current.memberships, ...upcoming.memberships],
     rooms: [...current.rooms, ...upcoming.rooms],
     games,

@@ -2,14 +2,10 @@ import { disableTriggers, enableTriggers } from '../backEnd/triggers.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { writeRecords } from './writeRecords.js';
 
-/** Writes `records` to the emulators, with their join codes and an Auth user for each test login. */
+/** Writes `records` to the emulators, with an Auth user for each test login. */
 export async function writeSeed({ auth, firestore }, { ids }, records) {
-  const joinCodes = records.conventions.map(({ id, joinCode }) => ({
-    id: joinCode,
-    conventionId: id,
-  }));
   await disableTriggers();
-  await writeRecords(firestore, { ...records, joinCodes });
+  await writeRecords(firestore, records);
   for (const { person } of Object.values(TEST_LOGINS)) {
     const email = `${person}@tablecall.example`;
     await auth.createUser({ uid: ids.getUserId(person), email, emailVerified: true });

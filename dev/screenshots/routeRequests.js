@@ -1,4 +1,4 @@
-import { LOOPBACK_HOST, PORTS } from '../environment.js';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../environment.js';
 
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 // No listener has this id, so a request to remove it has no effect.
@@ -30,8 +30,9 @@ function handleListenRequest(route, faults) {
   return route.continue({ postData: fields.toString() });
 }
 
-async function handleCallableRequest(route, { loading, failing, results, refusals }) {
-  const name = getCallableName(route.request());
+async function handleCallableRequest(route, { loading, failing, results, refusals }, callFunction) {
+  const request = route.request();
+  const name = getCallableName(request);
   function sendJson(status, json) {
     return route.fulfill({ status, json, headers: CORS_HEADERS });
   }
@@ -43,8 +44,12 @@ async function handleCallableRequest(route, { loading, failing, results, refusal
     await sendJson(400, { error: { status: 'FAILED_PRECONDITION', message: name, details } });
   } else if (name in results) {
     await sendJson(200, { result: results[name] });
+  } else if (request.method() === 'POST' && request.headers().authorization) {
+    const { status, json } = await callFunction(name, request.postDataJSON().data);
+    await sendJson(status, json);
   } else {
-    await route.continue();
+    // Sign-in shares its sessions with the hosted page, which the Functions emulator serves.
+    await route.continue({ url: request.url().replace(/demo-scene-\w+/, PROJECT_ID) });
   }
 }
 
@@ -54,10 +59,14 @@ export function getCallableName(request) {
   return Number(port) === PORTS.functions ? pathname.split('/').at(-1) : null;
 }
 
-/** Applies a scene's `loading`, `failing`, `results` and `refusals` to the requests of `page`. */
-export async function injectNetworkFaults(page, faults) {
+/**
+ * Applies a scene's `loading`, `failing`, `results` and `refusals` to the requests of `page`, and
+ * passes the user's other calls to `callFunction(name, data)`.
+ */
+export async function routeRequests(page, faults, callFunction) {
   await page.route(`http://${LOOPBACK_HOST}:${PORTS.functions}/**`, (route) =>
-    handleCallableRequest(route, faults),
+    handleCallableRequest(route, faults, callFunction),
   );
+  if (faults.loading.length === 0 && faults.failing.length === 0) return;
   await page.route(/\/Listen\/channel/, (route) => handleListenRequest(route, faults));
 }
