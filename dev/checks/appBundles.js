@@ -1,9 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { CommandError } from '../cli/CommandError.js';
-import { ROOT_DIRECTORY } from '../paths.js';
 
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 const MAX_BUNDLE_BYTES = 8_000_000;
 const EXPECTED_FONT_PATTERNS = [
   /PlusJakartaSans_(500Medium|700Bold|800ExtraBold)\.ttf$/,
@@ -12,14 +10,14 @@ const EXPECTED_FONT_PATTERNS = [
   /@expo-google-fonts\/material-symbols\//,
 ];
 
-function readJson(relativePath) {
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
+function readJson(directory, relativePath) {
+  return JSON.parse(readFileSync(path.join(directory, relativePath), 'utf8'));
 }
 
-/** Checks the output of `npm run build` for development code, its size and unused fonts. */
-export function checkAppBundle(platform) {
-  const { bundle } = readJson('metadata.json').fileMetadata[platform];
-  const { sources } = readJson(`${bundle}.map`);
+/** Returns the bundle's size. Throws when it is too large, or has development code or unused fonts. */
+export function checkAppBundle(outputDirectory, platform) {
+  const { bundle } = readJson(outputDirectory, 'metadata.json').fileMetadata[platform];
+  const { sources } = readJson(outputDirectory, `${bundle}.map`);
   if (!sources.includes('/App.jsx')) {
     throw new CommandError(`the ${platform} source map does not list /App.jsx.`);
   }
@@ -27,7 +25,7 @@ export function checkAppBundle(platform) {
   if (devSources.length > 0) {
     throw new CommandError(`the ${platform} bundle contains ${devSources.join(', ')}.`);
   }
-  const byteCount = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size;
+  const byteCount = statSync(path.join(outputDirectory, bundle)).size;
   if (byteCount > MAX_BUNDLE_BYTES) {
     throw new CommandError(
       `the ${platform} bundle has ${byteCount} bytes; the limit is ${MAX_BUNDLE_BYTES}.`,
@@ -39,5 +37,5 @@ export function checkAppBundle(platform) {
   if (unexpectedFonts.length > 0) {
     throw new CommandError(`the ${platform} bundle contains ${unexpectedFonts.join(', ')}.`);
   }
-  console.log(`${platform}: ${byteCount} bytes, nothing from dev/ or test/`);
+  return byteCount;
 }

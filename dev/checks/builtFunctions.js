@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY } from '../paths.js';
 
 const ENTRY_PATH = 'lib/index.js';
 
-/** Installs and loads the built functions as a deployment does: without the rest of the checkout. */
+/** Installs and loads the built functions outside the checkout, and returns their number. */
 export async function checkBuiltFunctions(addCleanup) {
   const copyDirectory = await mkdtemp(path.join(tmpdir(), 'tablecall-functions-'));
   addCleanup(() => rm(copyDirectory, { recursive: true, force: true }));
@@ -27,6 +27,5 @@ export async function checkBuiltFunctions(addCleanup) {
   if (exitCode !== 0) throw new CommandError(`npm install exited with code ${exitCode}.`);
 
   Object.assign(process.env, ADMIN_SDK_VARIABLES);
-  const functionCount = Object.keys(await import(pathToFileURL(entryPath))).length;
-  console.log(`functions: ${functionCount} load from a copy, nothing from dev/ or test/`);
+  return Object.keys(await import(pathToFileURL(entryPath))).length;
 }

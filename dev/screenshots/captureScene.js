@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { createDemoRecords } from '../seed/demoRecords.js';
 import { createSeedContext } from '../seed/seedContext.js';
@@ -85,6 +86,8 @@ export async function captureScene(scene, options) {
   const conventionPath = `/conventions/${ids.conventionId}`;
   const sceneContext = { ...seedContext, ...ids, conventionPath, records, firestore };
   const problems = new Set();
+  const failureImagePath = path.join(outputDirectory, scene.feature, `${scene.name}.failed.png`);
+  await rm(failureImagePath, { force: true });
 
   const browserContext = await browser.newContext({
     baseURL: origin,
@@ -102,8 +105,7 @@ export async function captureScene(scene, options) {
     await capturePage(page, scene, sceneContext, options);
   } catch (error) {
     problems.add(error.message);
-    const fileName = `${scene.name}.failed.png`;
-    await page.screenshot({ path: path.join(outputDirectory, scene.feature, fileName) });
+    await page.screenshot({ path: failureImagePath });
   } finally {
     await browserContext.close();
     await firestore.terminate();

@@ -5,6 +5,18 @@ import { DEV_DIRECTORY } from '../paths.js';
 
 const SCENE_DIRECTORY = path.join(DEV_DIRECTORY, 'screenshots', 'scenes');
 
+/**
+ * A scene has a `name` and a `path`, which is a URL path or a function of the scene's context.
+ *
+ * - `login`: a key of TEST_LOGINS or PEOPLE, or null to be signed out.
+ * - `data`: a key of DATA_VARIANTS. `editRecords(records, context)` changes it before the write.
+ * - `loading`, `failing`: names of the collections and callables that never answer, or that fail.
+ * - `results`, `refusals`: by callable name, its result, or the `details` of its refusal.
+ * - `isOffline`: cuts the network after the page has loaded.
+ * - `pushOptions`: the options of createFakePushService.
+ * - `height`: replaces the phone's height, to show all of a screen that scrolls.
+ * - `steps(page, context)`: Playwright actions to run before the capture.
+ */
 const SCENE_DEFAULTS = {
   login: 'attendee',
   data: 'demo',
