@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import compact from 'lodash/compact.js';
+import truncate from 'lodash/truncate.js';
 import uniq from 'lodash/uniq.js';
 import { LIMITS } from './limits.js';
 import { DAY_MS } from './time.js';
@@ -44,4 +45,9 @@ export function suggestTableFields({ maxPlayers, playingTimeMin }) {
     ...(maxPlayers && { seats: clamp(maxPlayers, seats.min, seats.max) }),
     ...(playingTimeMin && { durationMin: clamp(roundedTimeMin, durationMin.min, durationMin.max) }),
   };
+}
+
+/** Returns `title` short enough to fit within a button's label or a line of a list. */
+export function shortenTitle(title) {
+  return truncate(title, { length: 24, omission: '…', separator: /[:,]? / });
 }

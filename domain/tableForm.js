@@ -1,6 +1,8 @@
 import pick from 'lodash/pick.js';
 import { DURATION_STEP_MIN } from './games.js';
 import { tableFieldsSchema } from './schemas/table.js';
+import { getPlayerCapacity } from './seating.js';
+import { getFreeSeatCount } from './tableState.js';
 import {
   getConventionDay,
   getConventionInstant,
@@ -76,6 +78,11 @@ export function getChangedFields(initialValues, values) {
   const changedNames = FIELD_NAMES.filter((name) => values[name] !== initialValues[name]);
   const hasGameChanged = changedNames.some((name) => GAME_FIELD_NAMES.includes(name));
   return pick(values, changedNames, hasGameChanged ? GAME_FIELD_NAMES : []);
+}
+
+export function doesEditUnseatPlayers(storedTable, editedTable) {
+  const removedSeatCount = getPlayerCapacity(storedTable) - getPlayerCapacity(editedTable);
+  return removedSeatCount > getFreeSeatCount(storedTable);
 }
 
 /** Returns why players will never be able to sign up for a table at `startAt`, or null. */

@@ -1,6 +1,6 @@
-import truncate from 'lodash/truncate';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
+import { shortenTitle } from '../../domain/games';
 import { LIMITS } from '../../domain/limits';
 import { useGameSearch } from '../../hooks/useGameSearch';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -30,7 +30,7 @@ function GameSearch({ initialText, onSelect }) {
         <Button
           compact
           variant="secondary"
-          label={`Use “${truncate(title, { length: 20, omission: '…' })}” as the title`}
+          label={`Use “${shortenTitle(title)}” as the title`}
           onPress={() => onSelect({ bggId: null, title })}
         />
       )}

@@ -1,3 +1,4 @@
+import { shortenTitle } from '../../domain/games';
 import { getTableEndAt } from '../../domain/tableState';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { Notice } from '../ui/Notice';
@@ -24,7 +25,8 @@ export function OverlapNotice({ entries }) {
   const lines = entries
     .slice(0, MAX_LISTED_COUNT)
     .map(
-      ({ table }) => `${table.gameTitle}, ${formatTimeRange(table.startAt, getTableEndAt(table))}`,
+      ({ table }) =>
+        `${formatTimeRange(table.startAt, getTableEndAt(table))} · ${shortenTitle(table.gameTitle)}`,
     );
   if (entries.length > MAX_LISTED_COUNT)
     lines.push(`and ${entries.length - MAX_LISTED_COUNT} more`);

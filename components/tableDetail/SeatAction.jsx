@@ -1,8 +1,9 @@
 import { getErrorMessage, getRefusalMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
-import { getFreeSeatCount, getSignupClosedReason, isTableActive } from '../../domain/tableState';
+import { getFreeSeatCount, getSignupClosedReason } from '../../domain/tableState';
 import { useConnection } from '../../hooks/useConnection';
 import { useNow } from '../../hooks/useNow';
+import { useSchedule } from '../../hooks/useSchedule';
 import { useSeatRequest } from '../../hooks/useSeatRequest';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { Button } from '../ui/Button';
@@ -27,9 +28,9 @@ function useDisabledReason(table, entry) {
   return null;
 }
 
-function getActionLabel(table, entry, now) {
+function getActionLabel(table, entry) {
   if (entry) return entry.role === 'reserve' ? 'Leave reserve' : 'Leave';
-  return isTableActive(table, now) && getFreeSeatCount(table) === 0 ? 'Join reserve' : 'Sign up';
+  return getFreeSeatCount(table) === 0 ? 'Join reserve' : 'Sign up';
 }
 
 function describeLeaving(table, entry) {
@@ -40,21 +41,22 @@ function describeLeaving(table, entry) {
     : 'Your seat will be free for someone else.';
 }
 
-/** The main action of a user who is not the host. `entry` is their schedule entry, if any. */
-export function SeatAction({ table, entry, isScheduleLoading }) {
-  const now = useNow();
+/** Signs up for or leaves an active table. */
+export function SeatAction({ table }) {
+  const { entries, status: scheduleStatus } = useSchedule();
+  const entry = entries.find((scheduleEntry) => scheduleEntry.table.id === table.id);
   const request = useSeatRequest(table.id, entry);
   const disabledReason = useDisabledReason(table, entry);
   const isConfirming = request.status === 'confirming';
 
   return (
     <>
-      {isTableActive(table, now) && <SeatStatus entry={entry} request={request} />}
+      <SeatStatus entry={entry} request={request} />
       <Button
-        label={getActionLabel(table, entry, now)}
+        label={getActionLabel(table, entry)}
         variant={entry ? 'secondary' : 'primary'}
         pending={request.status === 'accepted'}
-        disabled={isScheduleLoading}
+        disabled={scheduleStatus === 'loading'}
         disabledReason={disabledReason}
         onPress={request.openConfirmation}
       />

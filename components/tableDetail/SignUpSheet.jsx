@@ -1,10 +1,12 @@
-import truncate from 'lodash/truncate';
+import { View } from 'react-native';
 import { getErrorMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
+import { shortenTitle } from '../../domain/games';
 import { findOverlappingEntries } from '../../domain/schedule';
 import { getFreeSeatCount, getTableEndAt } from '../../domain/tableState';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useSchedule';
+import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -26,6 +28,7 @@ function getRefusalText(error) {
 
 /** `request` is the result of `useSeatRequest`. */
 export function SignUpSheet({ table, request, visible }) {
+  const { tw } = useTheme();
   const { rooms } = useConvention();
   const { formatDay, formatTimeRange } = useTimeFormatter();
   const now = useNow();
@@ -54,33 +57,8 @@ export function SignUpSheet({ table, request, visible }) {
     <BottomSheet
       visible={visible}
       onClose={handleClose}
-      title={`${offersSeat ? 'Take a seat at' : 'Join the reserve for'} ${table.gameTitle}?`}
+      title={`${offersSeat ? 'Take a seat at' : 'Join the reserve for'} ${shortenTitle(table.gameTitle)}?`}
       subtitle={[timeText, roomName].filter(Boolean).join(' · ')}
-      footer={
-        <>
-          <Notice message={error && getRefusalText(error)} />
-          <Button
-            label={getConfirmLabel(offersSeat, overlappingEntries.length > 0)}
-            onPress={() => request.signUp(offersSeat)}
-            {...getProgressProps(undefined)}
-          />
-          {switchableTables.map(({ id, gameTitle }) => (
-            <Button
-              key={id}
-              variant="secondary"
-              label={`Leave ${truncate(gameTitle, { length: 24, omission: '…' })} and take this seat`}
-              onPress={() => request.switchFromTable(id)}
-              {...getProgressProps(id)}
-            />
-          ))}
-          <Button
-            label="Not now"
-            variant={switchableTables.length > 0 ? 'text' : 'secondary'}
-            disabled={isSending}
-            onPress={handleClose}
-          />
-        </>
-      }
     >
       {!offersSeat && (
         <AppText tone="muted">
@@ -88,6 +66,30 @@ export function SignUpSheet({ table, request, visible }) {
         </AppText>
       )}
       <OverlapNotice entries={overlappingEntries} />
+      {/* The buttons scroll: with large text, four of them would not fit a fixed footer. */}
+      <View style={tw`gap-2`}>
+        <Notice message={error && getRefusalText(error)} />
+        <Button
+          label={getConfirmLabel(offersSeat, overlappingEntries.length > 0)}
+          onPress={() => request.signUp(offersSeat)}
+          {...getProgressProps(undefined)}
+        />
+        {switchableTables.map(({ id, gameTitle }) => (
+          <Button
+            key={id}
+            variant="secondary"
+            label={`Leave ${shortenTitle(gameTitle)} and take this seat`}
+            onPress={() => request.switchFromTable(id)}
+            {...getProgressProps(id)}
+          />
+        ))}
+        <Button
+          label="Not now"
+          variant={switchableTables.length > 0 ? 'text' : 'secondary'}
+          disabled={isSending}
+          onPress={handleClose}
+        />
+      </View>
     </BottomSheet>
   );
 }

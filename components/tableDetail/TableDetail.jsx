@@ -2,7 +2,6 @@ import { useConvention } from '../../context/ConventionContext';
 import { canManageTable } from '../../domain/tableAccess';
 import { isTableActive } from '../../domain/tableState';
 import { useNow } from '../../hooks/useNow';
-import { useSchedule } from '../../hooks/useSchedule';
 import { GameSection } from '../games/GameSection';
 import { useShareTable } from '../sharing/useShareTable';
 import { Button } from '../ui/Button';
@@ -13,7 +12,7 @@ import { CoverBackdrop } from './CoverBackdrop';
 import { ManageSection } from './ManageSection';
 import { PlayerSections } from './PlayerSections';
 import { RemovedPlayers } from './RemovedPlayers';
-import { SeatAction } from './SeatAction';
+import { TableAction } from './TableAction';
 import { TableDetailLayout } from './TableDetailLayout';
 import { TableFacts } from './TableFacts';
 import { TableHero } from './TableHero';
@@ -23,24 +22,13 @@ import { useTableNavigation } from './useTableNavigation';
 
 export function TableDetail({ table }) {
   const { membership } = useConvention();
-  const schedule = useSchedule();
   const shareTable = useShareTable();
   const sheets = useSheetSequence();
-  const { openEditForm, openCopyForm, openThread } = useTableNavigation(table.id);
+  const { openThread } = useTableNavigation(table.id);
   const isActive = isTableActive(table, useNow());
 
-  const entry = schedule.entries.find((scheduleEntry) => scheduleEntry.table.id === table.id);
   const isHost = table.hostId === membership.userId;
   const canManagePlayers = isActive && canManageTable(membership, table);
-
-  const hostAction = isActive ? (
-    <Button label="Edit table" onPress={openEditForm} />
-  ) : (
-    <Button label="Host again" onPress={openCopyForm} />
-  );
-  const seatAction = (
-    <SeatAction table={table} entry={entry} isScheduleLoading={schedule.status === 'loading'} />
-  );
 
   return (
     <>
@@ -51,7 +39,7 @@ export function TableDetail({ table }) {
         }
         backdrop={<CoverBackdrop table={table} />}
         hero={<TableHero table={table} />}
-        footer={isHost ? hostAction : seatAction}
+        footer={<TableAction table={table} isHost={isHost} />}
       >
         <TableFacts table={table} />
         <PlayerSections

@@ -20,6 +20,8 @@ export function TableDetailLayout({ title, actions, backdrop, hero, footer, chil
       {backdrop}
       <ScreenHeader title={isHeroHidden ? title : null} actions={actions} />
       <View style={tw.style('flex-1 overflow-hidden', isHeroHidden && 'rounded-t-sheet')}>
+        {/* Continues the sheet where iOS bounces past the end of the content. */}
+        <View style={tw`absolute inset-x-0 bottom-0 h-1/3 bg-background`} />
         <ScrollView
           onScroll={handleScroll}
           scrollEventThrottle={32}
@@ -27,8 +29,6 @@ export function TableDetailLayout({ title, actions, backdrop, hero, footer, chil
         >
           {hero}
           <View style={tw`grow gap-3 rounded-t-sheet bg-background p-4`}>{children}</View>
-          {/* Continues the sheet where iOS bounces past the end of the content. */}
-          <View style={tw`-mb-96 h-96 bg-background`} />
         </ScrollView>
       </View>
       <ScreenFooter>{footer}</ScreenFooter>

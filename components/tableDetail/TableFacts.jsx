@@ -9,7 +9,6 @@ import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter, useZoneLabel } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { FieldRow } from '../ui/FieldRow';
 import { Icon } from '../ui/Icon';
 
 const COUNTDOWN_WINDOW_MS = 3 * HOUR_MS;
@@ -17,9 +16,9 @@ const COUNTDOWN_WINDOW_MS = 3 * HOUR_MS;
 function Fact({ icon, title, details }) {
   const { tw } = useTheme();
   return (
-    <View accessible style={tw`flex-row items-center gap-2.5`}>
+    <View accessible style={tw`max-w-full grow flex-row items-center gap-2`}>
       <Icon name={icon} size={22} tone="primary" />
-      <View style={tw`flex-1`}>
+      <View style={tw`shrink`}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" tone="muted">
           {details.filter(Boolean).join(' · ')}
@@ -43,6 +42,7 @@ function describeHost(table, host, now) {
 }
 
 export function TableFacts({ table }) {
+  const { tw } = useTheme();
   const { rooms } = useConvention();
   const { formatDay, formatTimeRange } = useTimeFormatter();
   const zoneLabel = useZoneLabel();
@@ -52,19 +52,17 @@ export function TableFacts({ table }) {
 
   return (
     <>
-      <Card>
-        <FieldRow>
-          <Fact
-            icon="time-outline"
-            title={formatTimeRange(table.startAt, getTableEndAt(table))}
-            details={[formatDay(table.startAt, now), formatCountdown(table, now), zoneLabel]}
-          />
-          <Fact
-            icon="location-outline"
-            title={room?.name}
-            details={[describeHost(table, host, now)]}
-          />
-        </FieldRow>
+      <Card style={tw`flex-row flex-wrap gap-3`}>
+        <Fact
+          icon="time-outline"
+          title={formatTimeRange(table.startAt, getTableEndAt(table))}
+          details={[formatDay(table.startAt, now), formatCountdown(table, now), zoneLabel]}
+        />
+        <Fact
+          icon="location-outline"
+          title={room?.name}
+          details={[describeHost(table, host, now)]}
+        />
       </Card>
       {table.note && (
         <Card>

@@ -7,24 +7,26 @@ import { TableStatusBadge } from '../tables/TableStatusBadge';
 import { AppText } from '../ui/AppText';
 import { Cover } from '../ui/Cover';
 import { Icon } from '../ui/Icon';
+import { useIsCompact } from '../ui/useIsCompact';
 
 export const HERO_COVER_SIZE = 108;
-
+const COMPACT_COVER_SIZE = 80;
 const MAX_FONT_SCALE = 1.3;
 
 /** The title shares its row with the cover, so a longer one is set smaller. */
 function getTitleVariant(title) {
-  if (title.length <= 10) return 'display';
+  if (title.length <= 9) return 'display';
   return title.length <= 48 ? 'title' : 'heading';
 }
 
 export function TableHero({ table }) {
   const { tw } = useTheme();
+  const coverSize = useIsCompact() ? COMPACT_COVER_SIZE : HERO_COVER_SIZE;
   const now = useNow();
   const { gameTitle, thumbUrl, weight } = table;
   return (
     <View testID="table-hero" style={tw`flex-row items-end gap-3.5 px-4 pb-4`}>
-      <Cover title={gameTitle} uri={thumbUrl} size={HERO_COVER_SIZE} />
+      <Cover title={gameTitle} uri={thumbUrl} size={coverSize} />
       <View style={tw`flex-1 items-start gap-1`}>
         <TableStatusBadge table={table} now={now} />
         <AppText

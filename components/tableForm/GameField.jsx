@@ -14,7 +14,7 @@ import { Icon } from '../ui/Icon';
 const COVER_SIZE = 60;
 
 function describeGame({ title, bggId, game, isLoadingDetails }) {
-  if (!title) return 'Search BoardGameGeek or type a title';
+  if (!title) return 'Search, or type your own title';
   if (!bggId) return 'Your own title';
   if (!game) return isLoadingDetails ? 'Getting the details…' : 'Cover and details will follow';
   const weightText = game.weight && `Weight ${formatWeight(game.weight)}`;

@@ -1,16 +1,20 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { getErrorMessage, getRefusalMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
 import { LIMITS } from '../../domain/limits';
+import { findOverlappingEntries } from '../../domain/schedule';
 import { tableFieldsSchema } from '../../domain/schemas/table';
-import { getChangedFields } from '../../domain/tableForm';
+import { doesEditUnseatPlayers, getChangedFields } from '../../domain/tableForm';
 import { getTableEndAt, getTableTimeReason } from '../../domain/tableState';
 import { useGameSelection } from '../../hooks/useGameSelection';
 import { useNow } from '../../hooks/useNow';
+import { useSchedule } from '../../hooks/useSchedule';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { createFormResolver } from '../../utils/formResolver';
+import { OverlapNotice } from '../tableDetail/OverlapNotice';
 import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { FormField } from '../ui/FormField';
 import { FormScreen } from '../ui/FormScreen';
 import { Notice } from '../ui/Notice';
@@ -18,10 +22,10 @@ import { SelectField } from '../ui/SelectField';
 import { TextField } from '../ui/TextField';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { GameField } from './GameField';
+import { NoSignupNotice } from './NoSignupNotice';
 import { SeatFields } from './SeatFields';
 import { SeatMovesNotice } from './SeatMovesNotice';
 import { StartField } from './StartField';
-import { TimeNotices } from './TimeNotices';
 
 const resolver = createFormResolver(tableFieldsSchema);
 
@@ -42,7 +46,9 @@ export function TableForm({
   const { convention, rooms, membership } = useConvention();
   const { formatTimeRange } = useTimeFormatter();
   const now = useNow();
+  const { entries } = useSchedule();
   const scrollRef = useRef(null);
+  const [unconfirmedValues, setUnconfirmedValues] = useState(null);
   const { control, handleSubmit, setValue } = useForm({ defaultValues: initialValues, resolver });
   const values = useWatch({ control });
   const discardGuard = useDiscardGuard(useFormState({ control }).isDirty);
@@ -66,9 +72,16 @@ export function TableForm({
     onSaved(result);
   }
 
+  function saveTable(validValues) {
+    setUnconfirmedValues(null);
+    saveMutation.mutate(validValues, { onSuccess: handleSaved });
+  }
+
   function handleValidSubmit(validValues) {
     if (timeReason) scrollToErrors();
-    else saveMutation.mutate(validValues, { onSuccess: handleSaved });
+    else if (storedTable && doesEditUnseatPlayers(storedTable, table))
+      setUnconfirmedValues(validValues);
+    else saveTable(validValues);
   }
 
   return (
@@ -103,9 +116,7 @@ export function TableForm({
         name="startAt"
         error={timeReason && getRefusalMessage(timeReason)}
       />
-      {hasNewTime && !timeReason && (
-        <TimeNotices table={table} hasNewStart={hasNewStart} isHost={isHost} />
-      )}
+      {hasNewStart && !timeReason && <NoSignupNotice startAt={table.startAt} />}
       <SeatFields
         control={control}
         hasHost={isHost || storedTable.hostId !== null}
@@ -113,6 +124,9 @@ export function TableForm({
         onEdit={gameSelection.lockField}
       />
       {storedTable && <SeatMovesNotice table={table} />}
+      {isHost && hasNewTime && table.gameTitle !== '' && (
+        <OverlapNotice entries={findOverlappingEntries(entries, table)} />
+      )}
       <FormField
         as={TextField}
         control={control}
@@ -122,6 +136,16 @@ export function TableForm({
         multiline
         maxLength={LIMITS.noteLength}
       />
+      <ConfirmSheet
+        visible={unconfirmedValues !== null}
+        title="Save with fewer seats?"
+        confirmLabel="Save and tell them"
+        cancelLabel="Keep editing"
+        onConfirm={() => saveTable(unconfirmedValues)}
+        onClose={() => setUnconfirmedValues(null)}
+      >
+        <SeatMovesNotice table={table} />
+      </ConfirmSheet>
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  doesEditUnseatPlayers,
   getChangedFields,
   getNewTableValues,
   getNoSignupReason,
@@ -55,6 +56,17 @@ describe('getChangedFields', () => {
       gameTitle: 'Coup',
     });
   });
+});
+
+test.each([
+  [{ seats: 3 }, false],
+  [{ seats: 2 }, true],
+  [{ hostPlays: true }, false],
+  [{ seats: 3, hostPlays: true }, true],
+])('with 3 of 4 seats taken, the edit %j unseats a player: %s', (changes, expectedResult) => {
+  const storedTable = buildTable('Azul', { seats: 4, seatedCount: 3, hostPlays: false });
+
+  expect(doesEditUnseatPlayers(storedTable, { ...storedTable, ...changes })).toBe(expectedResult);
 });
 
 test.each([

@@ -145,6 +145,7 @@ test('names who would move before lower seats are saved', async () => {
   await pressButton('Decrease Seats');
   await expectPlayers('seat-moves', ['Player 2', 'Player 3']);
   await pressButton(/^Save/);
+  await pressButton('Save and tell them');
 
   await expectPlayers('reserve-players', ['Player 2', 'Player 3']);
 });

@@ -1,12 +1,7 @@
+import { pressButtons } from '../steps.js';
+
 function getPath(tableKey) {
   return ({ conventionPath, getTableId }) => `${conventionPath}/table/${getTableId(tableKey)}`;
-}
-
-/** Returns steps that press the buttons named `buttonNames` in order. */
-function pressButtons(...buttonNames) {
-  return async (page) => {
-    for (const name of buttonNames) await page.getByRole('button', { name }).last().click();
-  };
 }
 
 const hostScene = { login: 'host', path: getPath('hostedFull') };

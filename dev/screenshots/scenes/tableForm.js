@@ -1,4 +1,5 @@
 import { BGG_CATALOGUE } from '../../standIns/bggCatalogue.js';
+import { pressButton, pressButtons } from '../steps.js';
 
 const CATAN_GAMES = BGG_CATALOGUE.filter(({ title }) => title.includes('Catan'));
 const newTableScene = { path: ({ conventionPath }) => `${conventionPath}/table/new` };
@@ -13,7 +14,7 @@ function getEditPath(tableKey) {
 
 function searchFor(text) {
   return async (page) => {
-    await page.getByRole('button', { name: 'Choose a game' }).click();
+    await pressButton(page, 'Choose a game');
     await page.getByPlaceholder('Game name').fill(text);
   };
 }
@@ -24,7 +25,7 @@ export default [
   {
     name: 'invalid',
     ...newTableScene,
-    steps: (page) => page.getByRole('button', { name: 'Open table' }).click(),
+    steps: pressButtons('Open table'),
   },
   { name: 'long-text', login: 'host', path: getEditPath('hosted'), data: 'longText' },
   { name: 'loading', path: getCopyPath, loading: ['tables'] },
@@ -33,7 +34,13 @@ export default [
     name: 'edit-seat-moves',
     login: 'host',
     path: getEditPath('hostedFull'),
-    steps: (page) => page.getByRole('button', { name: 'Decrease Seats' }).dblclick(),
+    steps: pressButtons('Decrease Seats', 'Decrease Seats'),
+  },
+  {
+    name: 'edit-confirm',
+    login: 'host',
+    path: getEditPath('hostedFull'),
+    steps: pressButtons('Decrease Seats', 'Save'),
   },
   { name: 'search-idle', ...newTableScene, steps: searchFor('') },
   { name: 'search-loading', ...newTableScene, loading: ['searchGames'], steps: searchFor('Catan') },
