@@ -1,7 +1,20 @@
 // Native modules that jest-expo does not cover, replaced by their makers' mocks.
 
-// Firestore sends an empty string with each GET, and xhr2 warns about any body there.
+const { PORTS } = require('../../dev/environment');
+
 global.XMLHttpRequest = class extends require('xhr2') {
+  // The request that ends a Firestore channel bypasses the phone's proxy, which may be closed. The
+  // emulator would otherwise evaluate that channel's listeners after every later write.
+  open(method, url, ...options) {
+    const isTermination = url.includes('TYPE=terminate');
+    super.open(
+      method,
+      isTermination ? url.replace(/:\d+/, `:${PORTS.firestore}`) : url,
+      ...options,
+    );
+  }
+
+  // Firestore sends an empty string with each GET, and xhr2 warns about any body there.
   send(body) {
     super.send(body || null);
   }
