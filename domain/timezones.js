@@ -2,9 +2,9 @@ import sortBy from 'lodash/sortBy.js';
 import { foldText } from './text.js';
 import { listTimezones, toZonedMoment } from './time.js';
 
-// The database also holds abbreviations and aliases, such as "EST" and "Etc/GMT+2".
+// The database also holds abbreviations and aliases, such as "EST", "Australia/ACT" and "Etc/GMT+2".
 const SELECTABLE_PATTERN =
-  /^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/;
+  /^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/[A-Z][a-z])/;
 
 /** Returns "New York" for "America/New_York". */
 export function getTimezoneCity(timezone) {

@@ -1,28 +1,18 @@
-import { useRouter } from 'expo-router';
-import noop from 'lodash/noop';
 import { useState } from 'react';
 import { useConvention } from '../../context/ConventionContext';
 import { isConventionName } from '../../domain/conventionName';
-import { useCallable } from '../../hooks/useCallable';
+import { useConventionExit } from '../../hooks/useConventionExit';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { TextField } from '../ui/TextField';
 
 export function DeleteConventionSheet({ visible, onClose }) {
-  const router = useRouter();
   const { convention } = useConvention();
-  const deleteConvention = useCallable('deleteConvention');
+  const call = useConventionExit('deleteConvention');
   const [name, setName] = useState('');
-
-  // The lost membership can unmount this sheet before the reply, which cancels `onSuccess`.
-  function handleConfirm() {
-    deleteConvention
-      .mutateAsync({ conventionId: convention.id, name })
-      .then(() => router.dismissTo('/conventions'), noop);
-  }
 
   function handleClosed() {
     setName('');
-    deleteConvention.reset();
+    call.reset();
   }
 
   return (
@@ -33,9 +23,9 @@ export function DeleteConventionSheet({ visible, onClose }) {
       confirmLabel="Delete for everyone"
       destructive
       disabled={!isConventionName(convention, name)}
-      pending={deleteConvention.isPending}
-      error={deleteConvention.errorMessage}
-      onConfirm={handleConfirm}
+      pending={call.isPending}
+      error={call.errorMessage}
+      onConfirm={() => call.exitConvention({ name })}
       onClose={onClose}
       onClosed={handleClosed}
     >

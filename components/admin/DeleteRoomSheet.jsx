@@ -7,7 +7,7 @@ export function DeleteRoomSheet({ visible, room, onClose }) {
   const deleteRoom = useCallable('deleteRoom');
 
   function handleConfirm() {
-    deleteRoom.mutate({ conventionId: convention.id, roomId: room.id }, { onSuccess: onClose });
+    deleteRoom.mutate({ conventionId: convention.id, roomId: room?.id }, { onSuccess: onClose });
   }
 
   return (

@@ -29,7 +29,7 @@ function HourBar({ hour, maxSeatCount }) {
       <View style={tw`flex-1`}>
         <View
           style={[
-            tw`h-3.5 flex-row overflow-hidden rounded-full bg-border`,
+            tw`h-3.5 flex-row overflow-hidden rounded-full bg-muted/35`,
             { width: `${(seatCount / maxSeatCount) * 100}%` },
           ]}
         >
@@ -74,7 +74,7 @@ export function FreeSeatsChart({ hours }) {
       ))}
       <View aria-hidden style={tw`mt-2 flex-row justify-center gap-4`}>
         <LegendEntry label="Free" fillClass="bg-primary" />
-        <LegendEntry label="Taken" fillClass="bg-border" />
+        <LegendEntry label="Taken" fillClass="bg-muted/35" />
       </View>
     </View>
   );

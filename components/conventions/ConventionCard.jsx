@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getConventionInterval, toDateMoment } from '../../domain/time';
+import { getConventionInterval, toDateMoment, toZonedMoment } from '../../domain/time';
 import { formatDateRange } from '../../domain/timeFormat';
 import { useConventionDetails } from '../../hooks/useConventionDetails';
 import { useNow } from '../../hooks/useNow';
@@ -53,10 +53,11 @@ export function ConventionCard({ membership, onPress }) {
     );
   }
 
-  const { name, startDate, endDate } = convention;
+  const { name, startDate, endDate, timezone } = convention;
   const { startAt, endAt } = getConventionInterval(convention);
   const hasEnded = now >= endAt;
   const year = toDateMoment(endDate).year();
+  const yearSuffix = year === toZonedMoment(now, timezone).year() ? '' : ` ${year}`;
   return (
     <Card onPress={onPress} style={tw`flex-row items-center gap-3 p-2.5`}>
       <DateTile date={startDate} isMuted={hasEnded} />
@@ -65,7 +66,7 @@ export function ConventionCard({ membership, onPress }) {
           {name}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {`${formatDateRange(startDate, endDate)} ${year}`}
+          {`${formatDateRange(startDate, endDate)}${yearSuffix}`}
         </AppText>
         <View style={tw`mt-1 flex-row flex-wrap gap-1.5`}>
           <RoleBadge role={membership.role} />

@@ -1,22 +1,12 @@
-import { useRouter } from 'expo-router';
-import noop from 'lodash/noop';
 import { getRefusalMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
-import { useCallable } from '../../hooks/useCallable';
+import { useConventionExit } from '../../hooks/useConventionExit';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 export function LeaveConventionSheet({ visible, onClose }) {
-  const router = useRouter();
   const { convention, isOrganizer } = useConvention();
-  const leaveConvention = useCallable('leaveConvention');
+  const call = useConventionExit('leaveConvention');
   const isLastOrganizer = isOrganizer && convention.organizerIds.length === 1;
-
-  // The lost membership can unmount this sheet before the reply, which cancels `onSuccess`.
-  function handleConfirm() {
-    leaveConvention
-      .mutateAsync({ conventionId: convention.id })
-      .then(() => router.dismissTo('/conventions'), noop);
-  }
 
   return (
     <ConfirmSheet
@@ -27,11 +17,11 @@ export function LeaveConventionSheet({ visible, onClose }) {
       confirmLabel="Leave convention"
       destructive
       disabledReason={isLastOrganizer ? getRefusalMessage('last-organizer') : null}
-      pending={leaveConvention.isPending}
-      error={leaveConvention.errorMessage}
-      onConfirm={handleConfirm}
+      pending={call.isPending}
+      error={call.errorMessage}
+      onConfirm={() => call.exitConvention()}
       onClose={onClose}
-      onClosed={leaveConvention.reset}
+      onClosed={call.reset}
     />
   );
 }

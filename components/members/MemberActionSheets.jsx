@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { useCallable } from '../../hooks/useCallable';
@@ -11,20 +12,21 @@ export function MemberActionSheets({ member, onClose }) {
   const { userId } = useSession();
   const refreshMembers = useMemberRefresh();
   const [selection, setSelection] = useState(null);
-  const change = selection?.change;
+  const { change, displayName, request } = selection ?? {};
   const call = useCallable(change?.callableName);
 
   const actions = (member ? listMemberChanges(member, userId) : []).map((memberChange) => ({
     ...memberChange,
-    onPress: () => setSelection({ member, change: memberChange }),
+    onPress: () =>
+      setSelection({
+        change: memberChange,
+        displayName: member.displayName,
+        request: { ...pick(member, 'conventionId', 'userId'), ...memberChange.fields },
+      }),
   }));
 
   function handleConfirm() {
-    const target = { conventionId: selection.member.conventionId, userId: selection.member.userId };
-    call.mutate(
-      { ...target, ...change.fields },
-      { onSuccess: () => setSelection(null), onSettled: refreshMembers },
-    );
+    call.mutate(request, { onSuccess: () => setSelection(null), onSettled: refreshMembers });
   }
 
   return (
@@ -38,7 +40,7 @@ export function MemberActionSheets({ member, onClose }) {
       <ConfirmSheet
         visible={selection !== null}
         title={change?.title}
-        subtitle={selection?.member.displayName}
+        subtitle={displayName}
         message={change?.message}
         confirmLabel={change?.label}
         destructive={change?.destructive}

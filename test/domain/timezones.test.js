@@ -13,9 +13,8 @@ test('lists cities that start with the text before other matches', () => {
   expect(searchTimezones('rig')).toEqual(['Europe/Riga', 'America/Marigot']);
 });
 
-test('omits abbreviations and fixed-offset aliases', () => {
-  expect(searchTimezones('')).toEqual(expect.not.arrayContaining(['EST']));
-  expect(searchTimezones('gmt')).toEqual([]);
+test.each(['EST', 'Australia/ACT', 'Etc/GMT+2'])('omits the alias %s', (alias) => {
+  expect(searchTimezones('')).not.toContain(alias);
 });
 
 test('shows the offset that applies at the given instant', () => {

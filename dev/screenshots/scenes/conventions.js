@@ -1,0 +1,115 @@
+import { addDays } from '../../../domain/time.js';
+import { pressButton, pressButtons } from '../steps.js';
+
+function addPastAndFutureConventions(records, { conventionId, getUserId }) {
+  const [convention] = records.conventions;
+  const membership = records.memberships.find(({ userId }) => userId === getUserId('sam'));
+  const variants = [
+    { suffix: 'A0', name: 'Midsummer Meeple Weekend', dayOffset: 150, role: 'organizer' },
+    { suffix: 'B0', name: 'Autumn Game Days', dayOffset: -90, role: 'attendee' },
+  ];
+  for (const { suffix, name, dayOffset, role } of variants) {
+    const id = conventionId.slice(suffix.length) + suffix;
+    const startDate = addDays(convention.startDate, dayOffset);
+    records.conventions.push({
+      ...convention,
+      id,
+      name,
+      startDate,
+      endDate: addDays(startDate, 1),
+    });
+    records.memberships.push({
+      ...membership,
+      id: `${id}_${membership.userId}`,
+      conventionId: id,
+      role,
+    });
+  }
+}
+
+const LIST = { path: '/conventions' };
+const EMPTY_LIST = { ...LIST, login: 'noConventions' };
+const FORM = { path: '/conventions/new' };
+const TAB = { path: ({ conventionPath }) => `${conventionPath}/tables` };
+
+function getAdminScene(subpath) {
+  return { login: 'organizer', path: ({ conventionPath }) => `${conventionPath}/admin${subpath}` };
+}
+
+const HUB = getAdminScene('');
+const DETAILS = getAdminScene('/details');
+const ROOMS = getAdminScene('/rooms');
+const MEMBERS = getAdminScene('/members');
+const OVERVIEW = getAdminScene('/overview');
+
+export default [
+  { name: 'list', ...LIST, editRecords: addPastAndFutureConventions },
+  { name: 'list-empty', ...EMPTY_LIST },
+  { name: 'list-loading', ...LIST, loading: ['memberships'] },
+  { name: 'list-error', ...LIST, failing: ['memberships'] },
+  { name: 'list-offline-long-text', ...LIST, data: 'longText', isOffline: true },
+  {
+    name: 'list-wrong-code',
+    ...EMPTY_LIST,
+    refusals: { joinConvention: { reason: 'join-code-unknown' } },
+    async steps(page) {
+      await page.getByLabel('Join code').fill('k7p-2qw');
+      await page.getByRole('button', { name: 'Join', exact: true }).click();
+    },
+  },
+  { name: 'new', ...FORM, height: 960 },
+  { name: 'new-invalid', ...FORM, steps: pressButtons('Add a room', 'Create convention') },
+  { name: 'new-dates', ...FORM, steps: pressButtons('Dates') },
+  { name: 'new-time-zone', ...FORM, steps: pressButtons('Time zone') },
+  {
+    name: 'new-time-zone-no-results',
+    ...FORM,
+    async steps(page) {
+      await pressButton(page, 'Time zone');
+      await page.getByLabel('Search cities').fill('Atlantis');
+    },
+  },
+  { name: 'menu', ...TAB, login: 'organizer', steps: pressButtons('Convention menu') },
+  {
+    name: 'menu-leave',
+    ...TAB,
+    data: 'longText',
+    steps: pressButtons('Convention menu', 'Leave convention'),
+  },
+  { name: 'admin', ...HUB, height: 1040 },
+  { name: 'admin-attendee', ...HUB, login: 'attendee' },
+  { name: 'admin-delete', ...HUB, data: 'longText', steps: pressButtons('Delete convention') },
+  { name: 'details', ...DETAILS, height: 960 },
+  {
+    name: 'details-refused',
+    ...DETAILS,
+    refusals: { updateConvention: { reason: 'dates-exclude-tables', tableCount: 12 } },
+    steps: pressButtons('Save changes'),
+  },
+  { name: 'rooms', ...ROOMS },
+  { name: 'rooms-long-text', ...ROOMS, data: 'longText' },
+  { name: 'rooms-reordered', ...ROOMS, steps: pressButtons(/^Move .* up$/) },
+  { name: 'rooms-add', ...ROOMS, steps: pressButtons('Add a room') },
+  {
+    name: 'rooms-delete-refused',
+    ...ROOMS,
+    refusals: { deleteRoom: { reason: 'room-has-tables', tableCount: 9 } },
+    steps: pressButtons(/^Edit /, /^Delete$/, 'Delete room'),
+  },
+  { name: 'members', ...MEMBERS },
+  { name: 'members-long-text', ...MEMBERS, data: 'longText' },
+  { name: 'members-empty', ...MEMBERS, steps: pressButtons('Removed') },
+  {
+    name: 'members-no-results',
+    ...MEMBERS,
+    steps: (page) => page.getByLabel('Search members').fill('zz'),
+  },
+  { name: 'members-offline', ...MEMBERS, isOffline: true, steps: pressButtons('Organizers') },
+  { name: 'members-actions', ...MEMBERS, steps: pressButtons(/Hugo/) },
+  { name: 'members-remove', ...MEMBERS, steps: pressButtons(/Hugo/, 'Remove from convention') },
+  { name: 'overview', ...OVERVIEW, height: 1300 },
+  { name: 'overview-empty', ...OVERVIEW, data: 'empty' },
+  { name: 'overview-long-text', ...OVERVIEW, data: 'longText', height: 1500 },
+  { name: 'overview-loading', ...OVERVIEW, loading: ['tables'] },
+  { name: 'overview-error', ...OVERVIEW, failing: ['tables'] },
+];
