@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useConversation } from '../../hooks/useConversation';
 import { useDraftActions } from '../../hooks/useDraft';
 import { useMenuTarget } from '../../hooks/useMenuTarget';
@@ -22,6 +23,7 @@ export function Conversation({ threadId, hostId, header, emptyMessage, placehold
   const { discardItem } = useOutbox('sendMessage');
   const { appendText } = useDraftActions(threadId);
   const { requestPermission } = usePushPermission();
+  const isKeyboardVisible = useKeyboardState((keyboardState) => keyboardState.isVisible);
   const menu = useMenuTarget();
 
   function handleSend() {
@@ -37,7 +39,8 @@ export function Conversation({ threadId, hostId, header, emptyMessage, placehold
 
   return (
     <KeyboardInsetView>
-      {header}
+      {/* A small phone has no room for the header, the messages and the keyboard together. */}
+      {!isKeyboardVisible && header}
       <View style={tw`flex-1`}>
         {rows.length > 0 || history.hasOlderMessages ? (
           <MessageList

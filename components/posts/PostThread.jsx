@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSession } from '../../context/SessionContext';
 import { getPostTitle, isPostActive } from '../../domain/posts';
 import { formatCount } from '../../domain/text';
@@ -20,12 +19,9 @@ function PostHeader({ post, isActive }) {
   const { tw } = useTheme();
   const router = useRouter();
   const { userId } = useSession();
-  const isKeyboardVisible = useKeyboardState((keyboardState) => keyboardState.isVisible);
   const tablePath = `/conventions/${post.conventionId}/table`;
   const style = tw`mx-4 mt-4`;
 
-  // A small phone has no room for the header, the messages and the keyboard together.
-  if (isKeyboardVisible) return null;
   if (post.tableId) {
     return (
       <Notice

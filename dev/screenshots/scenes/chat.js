@@ -1,15 +1,12 @@
 import times from 'lodash/times.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { MINUTE_MS } from '../../../domain/time.js';
+import { pressButton, pressButtons } from '../steps.js';
 
 const getChatPath = ({ conventionPath }) => `${conventionPath}/chat`;
 const getTableThreadPath = ({ conventionPath, getTableId }) =>
   `${conventionPath}/thread/${getTableId('seated')}`;
 const getAnnouncementPath = ({ conventionPath }) => `${conventionPath}/admin/announcement`;
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function sendMessage(page, text) {
   await page.getByLabel('Message everyone').fill(text);
@@ -41,11 +38,12 @@ export default [
   {
     name: 'channel-refused',
     path: getChatPath,
-    isOffline: true,
     async steps(page, { firestore, conventionId }) {
+      await page.route(/:commit/, async (route) => {
+        await firestore.doc(`conventions/${conventionId}`).update({ postingPaused: true });
+        await route.continue();
+      });
       await sendMessage(page, 'Anyone up for Azul after lunch?');
-      await firestore.doc(`conventions/${conventionId}`).update({ postingPaused: true });
-      await page.context().setOffline(false);
       await page.getByText('Not sent').waitFor();
     },
   },
@@ -69,22 +67,19 @@ export default [
     name: 'message-menu',
     login: 'organizer',
     path: getChatPath,
-    steps: (page) => pressButton(page, /demo tables/),
+    steps: pressButtons(/demo tables/),
   },
   ...['Report', 'Block', 'Delete'].map((action) => ({
     name: `message-${action.toLowerCase()}`,
     login: 'organizer',
     path: getChatPath,
-    async steps(page) {
-      await pressButton(page, /demo tables/);
-      await pressButton(page, action);
-    },
+    steps: pressButtons(/demo tables/, action),
   })),
   {
     name: 'announcement-sheet',
     login: 'organizer',
     path: getChatPath,
-    steps: (page) => pressButton(page, /^Pinned announcement/),
+    steps: pressButtons(/^Pinned announcement/),
   },
   { name: 'announcement-form', login: 'organizer', path: getAnnouncementPath },
   { name: 'thread', path: getTableThreadPath },

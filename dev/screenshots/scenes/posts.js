@@ -1,3 +1,5 @@
+import { pressButton, pressButtons } from '../steps.js';
+
 const getListPath = ({ conventionPath }) => `${conventionPath}/looking`;
 const getFormPath = ({ conventionPath }) => `${conventionPath}/post/new`;
 
@@ -6,9 +8,9 @@ function createThreadPath(postKey) {
 }
 
 async function createPost(page) {
-  await page.getByRole('button', { name: 'New post' }).click();
+  await pressButton(page, 'New post');
   await page.getByLabel('Game (optional)').fill('Cascadia');
-  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await pressButton(page, /^Post$/);
 }
 
 function reachPostLimit({ lfgPosts }, { getUserId }) {
@@ -31,7 +33,7 @@ export default [
   {
     name: 'menu',
     path: getListPath,
-    steps: (page) => page.getByRole('button', { name: 'Options for Spirit Island' }).click(),
+    steps: pressButtons('Options for Spirit Island'),
   },
   { name: 'form', path: getFormPath },
   { name: 'form-at-limit', path: getFormPath, editRecords: reachPostLimit },
@@ -43,7 +45,7 @@ export default [
   {
     name: 'thread-answering',
     path: getListPath,
-    steps: (page) => page.getByRole('button', { name: 'I’m in' }).first().click(),
+    steps: pressButtons('I’m in'),
   },
   { name: 'thread-own', path: createThreadPath('own') },
   { name: 'thread-long-text', path: createThreadPath('own'), data: 'longText' },

@@ -17,7 +17,7 @@ export default function ChatScreen() {
         threadId={null}
         header={
           <>
-            <PinnedAnnouncement style={tw`mx-3 mt-3`} />
+            <PinnedAnnouncement style={tw`rounded-none px-5 pt-3`} />
             <RefusedReplyNotice style={tw`mx-3 mt-3`} />
           </>
         }
