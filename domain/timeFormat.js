@@ -6,6 +6,7 @@ import {
   toDateMoment,
   toZonedMoment,
 } from './time.js';
+import { getTimezoneCity } from './timezones.js';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -77,7 +78,7 @@ export function createTimeFormatter({ timezone, uses24HourClock }) {
   function formatZoneLabel(instant, phoneTimezone) {
     const phoneUtcOffsetMin = toZonedMoment(instant, phoneTimezone).utcOffset();
     if (toZonedMoment(instant, timezone).utcOffset() === phoneUtcOffsetMin) return null;
-    return `${timezone.split('/').at(-1).replaceAll('_', ' ')} time`;
+    return `${getTimezoneCity(timezone)} time`;
   }
 
   return {

@@ -10,9 +10,10 @@ export function UndoImportSheet({ selectedImport, tables, onUndone, onClose }) {
   const { convention } = useConvention();
   const undoImport = useCallable('undoImport', BULK_CALL_OPTIONS);
   const unusedCount = tables.filter(canWithdrawTable).length;
+  const importId = selectedImport?.importId;
 
   function handleConfirm() {
-    const data = { conventionId: convention.id, importId: selectedImport.importId };
+    const data = { conventionId: convention.id, importId };
     undoImport.mutate(data, { onSuccess: onUndone });
   }
 

@@ -14,6 +14,7 @@ import { LOOPBACK_HOST, PORTS, PROJECT_ID, REGION } from '../../dev/environment'
 import { createFakePushService } from '../../dev/standIns/pushDevice';
 import { initializeFirebase } from '../../firebase/initializeFirebase';
 import { createMemoryStorage } from './memoryStorage';
+import { setAirplaneState } from './netInfo';
 import { startTcpProxy } from './tcpProxy';
 import { createTestClock } from './testClock';
 
@@ -101,10 +102,17 @@ export async function createPhone({ now, storage = createMemoryStorage(), servic
 
     /** Sets every connection to a mode of `startTcpProxy`. */
     setNetworkMode: (mode) => Object.values(proxies).forEach((proxy) => proxy.setMode(mode)),
+
+    /** Cuts or restores every connection and, unlike `setNetworkMode`, reports it to the app. */
+    setAirplaneMode(isOn) {
+      phone.setNetworkMode(isOn ? 'offline' : 'online');
+      setAirplaneState(isOn);
+    },
   };
 
   cleanups.push(async () => {
     await phone.closeApp();
+    setAirplaneState(false);
     Object.values(proxies).forEach((proxy) => proxy.stopProxy());
   });
   return phone;

@@ -1,4 +1,4 @@
-// Native modules that jest-expo does not cover, replaced by their makers' mocks.
+// Native modules that jest-expo does not cover, replaced by their makers' mocks or by stand-ins.
 
 const { PORTS } = require('../../dev/environment');
 
@@ -23,9 +23,7 @@ global.XMLHttpRequest = class extends require('xhr2') {
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
