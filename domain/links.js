@@ -28,6 +28,11 @@ export function parseLink(link) {
   return INVITATION_PATH_PATTERN.test(path) || TABLE_PATH_PATTERN.test(path) ? path : null;
 }
 
+/** Returns the id of the convention that the route `path` lies in, or null. */
+export function getPathConventionId(path) {
+  return path.match(/^\/conventions\/([A-Za-z0-9]{20})(\/|$)/)?.[1] ?? null;
+}
+
 /** Returns the route path that a tap on `notification` opens. */
 export function getNotificationPath({ type, conventionId, tableId, threadId }) {
   const conventionPath = `/conventions/${conventionId}`;

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import truncate from 'lodash/truncate.js';
 import { getTableEndAt } from './tableState.js';
 import { formatCount } from './text.js';
@@ -7,6 +8,18 @@ import { createTimeFormatter, formatDate, formatWeekday } from './timeFormat.js'
 // APNs and FCM refuse a payload above 4 kB, which a message of 1,000 characters can exceed.
 const EXCERPT_LENGTH = 240;
 const DIGEST_TITLE_COUNT = 3;
+
+// A lock screen shows two lines, and a long name must not hide the event that follows it.
+const NAME_LENGTH = 40;
+const NAME_PARAMS = ['gameTitle', 'previousGameTitle', 'overlapTitle', 'title', 'roomName'];
+
+function truncateNames(params) {
+  return mapValues(params, (value, key) =>
+    value && NAME_PARAMS.includes(key)
+      ? truncate(value, { length: NAME_LENGTH, omission: '…' })
+      : value,
+  );
+}
 
 function createFormatter({ timezone }, { uses24HourClock }) {
   return createTimeFormatter({ timezone, uses24HourClock });
@@ -62,7 +75,7 @@ const TABLE_TITLE_FORMATTERS = {
   reminder: ({ gameTitle }) => `${gameTitle} starts soon`,
 };
 
-function describeTableEvent({ type, params }, timeSettings) {
+function describeTableEvent(type, params, timeSettings) {
   const details = formatTableDetails(params, timeSettings);
   return {
     title: TABLE_TITLE_FORMATTERS[type](params, timeSettings),
@@ -104,11 +117,12 @@ function describeAnnouncement(params) {
  * @param timeSettings The reader's `{ uses24HourClock, timezone }`; `timezone` can be null.
  */
 export function describeNotification(notification, timeSettings) {
-  const { type, params } = notification;
+  const { type } = notification;
+  const params = truncateNames(notification.params);
   if (type === 'thread-message') return describeThreadMessage(params);
   if (type === 'announcement') return describeAnnouncement(params);
   if (type === 'new-tables' && !params.gameTitle) return describeDigest(params);
-  if (type in TABLE_TITLE_FORMATTERS) return describeTableEvent(notification, timeSettings);
+  if (type in TABLE_TITLE_FORMATTERS) return describeTableEvent(type, params, timeSettings);
   // The server can be newer than the installed app.
   return { title: 'One of your games changed', body: 'Open it to see what’s new.' };
 }

@@ -5,7 +5,6 @@ import { useOpenPath } from '../../hooks/usePendingLink';
 import { useTheme } from '../../hooks/useTheme';
 import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { NotificationIcon } from './NotificationIcon';
 
@@ -21,18 +20,26 @@ export function InboxRow({ notification, isNew }) {
       onPress={() => openPath(getNotificationPath(notification))}
       style={tw.style('mb-2.5 flex-row gap-3', isNew && 'border-primary')}
     >
-      <NotificationIcon type={notification.type} />
+      <View>
+        <NotificationIcon type={notification.type} />
+        {isNew && (
+          <View
+            style={tw`absolute -left-0.5 -top-0.5 h-4 w-4 rounded-full border-2 border-surface bg-primary`}
+          />
+        )}
+      </View>
       <View style={tw`flex-1 gap-0.5`}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <View style={tw`flex-row items-start gap-2`}>
+          <AppText variant="bodyStrong" style={tw`flex-1`}>
+            {title}
+          </AppText>
+          <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.3} style={tw`pt-0.5`}>
+            {time}
+          </AppText>
+        </View>
         <AppText variant="caption" tone="muted" numberOfLines={4}>
           {body}
         </AppText>
-      </View>
-      <View style={tw`items-end gap-1.5 pt-0.5`}>
-        <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
-          {time}
-        </AppText>
-        {isNew && <Badge label="New" tone="success" />}
       </View>
     </Card>
   );

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
+import reject from 'lodash/reject.js';
 import sortBy from 'lodash/sortBy.js';
 import { LIMITS } from '../../domain/limits.js';
 import { readRecord, requireProfile } from '../shared/access.js';
 import { readRecordsByField } from '../shared/bulkReads.js';
-import { toDocument, toRecords } from '../shared/records.js';
+import { toDocument } from '../shared/records.js';
 import { runTransaction } from '../shared/transaction.js';
 
 /** The id depends only on `token`, so that a token has one owner at a time. */
@@ -14,13 +15,11 @@ function getDeviceReference(firestore, token) {
 /** Assigns `device.token` to `userId`. Past the limit, the least recently registered device goes. */
 export async function registerDevice({ firestore, getNow }, userId, device) {
   const reference = getDeviceReference(firestore, device.token);
-  const collection = firestore.collection('deviceTokens');
+  const otherDevices = reject(await listDevices(firestore, [userId]), { id: reference.id });
+  const excessDevices = sortBy(otherDevices, 'registeredAt').slice(0, 1 - LIMITS.deviceCount);
   await runTransaction(firestore, async (transaction) => {
     await requireProfile(firestore, transaction, userId);
-    const devices = toRecords(await transaction.get(collection.where('userId', '==', userId)));
-    const otherDevices = devices.filter(({ id }) => id !== reference.id);
-    const excessDevices = sortBy(otherDevices, 'registeredAt').slice(0, 1 - LIMITS.deviceCount);
-    for (const { id } of excessDevices) transaction.delete(collection.doc(id));
+    for (const { token } of excessDevices) transaction.delete(getDeviceReference(firestore, token));
     transaction.set(reference, toDocument({ ...device, userId, registeredAt: getNow() }));
   });
 }

@@ -60,6 +60,12 @@ test('a promotion that creates an overlap says so first', () => {
   expect(body).toMatch(/^This overlaps Wingspan\./);
 });
 
+test('a long game title is shortened, so that the event stays visible', () => {
+  const { title } = getText('table-cancelled', { ...TABLE, gameTitle: 'a'.repeat(120) });
+
+  expect(title).toBe(`${'a'.repeat(39)}… was cancelled`);
+});
+
 test('follows a 12-hour clock', () => {
   expect(getText('promoted', TABLE, { uses24HourClock: false }).body).toContain('3:00 PM–4:30 PM');
 });

@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createFakePushService } from '../../dev/standIns/pushDevice';
 import { MINUTE_MS } from '../../domain/time';
 import { registerReminderTask } from '../../services/reminderTask';
 import { pressButton } from '../support/buttons';
 import { backEnd, openApp } from '../support/phone';
+import { pressEnabledButton } from '../support/tableScreens';
 
 let convention;
 let user;
@@ -28,7 +30,7 @@ test('asks for permission after the first sign-up, not at launch, and sets the r
     path: `/conventions/${convention.id}/table/${table.id}`,
     services: { pushService },
   });
-  await pressButton('Sign up');
+  await pressEnabledButton('Sign up');
   expect(pushService.state.permissionRequestCount).toBe(0);
 
   await pressButton('Take the seat');
@@ -60,6 +62,23 @@ test('a reminder follows a time change in a convention that is not open', async 
   await table.host.callFunction('updateTable', { tableId: table.id, startAt });
 
   await expectReminders([{ ...table, startAt }]);
+});
+
+test('returning to the foreground drops the reminder of a table left on another phone', async () => {
+  const listeners = new Set();
+  AppState.addEventListener.mockImplementation((eventName, listener) => {
+    if (eventName === 'change') listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const table = await backEnd.createTable(convention, { players: [user] });
+  await openApp({ user, path: '/conventions', services: { pushService } });
+  await screen.findByText('Harbor Con');
+  await expectReminders([table]);
+  await user.callFunction('leaveTable', { tableId: table.id });
+
+  act(() => [...listeners].forEach((listener) => listener('active')));
+
+  await expectReminders([]);
 });
 
 test('switching reminders off cancels them', async () => {

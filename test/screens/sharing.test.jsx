@@ -71,6 +71,17 @@ test('a table link opens its own convention while another one is open', async ()
   expect(await screen.findByRole('button', { name: 'Sign up' })).toBeOnTheScreen();
 });
 
+test('a table link opens its table over another table’s screen', async () => {
+  const openTable = await backEnd.createTable(convention);
+  const linkedTable = await backEnd.createTable(convention, { note: 'Bring a pencil' });
+  await launchWithLink(getTableLink(convention.id, openTable.id), convention.organizer);
+  await screen.findByRole('button', { name: 'Share table' });
+
+  redirectSystemPath({ path: getTableLink(convention.id, linkedTable.id), initial: false });
+
+  expect(await screen.findByText(/Bring a pencil/)).toBeOnTheScreen();
+});
+
 test('a shared table has its link and not the join code', async () => {
   const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({});
   const table = await backEnd.createTable(convention);

@@ -1,13 +1,11 @@
+import { pressButtons } from '../steps.js';
+
 function getInvitePath({ conventionPath }) {
   return `${conventionPath}/invite`;
 }
 
 function getPrintPath({ conventionPath }) {
   return `${conventionPath}/admin/print`;
-}
-
-function createButtonSteps(name) {
-  return (page) => page.getByRole('button', { name, exact: true }).click();
 }
 
 export default [
@@ -19,7 +17,7 @@ export default [
     path: '/join/K7P2QX',
     login: 'noConventions',
     refusals: { joinConvention: { reason: 'join-code-unknown' } },
-    steps: createButtonSteps('Join'),
+    steps: pressButtons('Join'),
   },
   { name: 'scan-permission', path: '/scan' },
   { name: 'print', path: getPrintPath, login: 'organizer' },
@@ -28,7 +26,7 @@ export default [
     path: getPrintPath,
     login: 'organizer',
     results: { getRoomSheets: { sheets: [] } },
-    steps: createButtonSteps('Print room sheets'),
+    steps: pressButtons('Print room sheets'),
   },
   {
     name: 'print-offline',
