@@ -59,7 +59,7 @@ function listBusyIntervals(scheduleEntries) {
 }
 
 /**
- * Returns the `records` of `createTableIndexer` that match `filter`, and `inactiveCount`, the
+ * Returns the `records` of `getTableIndexer` that match `filter`, and `inactiveCount`, the
  * number of finished and cancelled matches that the user can show or hide. A day that is over
  * always shows them.
  *

@@ -19,7 +19,7 @@ function compareRecords(first, second) {
  * needs of one table, and is computed once per table object, because time zone and text
  * conversions are too slow to repeat on every keystroke.
  */
-export function createTableIndexer(timezone) {
+function createTableIndexer(timezone) {
   const recordsByTable = new WeakMap();
 
   const getStartFields = memoize((startAt) => {
@@ -59,3 +59,6 @@ export function createTableIndexer(timezone) {
     ).sort(compareRecords);
   };
 }
+
+/** Returns the one indexer of `timezone`, so that its records outlive a render. */
+export const getTableIndexer = memoize(createTableIndexer);

@@ -1,18 +1,14 @@
 import { useConvention } from '../context/ConventionContext';
 import { filterTables } from '../domain/tableFilter';
-import { createTableIndexer } from '../domain/tableIndex';
+import { getTableIndexer } from '../domain/tableIndex';
 import { useNow } from './useNow';
 import { useSchedule } from './useSchedule';
 import { useTables } from './useTables';
 
-// Each step is its own hook so that the React Compiler caches it on its own inputs.
-function useTableIndexer(timezone) {
-  return createTableIndexer(timezone);
-}
-
-function useTableRecords(tablesById, timezone) {
-  const indexTables = useTableIndexer(timezone);
-  return indexTables(tablesById);
+// A hook of its own, so that the React Compiler caches the records apart from the filter.
+function useTableRecords(timezone) {
+  const { tablesById } = useTables();
+  return getTableIndexer(timezone)(tablesById);
 }
 
 /**
@@ -21,10 +17,9 @@ function useTableRecords(tablesById, timezone) {
  */
 export function useFilteredTables(filter) {
   const { convention } = useConvention();
-  const { tablesById } = useTables();
   const { entries } = useSchedule();
   const now = useNow();
-  const allRecords = useTableRecords(tablesById, convention.timezone);
+  const allRecords = useTableRecords(convention.timezone);
 
   const context = { convention, scheduleEntries: entries, now };
   const { records, inactiveCount } = filterTables(allRecords, filter, context);

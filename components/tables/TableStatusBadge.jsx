@@ -20,6 +20,6 @@ export function getTableBadge({ table, now, role, position }) {
   return { label: `${formatCount(getFreeSeatCount(table), 'seat')} left`, tone: 'success' };
 }
 
-export function TableStatusBadge({ style, ...statusProps }) {
-  return <Badge {...getTableBadge(statusProps)} style={style} />;
+export function TableStatusBadge(statusProps) {
+  return <Badge {...getTableBadge(statusProps)} />;
 }

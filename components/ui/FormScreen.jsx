@@ -6,8 +6,9 @@ import { ConfirmSheet } from './ConfirmSheet';
 import { Screen } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
 
-// Leaves room for the error message under the focused field.
-const FOCUSED_FIELD_MARGIN = 40;
+// Leaves room under the focused field for its error and, without a footer, for its button.
+const ERROR_MARGIN = 40;
+const ERROR_AND_BUTTON_MARGIN = 120;
 
 /** `discardGuard` is the result of `useDiscardGuard`. */
 export function FormScreen({ footer, discardGuard, scrollRef, children, ...screenProps }) {
@@ -19,7 +20,11 @@ export function FormScreen({ footer, discardGuard, scrollRef, children, ...scree
     <Screen leading="close" {...screenProps}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={Math.max(footerHeight - insets.bottom, 0) + FOCUSED_FIELD_MARGIN}
+        bottomOffset={
+          footer
+            ? Math.max(footerHeight - insets.bottom, 0) + ERROR_MARGIN
+            : ERROR_AND_BUTTON_MARGIN
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           tw`grow gap-4 p-4`,

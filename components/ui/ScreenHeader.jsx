@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -22,7 +22,6 @@ export function ScreenHeader({
   onBack,
   actions,
   headerContent,
-  headerBackground,
 }) {
   const { tw } = useTheme();
   const router = useRouter();
@@ -36,11 +35,7 @@ export function ScreenHeader({
   }
 
   return (
-    // The negative margin extends the background behind the sheet's rounded corners.
-    <View style={[tw`-mb-7 gap-3 px-4 pb-11`, { paddingTop: insets.top + 8 }]}>
-      {headerBackground && (
-        <View style={[StyleSheet.absoluteFill, tw`overflow-hidden`]}>{headerBackground}</View>
-      )}
+    <View style={[tw`gap-3 px-4 pb-4`, { paddingTop: insets.top + 8 }]}>
       <View style={tw`min-h-11 flex-row items-center gap-2`}>
         {leading !== 'none' && (
           <IconButton {...LEADING_BUTTONS[leading]} onPress={onBack ?? handleBack} />

@@ -13,7 +13,6 @@ export function TextField({
   multiline = false,
   disabled = false,
   style,
-  inputStyle,
   ...inputProps
 }) {
   const { tw, colors } = useTheme();
@@ -38,15 +37,12 @@ export function TextField({
         textAlignVertical={multiline ? 'top' : 'center'}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}
-        style={[
-          tw.style(
-            getFieldBoxClasses({ error, isFocused }),
-            'px-3.5 py-3 font-medium text-[15px] text-text',
-            multiline && 'min-h-24',
-            disabled && 'bg-subtle text-muted',
-          ),
-          inputStyle,
-        ]}
+        style={tw.style(
+          getFieldBoxClasses({ error, isFocused }),
+          'px-3.5 py-3 font-medium text-[15px] text-text',
+          multiline && 'min-h-24',
+          disabled && 'bg-subtle text-muted',
+        )}
         {...inputProps}
       />
     </Field>

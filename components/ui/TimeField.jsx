@@ -11,6 +11,7 @@ import { FieldButton } from './FieldButton';
 
 // The picker runs in UTC, so the phone's zone and its daylight-saving changes cannot shift a value.
 const PICKER_TIMEZONE = 'UTC';
+const NOON_MINUTE = 12 * 60;
 
 function createPickerDate(minuteOfDay) {
   return new Date(Date.UTC(2001, 0, 15, 0, minuteOfDay));
@@ -69,7 +70,7 @@ export function TimeField({
   value = null,
   onChange,
   placeholder = 'Choose',
-  initialValue = 12 * 60,
+  initialValue = NOON_MINUTE,
   clearable = false,
   disabled,
   style,

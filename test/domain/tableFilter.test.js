@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import { DEFAULT_TABLE_FILTER, filterTables } from '../../domain/tableFilter.js';
-import { createTableIndexer } from '../../domain/tableIndex.js';
+import { getTableIndexer } from '../../domain/tableIndex.js';
 import { doTablesOverlap } from '../../domain/tableState.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import {
@@ -13,7 +13,7 @@ import {
 } from '../support/tableRows.js';
 
 function applyFilter(tables, changes, { now = getInstant('09:00'), scheduleEntries = [] } = {}) {
-  const records = createTableIndexer(CONVENTION.timezone)(mapTablesById(tables));
+  const records = getTableIndexer(CONVENTION.timezone)(mapTablesById(tables));
   const filter = { ...DEFAULT_TABLE_FILTER, ...changes };
   return filterTables(records, filter, { convention: CONVENTION, scheduleEntries, now });
 }

@@ -1,4 +1,4 @@
-import { createTableIndexer } from '../../domain/tableIndex.js';
+import { getTableIndexer } from '../../domain/tableIndex.js';
 import { buildTable, CONVENTION, mapTablesById } from '../support/tableRows.js';
 
 const AZUL = buildTable('Azul', { time: '13:00' });
@@ -6,7 +6,7 @@ const CATAN = buildTable('Catan', { time: '14:00' });
 const ROOT = buildTable('Root', { time: '15:00' });
 
 function indexAfterChange(changedTables) {
-  const indexTables = createTableIndexer(CONVENTION.timezone);
+  const indexTables = getTableIndexer(CONVENTION.timezone);
   const previousRecords = indexTables(mapTablesById([ROOT, AZUL, CATAN]));
   const records = indexTables(mapTablesById(changedTables));
   return { previousRecords, records, titles: records.map(({ table }) => table.gameTitle) };

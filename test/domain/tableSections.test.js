@@ -1,9 +1,9 @@
-import { createTableIndexer } from '../../domain/tableIndex.js';
+import { getTableIndexer } from '../../domain/tableIndex.js';
 import { listTableItems } from '../../domain/tableSections.js';
 import { buildTable, CONVENTION, getInstant, mapTablesById, ROOMS } from '../support/tableRows.js';
 
 function listItems(tables, grouping, timezone = CONVENTION.timezone) {
-  const records = createTableIndexer(timezone)(mapTablesById(tables));
+  const records = getTableIndexer(timezone)(mapTablesById(tables));
   return listTableItems(records, { grouping, rooms: ROOMS, now: getInstant('13:45') });
 }
 

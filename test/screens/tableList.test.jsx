@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as tableIndex from '../../domain/tableIndex';
 import * as timeFormatterHooks from '../../hooks/useTimeFormatter';
 import { pressButton } from '../support/buttons';
 import { selectOption } from '../support/fields';
@@ -56,6 +57,19 @@ test('narrows the list and its count as the user types', async () => {
 
   await expectTitles(['Orléans']);
   expect(screen.getByText('1 table found')).toBeOnTheScreen();
+});
+
+test('does not index the tables again on a keystroke', async () => {
+  const getTableIndexer = jest.spyOn(tableIndex, 'getTableIndexer');
+  await openTables(await createProgramme());
+  const initialCallCount = getTableIndexer.mock.calls.length;
+
+  fireEvent.changeText(screen.getByLabelText('Search games'), 'azul');
+
+  await expectTitles(['Azul']);
+  expect(initialCallCount).toBeGreaterThan(0);
+  expect(getTableIndexer).toHaveBeenCalledTimes(initialCallCount);
+  getTableIndexer.mockRestore();
 });
 
 test('offers the other days when a search matches only there', async () => {

@@ -1,9 +1,7 @@
+import { pressButtons } from '../steps.js';
+
 function getPath({ conventionPath }) {
   return `${conventionPath}/tables`;
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export default [
@@ -28,9 +26,6 @@ export default [
   {
     name: 'filter-sheet',
     path: getPath,
-    steps: async (page) => {
-      await pressButton(page, 'Filters');
-      await pressButton(page, '1+');
-    },
+    steps: pressButtons('Filters', '1+'),
   },
 ];
