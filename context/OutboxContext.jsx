@@ -17,11 +17,8 @@ function createUserStores(services, { userId, connection }) {
   const outbox = createOutbox({
     storedItems: createUserMap('outbox'),
     getNow: services.clock.getNow,
-    sendItem: (item) =>
-      sendOutboxItem(services, userId, item).catch((error) => {
-        connection.checkConnection();
-        throw error;
-      }),
+    sendItem: (item) => sendOutboxItem(services, userId, item),
+    onFailure: connection.checkConnection,
   });
   return {
     connection,

@@ -16,8 +16,9 @@ export function listOutboxItems(itemsById) {
  * @param storedItems The stored map that holds the items by id.
  * @param sendItem Resolves to null when the item is delivered, or to the reason for its refusal.
  *   Rejects when the outcome is unknown; the item is then sent again, so it must be idempotent.
+ * @param onFailure Called before each retry is scheduled.
  */
-export function createOutbox({ storedItems, getNow, sendItem }) {
+export function createOutbox({ storedItems, getNow, sendItem, onFailure }) {
   const { store } = storedItems;
   const unstoredIds = new Set();
   let loading = null;
@@ -59,9 +60,11 @@ export function createOutbox({ storedItems, getNow, sendItem }) {
         failureCount = 0;
       }
     } catch {
+      if (!isEnabled) return;
+      onFailure();
       const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
       failureCount += 1;
-      if (isEnabled) retryTimer = setTimeout(sendItems, delayMs);
+      retryTimer = setTimeout(sendItems, delayMs);
     } finally {
       isSending = false;
     }

@@ -12,6 +12,7 @@ function openOutbox({ storage = createMemoryStorage(), sendItem = async () => nu
   const outbox = createOutbox({
     storedItems: createStoredMap(storage, PREFIX),
     getNow: () => 0,
+    onFailure: jest.fn(),
     sendItem(item) {
       sentIds.push(item.id);
       return sendItem(item);
