@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useConversation } from '../../hooks/useConversation';
 import { useDraftActions } from '../../hooks/useDraft';
@@ -40,7 +40,11 @@ export function Conversation({ threadId, hostId, header, emptyMessage, placehold
   return (
     <KeyboardInsetView>
       {/* A small phone has no room for the header, the messages and the keyboard together. */}
-      {!isKeyboardVisible && header}
+      {!isKeyboardVisible && (
+        <ScrollView alwaysBounceVertical={false} style={tw`max-h-[45%] shrink-0 grow-0`}>
+          {header}
+        </ScrollView>
+      )}
       <View style={tw`flex-1`}>
         {rows.length > 0 || history.hasOlderMessages ? (
           <MessageList

@@ -74,7 +74,7 @@ export function PostCard({ post, onOpenMenu }) {
               variant="plain"
               size={20}
               onPress={() => onOpenMenu(post)}
-              style={tw`-mr-2 -mt-1 self-start`}
+              style={tw`-mr-2 -mt-1`}
             />
           )
         }

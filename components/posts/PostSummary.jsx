@@ -26,15 +26,20 @@ export function PostSummary({ post, titleLineCount, trailing }) {
   const now = useNow();
 
   return (
-    <View style={tw`flex-row items-center gap-2.5`}>
+    <View style={tw`flex-row items-start gap-2.5`}>
       <Avatar name={author?.displayName} />
       <View accessible style={tw`flex-1`}>
         <AppText variant="heading" numberOfLines={titleLineCount}>
           {getPostTitle(post)}
         </AppText>
-        <AppText variant="caption" tone="muted">
-          {post.userId === userId ? 'You' : authorName} · {formatPostWindow(post, formatter, now)}
-        </AppText>
+        <View style={tw`flex-row flex-wrap gap-x-2`}>
+          <AppText variant="label" tone="muted" numberOfLines={1} style={tw`max-w-full`}>
+            {post.userId === userId ? 'You' : authorName}
+          </AppText>
+          <AppText variant="caption" tone="muted" style={tw`max-w-full`}>
+            {formatPostWindow(post, formatter, now)}
+          </AppText>
+        </View>
       </View>
       {trailing}
     </View>

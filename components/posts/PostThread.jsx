@@ -20,7 +20,7 @@ function PostHeader({ post, isActive }) {
   const router = useRouter();
   const { userId } = useSession();
   const tablePath = `/conventions/${post.conventionId}/table`;
-  const style = tw`mx-4 mt-4`;
+  const style = tw`mx-4 mb-1 mt-4`;
 
   if (post.tableId) {
     return (
@@ -55,7 +55,9 @@ export function PostThread({ post }) {
   return (
     <Screen
       title={getPostTitle(post)}
-      subtitle={isActive ? `${formatCount(post.playersWanted, 'player')} wanted` : 'Closed post'}
+      subtitle={
+        isActive ? `${formatCount(post.playersWanted, 'player')} wanted` : 'Looking for a game'
+      }
       actions={
         isActive && (
           <IconButton
