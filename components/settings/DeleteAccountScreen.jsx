@@ -41,9 +41,9 @@ function getDeletionErrorMessage(error) {
   if (error.reason === 'member-not-found') {
     return 'The person you chose to take over has left the convention. Choose someone else.';
   }
-  return error.isOutcomeUnknown
-    ? 'We didn’t hear back, so the deletion may have started. Try again to finish it.'
-    : getErrorMessage(error);
+  return error.reason === 'offline'
+    ? getErrorMessage(error)
+    : 'Something interrupted the deletion, and it may have started. Try again to finish it.';
 }
 
 export function DeleteAccountScreen() {
@@ -108,7 +108,7 @@ export function DeleteAccountScreen() {
       </Card>
       <SwitchField
         label="Erase my messages too"
-        hint="Removes the text of every message you sent."
+        hint="Removes their text from every chat."
         value={eraseMessages}
         onChange={setEraseMessages}
       />
@@ -118,7 +118,7 @@ export function DeleteAccountScreen() {
         title="Delete your account?"
         message="This can’t be undone."
         confirmLabel="Delete for good"
-        cancelLabel="Keep my account"
+        cancelLabel={deletion.isError ? 'Close' : 'Keep my account'}
         destructive
         pending={deletion.isPending}
         error={deletion.error && getDeletionErrorMessage(deletion.error)}

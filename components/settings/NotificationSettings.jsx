@@ -10,13 +10,13 @@ const TOGGLES = [
   {
     field: 'pushMyGames',
     label: 'My games',
-    hint: 'A seat opens up, or a game moves or is cancelled',
+    hint: 'Seats, changes and replies',
   },
-  { field: 'pushNewTables', label: 'New tables', hint: 'Someone opens a table at your convention' },
+  { field: 'pushNewTables', label: 'New tables', hint: 'When someone opens a table' },
   {
     field: 'remindersEnabled',
     label: 'Reminders',
-    hint: '15 minutes before each game, even without signal',
+    hint: '15 minutes before each game',
   },
 ];
 

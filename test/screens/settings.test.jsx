@@ -39,7 +39,7 @@ test('shows the error of a name that is too short at its field', async () => {
 test('keeps the typed name when the save fails offline', async () => {
   const phone = await openApp({ user: await backEnd.createUser(), path: '/settings' });
   await screen.findByText('Settings');
-  phone.setNetworkMode('offline');
+  phone.setAirplaneMode(true);
   await screen.findByText(/You’re offline/);
 
   await enterDisplayName('Samira');

@@ -43,7 +43,7 @@ test('sign-out asks first about an unsent message, and works offline', async () 
   const user = await backEnd.createMember(convention);
   const phone = await openApp({ user, path: `/conventions/${convention.id}/chat` });
   const composer = await screen.findByLabelText('Message everyone');
-  phone.setNetworkMode('offline');
+  phone.setAirplaneMode(true);
   await userEvent.paste(composer, 'Anyone for Azul?');
   await pressButton('Send');
   await screen.findByText('Pending');
