@@ -2,8 +2,8 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { PROJECT_ID } from './environment';
-import { DevRoot } from './phone/DevRoot';
 import { BACK_END_HOST, createDevServices } from './phone/devServices';
+import { LoginSwitcher } from './phone/LoginSwitcher';
 import { signInAsUser } from './phone/signInAsUser';
 import { getPushGatewayUrl } from './standIns/pushConfig';
 
@@ -12,7 +12,12 @@ function startDevApp() {
     gatewayUrl: getPushGatewayUrl(BACK_END_HOST),
     permissionStatus: 'granted',
   });
-  registerRootComponent(() => <DevRoot services={services} />);
+  registerRootComponent(() => (
+    <>
+      <App services={services} />
+      <LoginSwitcher auth={services.auth} />
+    </>
+  ));
 }
 
 async function startScreenshotApp({ projectId, userId, pushOptions }) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Linking } from 'react-native';
-import { ActionSheet } from '../../components/ui/ActionSheet';
+import { Linking, Modal, View } from 'react-native';
+import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
 import { Touchable } from '../../components/ui/Touchable';
 import { useTheme } from '../../hooks/useTheme';
 import { PORTS } from '../environment';
@@ -9,21 +10,22 @@ import { DEFAULT_NAMESPACE, getSeedUserId, TEST_LOGINS } from '../testLogins';
 import { BACK_END_HOST } from './devServices';
 import { signInAsUser } from './signInAsUser';
 
-/** A tab on the screen's left edge that signs in as a seeded user. */
+/**
+ * A tab on the screen's left edge that signs in as a seeded user. It renders outside the app's
+ * providers, which the app's own sheets need.
+ */
 export function LoginSwitcher({ auth }) {
   const { tw } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
 
-  const loginActions = Object.values(TEST_LOGINS).map(({ person, label }) => ({
-    label,
-    icon: 'person-outline',
-    onPress: () => signInAsUser(auth, getSeedUserId(DEFAULT_NAMESPACE, person)),
-  }));
-  const inboxAction = {
-    label: 'Sign-in e-mails',
-    icon: 'mail-outline',
-    onPress: () => Linking.openURL(`http://${BACK_END_HOST}:${PORTS.identity}/inbox`),
-  };
+  function closeMenu() {
+    setIsOpen(false);
+  }
+
+  function switchLogin(person) {
+    closeMenu();
+    return signInAsUser(auth, getSeedUserId(DEFAULT_NAMESPACE, person));
+  }
 
   return (
     <>
@@ -35,12 +37,27 @@ export function LoginSwitcher({ auth }) {
       >
         <Icon name="key" size={13} tone="onAccent" />
       </Touchable>
-      <ActionSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Test logins"
-        actions={[...loginActions, inboxAction]}
-      />
+      <Modal transparent visible={isOpen} onRequestClose={closeMenu}>
+        <View style={tw`flex-1 justify-center bg-scrim/50 p-4`}>
+          <Card padded={false}>
+            {Object.values(TEST_LOGINS).map(({ person, label }) => (
+              <ListRow
+                key={person}
+                title={label}
+                icon="person-outline"
+                onPress={() => switchLogin(person)}
+              />
+            ))}
+            <ListRow
+              divider
+              title="Sign-in e-mails"
+              icon="mail-outline"
+              onPress={() => Linking.openURL(`http://${BACK_END_HOST}:${PORTS.identity}/inbox`)}
+            />
+            <ListRow divider title="Close" icon="close" trailing={null} onPress={closeMenu} />
+          </Card>
+        </View>
+      </Modal>
     </>
   );
 }
