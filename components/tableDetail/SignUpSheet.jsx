@@ -57,7 +57,7 @@ export function SignUpSheet({ table, request, visible }) {
     <BottomSheet
       visible={visible}
       onClose={handleClose}
-      title={`${offersSeat ? 'Take a seat at' : 'Join the reserve for'} ${shortenTitle(table.gameTitle)}?`}
+      title={`${offersSeat ? 'Take a seat at' : 'Join the reserve for'} ${table.gameTitle}?`}
       subtitle={[timeText, roomName].filter(Boolean).join(' · ')}
     >
       {!offersSeat && (

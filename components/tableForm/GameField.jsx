@@ -17,7 +17,7 @@ function describeGame({ title, bggId, game, isLoadingDetails }) {
   if (!title) return 'Search, or type your own title';
   if (!bggId) return 'Your own title';
   if (!game) return isLoadingDetails ? 'Getting the details…' : 'Cover and details will follow';
-  const weightText = game.weight && `Weight ${formatWeight(game.weight)}`;
+  const weightText = game.weight && `Weight\u00a0${formatWeight(game.weight)}`;
   return [formatPlayerRange(game), weightText].filter(Boolean).join(' · ');
 }
 

@@ -68,6 +68,18 @@ describe('searchGames', () => {
     ]);
   });
 
+  test('asks for the exact match when a long list lacks it', async () => {
+    const items = times(100, (index) => `<item id="${index + 500}"><name value="A Catan"/></item>`);
+    jest
+      .spyOn(global, 'fetch')
+      .mockResolvedValueOnce(new Response(`<items>${items.join('')}</items>`));
+
+    const { games } = await user.callFunction('searchGames', { query: 'catan' });
+
+    expect(games[0].title).toBe('Catan');
+    expect(backEnd.bgg.requestUrls[0].searchParams.get('exact')).toBe('1');
+  });
+
   test('searches again after 7 days', async () => {
     await user.callFunction('searchGames', { query: 'catan' });
     backEnd.advanceClock(GAME_CACHE_MS);

@@ -31,6 +31,12 @@ export default [
       records.conventions[0].signupOpensAt = now + 2 * 3_600_000;
     },
   },
+  {
+    name: 'state-unanswered',
+    path: getPath('open'),
+    refusals: { signUpForTable: { reason: 'timeout' } },
+    steps: pressButtons('Sign up', 'Take the seat'),
+  },
   { name: 'state-offline', path: getPath('open'), isOffline: true },
   { name: 'state-loading', path: getPath('open'), loading: ['tables'] },
   { name: 'state-error', path: getPath('open'), failing: ['tables'] },
