@@ -7,9 +7,10 @@ import { Wordmark } from '../ui/Wordmark';
 /** After a join with this convention's code, the gate opens the screen that the link names. */
 export function NotMemberScreen({ conventionId }) {
   function handleJoined(joinedConventionId) {
-    if (joinedConventionId !== conventionId) {
-      router.replace(`/conventions/${joinedConventionId}/tables`);
-    }
+    if (joinedConventionId === conventionId) return;
+    // From inside one convention, the router would keep that convention's stack.
+    router.dismissTo('/conventions');
+    router.push(`/conventions/${joinedConventionId}/tables`);
   }
 
   return (

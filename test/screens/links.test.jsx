@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../support/buttons';
 import { backEnd, openApp } from '../support/phone';
 
 test('explains a link that matches no screen', async () => {
@@ -16,4 +17,18 @@ test('tells a non-member who opens a convention link that they are not in it', a
   await openApp({ user, path: `/conventions/${convention.id}/tables` });
 
   expect(await screen.findByText('You’re not in this convention')).toBeOnTheScreen();
+});
+
+test('opens the convention whose code a non-member enters on another convention’s link', async () => {
+  const linkedConvention = await backEnd.createConvention();
+  const joinedConvention = await backEnd.createConvention({ name: 'Meeple Days' });
+  await backEnd.createTable(joinedConvention, { gameTitle: 'Azul' });
+  const user = await backEnd.createUser();
+  await openApp({ user, path: `/conventions/${linkedConvention.id}/tables` });
+  await screen.findByText('You’re not in this convention');
+
+  fireEvent.changeText(screen.getByLabelText('Join code'), joinedConvention.joinCode);
+  await pressButton('Join');
+
+  expect(await screen.findByText('Azul')).toBeOnTheScreen();
 });
