@@ -11,8 +11,13 @@ export function useDiscardGuard(isDirty) {
   const isRemovalAllowedRef = useRef(false);
   const confirmedActionRef = useRef(null);
 
+  // `dispatch` defaults `source` to this route, which a parent navigator would not recognize.
+  function resumeAction(action) {
+    navigation.dispatch({ source: undefined, ...action });
+  }
+
   usePreventRemove(isDirty, ({ data }) => {
-    if (isRemovalAllowedRef.current) navigation.dispatch(data.action);
+    if (isRemovalAllowedRef.current) resumeAction(data.action);
     else setBlockedAction(data.action);
   });
 
@@ -26,7 +31,7 @@ export function useDiscardGuard(isDirty) {
   }
 
   function handleClosed() {
-    if (confirmedActionRef.current) navigation.dispatch(confirmedActionRef.current);
+    if (confirmedActionRef.current) resumeAction(confirmedActionRef.current);
   }
 
   return {

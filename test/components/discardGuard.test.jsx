@@ -11,7 +11,7 @@ function DirtyForm() {
 
   function handleSave() {
     discardGuard.allowRemoval();
-    router.back();
+    router.dismissTo('/');
   }
 
   return (
@@ -24,8 +24,13 @@ function DirtyForm() {
 }
 
 beforeEach(() => {
-  renderRouter({ _layout: () => <Stack />, index: () => null, form: DirtyForm });
-  act(() => router.push('/form'));
+  renderRouter({
+    _layout: () => <Stack />,
+    index: () => null,
+    'admin/_layout': () => <Stack />,
+    'admin/form': DirtyForm,
+  });
+  act(() => router.push('/admin/form'));
 });
 
 test('stays on a dirty form when the user keeps editing', async () => {
@@ -42,7 +47,7 @@ test('leaves a dirty form once the user discards it', async () => {
   expect(router.canGoBack()).toBe(false);
 });
 
-test('leaves without asking after a save', async () => {
+test('leaves for a screen of a parent stack without asking after a save', async () => {
   await pressButton('Save');
 
   expect(router.canGoBack()).toBe(false);

@@ -27,7 +27,7 @@ async function createProgramme() {
 
 async function openTables({ convention, player }, now) {
   const phone = await openApp({ user: player, path: `/conventions/${convention.id}/tables`, now });
-  await screen.findAllByTestId('table-row');
+  await screen.findByText('Azul');
   return phone;
 }
 
@@ -109,7 +109,7 @@ test('groups by time with a section for tables that start soon', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'By time' }));
 
   expect(await screen.findByRole('header', { name: 'Starting soon' })).toBeOnTheScreen();
-  expect(screen.getByRole('header', { name: '17:00' })).toBeOnTheScreen();
+  expect(await screen.findByRole('header', { name: '17:00' })).toBeOnTheScreen();
 });
 
 test('moves a table out of the way when it finishes', async () => {
