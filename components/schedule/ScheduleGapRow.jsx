@@ -5,6 +5,7 @@ import { formatCount } from '../../domain/text';
 import { MINUTE_MS } from '../../domain/time';
 import { formatDuration } from '../../domain/timeFormat';
 import { getGapPath } from '../../hooks/useTableFilter';
+import { useTables } from '../../hooks/useTables';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
@@ -18,23 +19,27 @@ function formatGap(position, { startAt, endAt }, formatTime) {
   return `Free for ${formatDuration((endAt - startAt) / MINUTE_MS)}`;
 }
 
+function formatFitCount(tableCount) {
+  return tableCount > 0 ? formatCount(tableCount, 'table fits', 'tables fit') : 'No tables fit';
+}
+
 export function ScheduleGapRow({ position, gap, tableCount }) {
   const { tw } = useTheme();
   const router = useRouter();
   const { convention } = useConvention();
   const { formatTime } = useTimeFormatter();
-  const hasTables = tableCount > 0;
+  // A partial cache undercounts, so the row then links to the list without a number.
+  const { isPartial } = useTables();
+  const isLink = tableCount > 0 || isPartial;
   const gapText = formatGap(position, gap, formatTime);
-  const countText = hasTables
-    ? formatCount(tableCount, 'table fits', 'tables fit')
-    : 'No tables fit';
+  const countText = isLink ? formatCount(tableCount, 'table fits', 'tables fit') : 'No tables fit';
 
   return (
     <TimelineRow>
       <Touchable
-        accessibilityRole={hasTables ? 'button' : 'text'}
+        accessibilityRole={isLink ? 'button' : 'text'}
         accessibilityLabel={`${gapText}, ${countText}`}
-        disabled={!hasTables}
+        disabled={!isLink}
         onPress={() => router.navigate(getGapPath(convention.id, gap))}
         style={tw`min-h-11 flex-row items-center gap-1 rounded-button border border-dashed border-muted/40 px-3 py-1.5`}
       >
@@ -42,11 +47,11 @@ export function ScheduleGapRow({ position, gap, tableCount }) {
           <AppText variant="caption" tone="muted">
             {gapText}
           </AppText>
-          <AppText variant={hasTables ? 'label' : 'caption'} tone={hasTables ? 'primary' : 'muted'}>
+          <AppText variant={isLink ? 'label' : 'caption'} tone={isLink ? 'primary' : 'muted'}>
             {countText}
           </AppText>
         </View>
-        {hasTables && <Icon name="chevron-forward" size={15} tone="primary" />}
+        {isLink && <Icon name="chevron-forward" size={15} tone="primary" />}
       </Touchable>
     </TimelineRow>
   );
