@@ -1,44 +1,64 @@
-import { createHash } from 'node:crypto';
-import reject from 'lodash/reject.js';
-import sortBy from 'lodash/sortBy.js';
+import groupBy from 'lodash/groupBy.js';
 import { LIMITS } from '../../domain/limits.js';
 import { readRecord, requireProfile } from '../shared/access.js';
-import { readRecordsByField } from '../shared/bulkReads.js';
-import { toDocument } from '../shared/records.js';
+import { readRecordsById } from '../shared/bulkReads.js';
 import { runTransaction } from '../shared/transaction.js';
 
-/** The id depends only on `token`, so that a token has one owner at a time. */
-function getDeviceReference(firestore, token) {
-  return firestore.doc(`deviceTokens/${createHash('sha256').update(token).digest('hex')}`);
+// `deviceTokens/{userId}` holds all of a user's devices, oldest first, so that a broadcast reads
+// them by id. `tokens` repeats their tokens, because a query cannot match a field inside an array.
+
+async function readOtherDevices(firestore, transaction, userId, excludedTokens) {
+  const record = await readRecord(transaction, firestore.doc(`deviceTokens/${userId}`));
+  return (record?.devices ?? []).filter(({ token }) => !excludedTokens.includes(token));
 }
 
-/** Assigns `device.token` to `userId`. Past the limit, the least recently registered device goes. */
-export async function registerDevice({ firestore, getNow }, userId, device) {
-  const reference = getDeviceReference(firestore, device.token);
-  const otherDevices = reject(await listDevices(firestore, [userId]), { id: reference.id });
-  const excessDevices = sortBy(otherDevices, 'registeredAt').slice(0, 1 - LIMITS.deviceCount);
+function writeDevices(firestore, transaction, userId, devices) {
+  const reference = firestore.doc(`deviceTokens/${userId}`);
+  if (devices.length === 0) transaction.delete(reference);
+  else transaction.set(reference, { userId, devices, tokens: devices.map(({ token }) => token) });
+}
+
+function deleteTokens(firestore, userId, tokens) {
+  return runTransaction(firestore, async (transaction) => {
+    const devices = await readOtherDevices(firestore, transaction, userId, tokens);
+    writeDevices(firestore, transaction, userId, devices);
+  });
+}
+
+/** Makes `userId` the only owner of `device.token`. Past the limit, the oldest device goes. */
+export async function registerDevice({ firestore }, userId, device) {
+  const { token } = device;
   await runTransaction(firestore, async (transaction) => {
     await requireProfile(firestore, transaction, userId);
-    for (const { token } of excessDevices) transaction.delete(getDeviceReference(firestore, token));
-    transaction.set(reference, toDocument({ ...device, userId, registeredAt: getNow() }));
+    const devices = [...(await readOtherDevices(firestore, transaction, userId, [token])), device];
+    writeDevices(firestore, transaction, userId, devices.slice(-LIMITS.deviceCount));
   });
+
+  const { docs: owners } = await firestore
+    .collection('deviceTokens')
+    .where('tokens', 'array-contains', token)
+    .get();
+  const formerOwners = owners.filter(({ id }) => id !== userId);
+  await Promise.all(formerOwners.map(({ id }) => deleteTokens(firestore, id, [token])));
 }
 
-/** Deletes `token`, unless another account has registered it since. */
 export async function unregisterDevice({ firestore }, userId, { token }) {
-  const reference = getDeviceReference(firestore, token);
-  await runTransaction(firestore, async (transaction) => {
-    const device = await readRecord(transaction, reference);
-    if (device?.userId === userId) transaction.delete(reference);
-  });
+  await deleteTokens(firestore, userId, [token]);
 }
 
-export function listDevices(firestore, userIds) {
-  return readRecordsByField(firestore, 'deviceTokens', 'userId', userIds);
+/** Returns the devices of `userIds`, each with its `userId` and an `id` unique in the result. */
+export async function listDevices(firestore, userIds) {
+  const records = await readRecordsById(firestore, 'deviceTokens', userIds);
+  return records.flatMap(({ userId, devices }) =>
+    devices.map((device, index) => ({ ...device, userId, id: `${userId}_${index}` })),
+  );
 }
 
 export async function deleteDevices(firestore, devices) {
-  const batch = firestore.batch();
-  for (const { token } of devices) batch.delete(getDeviceReference(firestore, token));
-  await batch.commit();
+  await Promise.all(
+    Object.entries(groupBy(devices, 'userId')).map(([userId, userDevices]) => {
+      const tokens = userDevices.map(({ token }) => token);
+      return deleteTokens(firestore, userId, tokens);
+    }),
+  );
 }

@@ -33,7 +33,7 @@ export function createPushService({ firestore, getGatewayConfig }) {
     const failures = await postPushes(gatewayConfig, pushes);
     const [tokenFailures, otherFailures] = partition(failures, 'isTokenInvalid');
     const invalidDevices = tokenFailures.map(({ push }) => push.device);
-    if (invalidDevices.length > 0) await deleteDevices(firestore, invalidDevices);
+    await deleteDevices(firestore, invalidDevices);
     return { sentCount: pushes.length - failures.length, failures: otherFailures };
   }
 

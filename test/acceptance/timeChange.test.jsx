@@ -6,7 +6,7 @@ import { openAppWithPush } from '../support/pushPhone';
 
 test('a seated player gets a "my games" push and the new time when the host moves the table', async () => {
   const convention = await backEnd.createConvention();
-  const player = await backEnd.createMember(convention);
+  const player = await backEnd.createMember(convention, { pushNewTables: false });
   const table = await backEnd.createTable(convention, { players: [player] });
   const conventionPath = `/conventions/${convention.id}`;
   const playerPhone = await openAppWithPush({ user: player, path: `${conventionPath}/schedule` });

@@ -1,9 +1,10 @@
 import { LIMITS } from '../../domain/limits.js';
+import { listDevices } from '../../functions/notifications/devices.js';
 import { registerDevice } from '../support/pushGateway.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
 async function listTokens({ userId }) {
-  const devices = await backEnd.listRecords('deviceTokens', { userId });
+  const devices = await listDevices(backEnd.firestore, [userId]);
   return devices.map(({ token }) => token);
 }
 

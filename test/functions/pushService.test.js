@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import times from 'lodash/times.js';
 import { writeDocuments } from '../../dev/benchmark/fixtures.js';
+import { listDevices } from '../../functions/notifications/devices.js';
 import { gateway, registerDevice } from '../support/pushGateway.js';
 import { backEnd } from '../support/server.js';
 
@@ -33,8 +34,8 @@ function sendPush(fields) {
   return backEnd.dependencies.pushService.send(user.userId, { ...PAYLOAD, ...fields });
 }
 
-function listDevices() {
-  return backEnd.listRecords('deviceTokens', { userId: user.userId });
+function listUserDevices() {
+  return listDevices(backEnd.firestore, [user.userId]);
 }
 
 test('posts an APNs alert with a collapse id for an iOS device', async () => {
@@ -102,7 +103,10 @@ test('sends to 2,000 members in 20 requests of 100', async () => {
   const device = { platform: 'android', uses24HourClock: true, timezone: null };
   await writeDocuments(
     backEnd.firestore,
-    userIds.map((userId) => [`deviceTokens/${userId}`, { ...device, userId, token: userId }]),
+    userIds.map((userId) => [
+      `deviceTokens/${userId}`,
+      { userId, devices: [{ ...device, token: userId }] },
+    ]),
   );
 
   await backEnd.dependencies.pushService.sendToMany(userIds, PAYLOAD);
@@ -129,7 +133,7 @@ test.each([
 
   await sendPush();
 
-  expect(await listDevices()).toMatchObject([{ token: liveDevice.token }]);
+  expect(await listUserDevices()).toMatchObject([{ token: liveDevice.token }]);
 });
 
 test('keeps the token and rejects when the only device fails for another reason', async () => {
@@ -137,7 +141,7 @@ test('keeps the token and rejects when the only device fails for another reason'
   gateway.errorsByToken.set(token, 'ServiceUnavailable');
 
   await expect(sendPush()).rejects.toThrow('failed on all 1 devices');
-  expect(await listDevices()).toHaveLength(1);
+  expect(await listUserDevices()).toHaveLength(1);
 });
 
 test('repeats a push only for the device that failed', async () => {
