@@ -12,7 +12,7 @@ import { SearchField } from '../ui/SearchField';
 import { useBottomInset } from '../ui/useBottomInset';
 
 const FILTERS = [
-  { label: 'Everyone', status: 'active', role: null },
+  { label: 'All', status: 'active', role: null },
   { label: 'Organizers', status: 'active', role: 'organizer' },
   { label: 'Removed', status: 'removed', role: null },
 ];

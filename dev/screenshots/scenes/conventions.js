@@ -98,7 +98,15 @@ export default [
   },
   { name: 'members', ...MEMBERS },
   { name: 'members-long-text', ...MEMBERS, data: 'longText' },
-  { name: 'members-empty', ...MEMBERS, steps: pressButtons('Removed') },
+  { name: 'members-removed', ...MEMBERS, steps: pressButtons('Removed') },
+  {
+    name: 'members-empty',
+    ...MEMBERS,
+    editRecords(records) {
+      records.memberships = records.memberships.filter(({ status }) => status !== 'removed');
+    },
+    steps: pressButtons('Removed'),
+  },
   {
     name: 'members-no-results',
     ...MEMBERS,
