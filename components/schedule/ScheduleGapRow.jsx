@@ -32,7 +32,7 @@ export function ScheduleGapRow({ position, gap, tableCount }) {
   const { isPartial } = useTables();
   const isLink = tableCount > 0 || isPartial;
   const gapText = formatGap(position, gap, formatTime);
-  const countText = isLink ? formatCount(tableCount, 'table fits', 'tables fit') : 'No tables fit';
+  const countText = isPartial ? 'Find a table' : formatFitCount(tableCount);
 
   return (
     <TimelineRow>
