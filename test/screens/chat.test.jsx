@@ -1,0 +1,178 @@
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import range from 'lodash/range';
+import { pressButton } from '../support/buttons';
+import { createChatConvention, waitUntilAbsent } from '../support/chatScreens';
+import { backEnd, openApp } from '../support/phone';
+
+let convention;
+let user;
+let otherUser;
+let getPath;
+
+beforeEach(async () => {
+  ({ convention, user, otherUser, getPath } = await createChatConvention());
+});
+
+// The list mounts only the rows in view, so paging is asserted on its data.
+function expectListedTexts(expectedTexts) {
+  return waitFor(() => {
+    const { data } = screen.UNSAFE_getByType(FlashList).props;
+    expect(data.map(({ message }) => message.text)).toEqual(expectedTexts);
+  });
+}
+
+function listTexts(firstNumber, lastNumber) {
+  return range(firstNumber, lastNumber + 1).map((number) => `Message ${number}`);
+}
+
+test('pages back without a gap or repeat while messages arrive and are deleted', async () => {
+  const messageIds = await backEnd.createMessages(convention, otherUser, 120);
+  await openApp({ user, path: getPath('chat') });
+  await expectListedTexts(listTexts(71, 120));
+
+  await pressButton('Show earlier messages');
+  await expectListedTexts(listTexts(21, 120));
+
+  const sentAt = Date.now();
+  await Promise.all(
+    listTexts(121, 180).map((text, index) =>
+      backEnd.createMessage(convention, otherUser, { text, sentAt: sentAt + index }),
+    ),
+  );
+  await pressButton('Show earlier messages');
+  await expectListedTexts(listTexts(1, 180));
+
+  await convention.organizer.callFunction('deleteMessage', { messageId: messageIds[0] });
+  await expectListedTexts(['', ...listTexts(2, 180)]);
+  expect(screen.queryByText('Show earlier messages')).toBeNull();
+});
+
+test('names an organizer and a deleted account', async () => {
+  await backEnd.createMessage(convention, convention.organizer);
+  await backEnd.createMessage(convention, null);
+
+  await openApp({ user, path: getPath('chat') });
+
+  expect(await screen.findByText('Elena')).toBeOnTheScreen();
+  expect(screen.getByText('Organizer')).toBeOnTheScreen();
+  expect(screen.getByText('Deleted user')).toBeOnTheScreen();
+});
+
+test('marks the tab as unread until the chat is opened', async () => {
+  await backEnd.createMessage(convention, otherUser);
+  await openApp({ user, path: getPath('looking') });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Chat', value: { text: 'Unread' } }));
+
+  await waitFor(() => expect(screen.queryByRole('tab', { value: { text: 'Unread' } })).toBeNull());
+});
+
+test('keeps a draft across a restart', async () => {
+  const phone = await openApp({ user, path: getPath('chat') });
+  fireEvent.changeText(await screen.findByLabelText('Message everyone'), 'Half a thought');
+
+  await phone.closeApp();
+  await phone.openApp({ path: getPath('chat') });
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('disables sending a message of 1001 characters', async () => {
+  await openApp({ user, path: getPath('chat') });
+
+  fireEvent.changeText(await screen.findByLabelText('Message everyone'), 'x'.repeat(1001));
+
+  expect(await screen.findByText('Too long by 1')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+describe('a message’s menu', () => {
+  async function selectAction(author, action) {
+    await backEnd.createMessage(convention, author, { text: 'Cheap dice' });
+    await openApp({ user, path: getPath('chat') });
+    await pressButton(/^(Priya|You), .*Cheap dice/);
+    await pressButton(action);
+  }
+
+  test('copies the text', async () => {
+    const setStringAsync = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
+
+    await selectAction(otherUser, 'Copy');
+
+    await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith('Cheap dice'));
+  });
+
+  test('deletes the user’s own message', async () => {
+    await selectAction(user, 'Delete');
+
+    await pressButton('Delete message');
+
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+  });
+
+  test('blocks the author and hides their messages', async () => {
+    await selectAction(otherUser, 'Block Priya');
+
+    await pressButton('Block');
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  test('reports the message', async () => {
+    await selectAction(otherUser, 'Report');
+
+    await pressButton('Spam');
+    await pressButton('Send report');
+
+    await screen.findByText('Report sent');
+    expect(await backEnd.listRecords('reports', { userId: user.userId })).toMatchObject([
+      { targetKind: 'message', category: 'spam' },
+    ]);
+  });
+});
+
+describe('an organizer', () => {
+  test('deletes a reported message from the list of reports', async () => {
+    const targetId = await backEnd.createMessage(convention, otherUser);
+    await user.callFunction('createReport', {
+      conventionId: convention.id,
+      targetKind: 'message',
+      targetId,
+      category: 'spam',
+    });
+    await openApp({ user: convention.organizer, path: getPath('admin/reports') });
+
+    await pressButton('Delete message');
+    await screen.findByText('Delete this message?');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delete message' }).at(-1));
+
+    expect(await screen.findByText('No reports')).toBeOnTheScreen();
+    expect(await backEnd.getRecord(`messages/${targetId}`)).toMatchObject({ deleted: true });
+  });
+
+  test('pauses posting', async () => {
+    await openApp({ user: convention.organizer, path: getPath('admin/reports') });
+
+    fireEvent(await screen.findByRole('switch', { name: 'Pause posting' }), 'valueChange', true);
+
+    await waitFor(async () => {
+      const { postingPaused } = await backEnd.getRecord(`conventions/${convention.id}`);
+      expect(postingPaused).toBe(true);
+    });
+  });
+
+  test('pins an announcement in the chat, and unpins it', async () => {
+    await openApp({ user: convention.organizer, path: getPath('admin/announcement') });
+    fireEvent.changeText(await screen.findByLabelText('Message'), 'Doors open at 9');
+    await pressButton('Send to everyone');
+    await screen.findByLabelText('Message everyone');
+
+    await pressButton('Pinned announcement: Doors open at 9');
+    await pressButton('Unpin');
+
+    await waitUntilAbsent('Pinned announcement');
+    expect(screen.getByText('Doors open at 9')).toBeOnTheScreen();
+  });
+});
