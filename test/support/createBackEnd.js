@@ -1,7 +1,8 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { ADMIN_SDK_VARIABLES } from '../../dev/environment.js';
+import { randomUUID } from 'node:crypto';
+import { ADMIN_SDK_VARIABLES, PROJECT_ID } from '../../dev/environment.js';
 import { BGG_STAND_IN_CONFIG } from '../../dev/standIns/bggConfig.js';
 import { createStandInSignInConfig } from '../../dev/standIns/identity/config.js';
 import { createFunctions } from '../../functions/createFunctions.js';
@@ -9,15 +10,23 @@ import { toDocument, toRecord, toRecords } from '../../functions/shared/records.
 import { createChatFixtures } from './chatFixtures.js';
 import { createFixtures } from './fixtures.js';
 
+function getProjectApp(projectId) {
+  const existingApp = getApps().find(({ name }) => name === projectId);
+  return existingApp ?? initializeApp({ projectId }, projectId);
+}
+
+/** Returns the id of a new, empty project on the emulators, in which no trigger fires. */
+export function createProjectId() {
+  return `${PROJECT_ID}-${randomUUID().slice(0, 8)}`;
+}
+
 /** Connects to `projectId` on the emulators and runs the real functions in this process. */
-export function createBackEnd(projectId) {
+export function createBackEnd(projectId = createProjectId(), authProjectId = projectId) {
   Object.assign(process.env, ADMIN_SDK_VARIABLES);
-  const app =
-    getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
-  const firestore = getFirestore(app);
+  const firestore = getFirestore(getProjectApp(projectId));
   const dependencies = {
     firestore,
-    auth: getAuth(app),
+    auth: getAuth(getProjectApp(authProjectId)),
     getNow: () => Date.now(),
     getBggConfig: () => BGG_STAND_IN_CONFIG,
     getSignInConfig: createStandInSignInConfig,
@@ -26,6 +35,7 @@ export function createBackEnd(projectId) {
   const functions = createFunctions(dependencies);
 
   const backEnd = {
+    projectId,
     dependencies,
     firestore,
     functions,

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { PROJECT_ID } from '../../dev/environment.js';
 import { startPrivateBggServer } from './bgg.js';
 import { createBackEnd } from './createBackEnd.js';
 
@@ -8,7 +6,7 @@ import { createBackEnd } from './createBackEnd.js';
  * request queue are shared by all conventions.
  */
 export async function createGamesBackEnd() {
-  const backEnd = createBackEnd(`${PROJECT_ID}-${randomUUID().slice(0, 8)}`);
+  const backEnd = createBackEnd();
   const bgg = await startPrivateBggServer();
   let now = Date.now();
   Object.assign(backEnd.dependencies, { getBggConfig: () => bgg.config, getNow: () => now });

@@ -10,7 +10,7 @@ import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import mapValues from 'lodash/mapValues';
 import { AppProviders } from '../../components/shell/AppProviders';
-import { LOOPBACK_HOST, PORTS, PROJECT_ID, REGION } from '../../dev/environment';
+import { LOOPBACK_HOST, PORTS, REGION } from '../../dev/environment';
 import { createFakePushService } from '../../dev/standIns/pushDevice';
 import { initializeFirebase } from '../../firebase/initializeFirebase';
 import { createMemoryStorage } from './memoryStorage';
@@ -18,11 +18,13 @@ import { setAirplaneState } from './netInfo';
 import { startTcpProxy } from './tcpProxy';
 import { createTestClock } from './testClock';
 
-/** The project that the app and the Functions emulator use, so its triggers fire. */
-export const backEnd = global.getBackEnd();
+/** The back end that this file's phones use. See phoneEnvironment.cjs. */
+export const { backEnd } = global;
+
+const BACK_END_PORTS = { ...PORTS, functions: backEnd.functionsPort };
 
 // The first call to each function starts a process in the Functions emulator.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 25_000 });
 // The SDK logs every lost connection, which tests cause on purpose.
 setLogLevel('silent');
 
@@ -34,7 +36,7 @@ afterEach(async () => {
 
 function connectFirebase(storage, proxies, appName = 'phone') {
   const clients = initializeFirebase({
-    options: { projectId: PROJECT_ID, apiKey: 'test-api-key' },
+    options: { projectId: backEnd.projectId, apiKey: 'test-api-key' },
     region: REGION,
     appName,
     // Unlike a phone's XMLHttpRequest, xhr2 exposes no text until a response ends.
@@ -55,9 +57,9 @@ function connectFirebase(storage, proxies, appName = 'phone') {
  */
 export async function createPhone({ now, storage = createMemoryStorage(), services } = {}) {
   const proxies = {
-    auth: await startTcpProxy(PORTS.auth),
-    firestore: await startTcpProxy(PORTS.firestore),
-    functions: await startTcpProxy(PORTS.functions),
+    auth: await startTcpProxy(BACK_END_PORTS.auth),
+    firestore: await startTcpProxy(BACK_END_PORTS.firestore),
+    functions: await startTcpProxy(BACK_END_PORTS.functions),
   };
   let isAppOpen = false;
 
@@ -127,7 +129,7 @@ export async function openApp({ user, path, ...phoneOptions } = {}) {
 
 /** Signs `user` in on a second set of SDK clients. The router allows one rendered app at a time. */
 export async function connectSecondDevice(user) {
-  const endpoints = mapValues(PORTS, (port) => ({ port }));
+  const endpoints = mapValues(BACK_END_PORTS, (port) => ({ port }));
   const clients = connectFirebase(createMemoryStorage(), endpoints, 'second-device');
   cleanups.push(() => deleteApp(clients.auth.app));
   await signInWithEmailAndPassword(clients.auth, user.email, user.password);

@@ -1,15 +1,35 @@
 const ReactNativeEnvironment = require('react-native/jest/react-native-env');
 
 /**
- * React Native's Jest environment, plus `getBackEnd()`. The Admin SDK and the functions load here,
+ * React Native's Jest environment, plus `global.backEnd`. The Admin SDK and the functions load here,
  * outside the sandbox, because inside it modules resolve to their React Native builds.
+ *
+ * Acceptance tests, and files with the `@uses-functions-emulator` docblock pragma, use the main
+ * project: its callables run in the Functions emulator and its triggers fire.
  */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.needsBackEnd = /[\\/](screens|acceptance)[\\/][^\\/]+$/.test(context.testPath);
+    this.usesFunctionsEmulator =
+      /[\\/]acceptance[\\/][^\\/]+$/.test(context.testPath) ||
+      'uses-functions-emulator' in context.docblockPragmas;
+  }
+
   async setup() {
     await super.setup();
-    this.global.getBackEnd = () => {
-      const { PROJECT_ID } = require('../../dev/environment.js');
-      return require('./createBackEnd.js').createBackEnd(PROJECT_ID);
-    };
+    if (!this.needsBackEnd) return;
+    if (this.usesFunctionsEmulator) {
+      const { PORTS, PROJECT_ID } = require('../../dev/environment.js');
+      const backEnd = require('./createBackEnd.js').createBackEnd(PROJECT_ID);
+      this.global.backEnd = { ...backEnd, functionsPort: PORTS.functions };
+    } else {
+      this.global.backEnd = await require('./isolatedBackEnd.js').startIsolatedBackEnd();
+    }
+  }
+
+  async teardown() {
+    this.global.backEnd?.stopServer?.();
+    await super.teardown();
   }
 };

@@ -2,7 +2,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 import { LOOPBACK_HOST, PORTS } from '../../dev/environment.js';
-import { SERVER_PROJECT_ID } from './server.js';
+import { backEnd } from './server.js';
 
 let environment;
 
@@ -10,7 +10,7 @@ beforeAll(async () => {
   // The SDK logs every denied write, which these tests cause on purpose.
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: SERVER_PROJECT_ID,
+    projectId: backEnd.projectId,
     firestore: {
       host: LOOPBACK_HOST,
       port: PORTS.firestore,
