@@ -26,6 +26,7 @@ export function ImportPreviewScreen({ preview, importing, progress, onCancel }) 
   const { tablesById } = useTables();
   const { isOffline } = useConnection();
   const rowCount = preview.createdRows.length + preview.updatedRows.length;
+  const importLabel = rowCount > 0 ? `Import ${formatCount(rowCount, 'table')}` : 'Import';
 
   function getDisabledReason() {
     if (importing.isPending) return undefined;
@@ -48,9 +49,7 @@ export function ImportPreviewScreen({ preview, importing, progress, onCancel }) 
           )}
           <ProgressBar label="Importing" progress={progress} />
           <Button
-            label={
-              importing.isError ? 'Continue the import' : `Import ${formatCount(rowCount, 'table')}`
-            }
+            label={importing.isError ? 'Continue the import' : importLabel}
             pending={importing.isPending}
             disabledReason={getDisabledReason()}
             onPress={() => importing.mutate(preview)}

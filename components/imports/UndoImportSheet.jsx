@@ -24,7 +24,7 @@ export function UndoImportSheet({ selectedImport, tables, onUndone, onClose }) {
       title="Undo this import?"
       subtitle={selectedImport?.fileName}
       message="Its tables that nobody has joined are withdrawn. Tables with players or a host stay, and so do the rooms."
-      confirmLabel={`Withdraw ${formatCount(unusedCount, 'table')}`}
+      confirmLabel={unusedCount > 0 ? `Withdraw ${formatCount(unusedCount, 'table')}` : 'Withdraw'}
       disabledReason={
         unusedCount === 0 && !undoImport.isPending ? 'People have joined every table.' : undefined
       }

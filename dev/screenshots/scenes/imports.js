@@ -46,7 +46,15 @@ async function startImport(page, context) {
 }
 
 const HISTORY_SCENE = {
-  editRecords: (records) => records.tables.forEach((table) => (table.importId = IMPORT_ID)),
+  editRecords({ tables }) {
+    const unusedTableFields = {
+      importId: IMPORT_ID,
+      hostId: null,
+      seatedCount: 0,
+      reserveCount: 0,
+    };
+    tables.forEach((table) => Object.assign(table, unusedTableFields));
+  },
   results: {
     listImports: {
       imports: [{ importId: IMPORT_ID, fileName: 'programme.csv', createdAt: Date.now() }],
