@@ -1,8 +1,7 @@
 import { getMembershipId } from '../../domain/ids.js';
-import { createIsolatedBackEnd, createMessages, createPost } from '../support/accountDeletion.js';
-import { expectRefusal } from '../support/server.js';
+import { createMessages, createPost } from '../support/accountDeletion.js';
+import { backEnd, expectRefusal } from '../support/server.js';
 
-const backEnd = createIsolatedBackEnd();
 const { createConvention, createMember, createMembers, createTable, getRecord, listRecords } =
   backEnd;
 

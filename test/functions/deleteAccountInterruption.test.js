@@ -1,9 +1,8 @@
 import { Transaction } from 'firebase-admin/firestore';
-import { createIsolatedBackEnd, createMessages } from '../support/accountDeletion.js';
+import { createMessages } from '../support/accountDeletion.js';
+import { backEnd } from '../support/server.js';
 
 const MESSAGE_COUNT = 3000;
-
-const backEnd = createIsolatedBackEnd();
 
 async function countMessages(field, value) {
   const query = backEnd.firestore.collection('messages').where(field, '==', value);

@@ -1,12 +1,7 @@
 import uniq from 'lodash/uniq.js';
-import {
-  createIsolatedBackEnd,
-  createMessages,
-  createPost,
-  findDocumentPaths,
-} from '../support/accountDeletion.js';
+import { createMessages, createPost, findDocumentPaths } from '../support/accountDeletion.js';
+import { backEnd } from '../support/server.js';
 
-const backEnd = createIsolatedBackEnd();
 const { createConvention, createMember, createTable } = backEnd;
 
 async function addTableActivity(convention, user, friend) {

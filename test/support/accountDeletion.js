@@ -1,11 +1,4 @@
-import { PROJECT_ID } from '../../dev/environment.js';
 import { toDocument } from '../../functions/shared/records.js';
-import { createBackEnd } from './createBackEnd.js';
-
-/** Returns a back end with an empty project, so that a scan or a scheduled job sees one test file. */
-export function createIsolatedBackEnd() {
-  return createBackEnd(`${PROJECT_ID}-${process.pid}-${Date.now()}`);
-}
 
 /** Writes `messageCount` messages as the app does, and returns their ids. */
 export async function createMessages(
