@@ -25,8 +25,7 @@ export function BlockedUserRow({ userId, onUnblock }) {
           <Button
             label="Unblock"
             accessibilityLabel={`Unblock ${title}`}
-            variant="secondary"
-            compact
+            variant="text"
             onPress={() => onUnblock(userId)}
           />
         }

@@ -1,5 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { MINUTE_MS } from '../../../domain/time.js';
+import { toDocument } from '../../../functions/shared/records.js';
+import { getSessionReference } from '../../../functions/signIn/sessions.js';
+import { connectAdminSdk } from '../../backEnd/adminSdk.js';
 import { createStandInSignInConfig } from '../../standIns/identity/config.js';
 import { pressButton } from '../steps.js';
 
@@ -18,9 +21,16 @@ function createHostedScene(name, path, { sessionFields, ...scene } = {}) {
     name: `hosted-${name}`,
     login: null,
     path: `${pageUrl}${path}${path.includes('?') ? '&' : '?'}sessionId=${sessionId}`,
+    // The Functions emulator serves the page from the default project, not from the scene's own.
     editRecords(records, { now }) {
-      const session = { id: sessionId, purpose: 'sign-in', rawNonce: 'nonce', email: null };
-      records.signInSessions = [{ ...session, expiresAt: now + 15 * MINUTE_MS, ...sessionFields }];
+      const session = {
+        purpose: 'sign-in',
+        rawNonce: 'nonce',
+        email: null,
+        expiresAt: now + 15 * MINUTE_MS,
+        ...sessionFields,
+      };
+      return getSessionReference(connectAdminSdk().firestore, sessionId).set(toDocument(session));
     },
     ...scene,
   };
