@@ -5,6 +5,9 @@ import { getMembershipReference, readRecord } from '../shared/access.js';
 import { toRecord, toRecords } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
 
+// Decoding up to 120 signups is a large part of each request, so a draft holds only these fields.
+const SEATING_FIELDS = ['userId', 'kind', 'position', 'sequenceNumber'];
+
 /**
  * Reads the draft of one table: its records, in a form that a handler edits. A handler assigns new
  * values to `table` and `signups`, and adds to `events` the notifications `{ userId, type }` that
@@ -23,7 +26,11 @@ export async function readTableDraft({ firestore, getNow }, transaction, tableId
     ),
     // The lock on the table covers its signups. Inside the transaction this query would add a range
     // lock, which the emulator extends to the signups of every table.
-    firestore.collection('signups').where('tableId', '==', tableId).get(),
+    firestore
+      .collection('signups')
+      .where('tableId', '==', tableId)
+      .select(...SEATING_FIELDS)
+      .get(),
   ]);
   const [convention, ...memberships] = snapshots.map(toRecord);
   const signups = toRecords(signupSnapshot);
