@@ -4,7 +4,8 @@ import { createStore } from 'zustand/vanilla';
 const LAST_UPDATE_KEY = 'lastUpdatedAt';
 const FIRST_REPLY_TIMEOUT_MS = 8000;
 const RECOVERY_TIMEOUT_MS = 2000;
-const RECONNECT_INTERVAL_MS = 20_000;
+const FIRST_RECONNECT_DELAY_MS = 20_000;
+const MAX_RECONNECT_DELAY_MS = 300_000;
 const MIN_CHECK_INTERVAL_MS = 5000;
 
 /**
@@ -21,6 +22,7 @@ export function createConnection({ cache, getNow, subscribeToReachability, recon
   }));
   const checkConnection = throttle(reconnect, MIN_CHECK_INTERVAL_MS, { trailing: false });
   let isServerReachable = false;
+  let hasNetwork = true;
   let networkState = null;
   let unsubscribe = null;
   let offlineTimer = null;
@@ -37,14 +39,22 @@ export function createConnection({ cache, getNow, subscribeToReachability, recon
 
   function clearTimers() {
     clearTimeout(offlineTimer);
-    clearInterval(reconnectTimer);
+    clearTimeout(reconnectTimer);
+  }
+
+  // The delay doubles, because a reconnection restarts a download that is only slow.
+  function scheduleReconnect(delayMs) {
+    reconnectTimer = setTimeout(() => {
+      scheduleReconnect(Math.min(2 * delayMs, MAX_RECONNECT_DELAY_MS));
+      reconnect();
+    }, delayMs);
   }
 
   function markOffline() {
     clearTimers();
     setServerReachable(false);
     store.setState({ isOffline: true });
-    reconnectTimer = setInterval(reconnect, RECONNECT_INTERVAL_MS);
+    scheduleReconnect(FIRST_RECONNECT_DELAY_MS);
   }
 
   function handleReachability(isReachable) {
@@ -62,7 +72,10 @@ export function createConnection({ cache, getNow, subscribeToReachability, recon
 
     startMonitoring() {
       if (unsubscribe) return;
-      offlineTimer = setTimeout(markOffline, FIRST_REPLY_TIMEOUT_MS);
+      // The network can change in the background, where `handleNetworkState` only records it.
+      if (store.getState().isOffline) reconnect();
+      if (hasNetwork) offlineTimer = setTimeout(markOffline, FIRST_REPLY_TIMEOUT_MS);
+      else markOffline();
       unsubscribe = subscribeToReachability(handleReachability);
     },
 
@@ -76,11 +89,12 @@ export function createConnection({ cache, getNow, subscribeToReachability, recon
 
     /** Takes a NetInfo state, in which null means unknown. */
     handleNetworkState({ type, isConnected, isInternetReachable }) {
-      const nextState = `${type}/${isConnected !== false}/${isInternetReachable !== false}`;
+      hasNetwork = isConnected !== false;
+      const nextState = `${type}/${hasNetwork}/${isInternetReachable !== false}`;
       const hasChanged = networkState !== null && networkState !== nextState;
       networkState = nextState;
       if (!unsubscribe) return;
-      if (isConnected === false) markOffline();
+      if (!hasNetwork) markOffline();
       if (hasChanged) reconnect();
     },
   };

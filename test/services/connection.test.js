@@ -1,6 +1,7 @@
 import { createConnection } from '../../services/connection.js';
 
 const WIFI = { type: 'wifi', isConnected: true, isInternetReachable: true };
+const NO_NETWORK = { type: 'none', isConnected: false };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -34,7 +35,7 @@ test('is offline at once in airplane mode', () => {
   const { connection, getState, setReachable } = startConnection();
   setReachable(true);
 
-  connection.handleNetworkState({ type: 'none', isConnected: false });
+  connection.handleNetworkState(NO_NETWORK);
 
   expect(getState().isOffline).toBe(true);
 });
@@ -71,11 +72,40 @@ test('tests the connection when the system finds that Wi-Fi reaches nothing', ()
   expect(reconnect).toHaveBeenCalledTimes(1);
 });
 
-test('keeps reconnecting while offline', () => {
+test.each([
+  [22_000, 1],
+  [61_000, 1],
+  [62_000, 2],
+  [902_000, 6],
+])('after %i ms without a reply has reconnected %i times', (elapsedMs, expectedCount) => {
   const { setReachable, reconnect } = startConnection();
 
   setReachable(false);
-  jest.advanceTimersByTime(62_000);
+  jest.advanceTimersByTime(elapsedMs);
 
-  expect(reconnect).toHaveBeenCalledTimes(3);
+  expect(reconnect).toHaveBeenCalledTimes(expectedCount);
+});
+
+describe('on returning to the foreground', () => {
+  test('is offline at once if airplane mode began in the background', () => {
+    const { connection, getState } = startConnection();
+    connection.stopMonitoring();
+    connection.handleNetworkState(NO_NETWORK);
+
+    connection.startMonitoring();
+
+    expect(getState().isOffline).toBe(true);
+  });
+
+  test('reconnects at once if it was offline', () => {
+    const { connection, reconnect } = startConnection();
+    connection.handleNetworkState(NO_NETWORK);
+    connection.stopMonitoring();
+    connection.handleNetworkState(WIFI);
+    reconnect.mockClear();
+
+    connection.startMonitoring();
+
+    expect(reconnect).toHaveBeenCalledTimes(1);
+  });
 });
