@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatCount } from '../../domain/text';
+import { DAY_START_MINUTE } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -15,6 +16,10 @@ export function ImportSummary({ preview }) {
   const [areRoomsVisible, setAreRoomsVisible] = useState(false);
   const { createdRows, updatedRows, unchangedCount, rejectedRows, newRoomNames } = preview;
   const startedCount = createdRows.filter((row) => row.startAt <= now).length;
+  // "2:30" is read as 02:30, which its author may not have meant.
+  const nightCount = [...createdRows, ...updatedRows].filter(
+    (row) => row.minuteOfDay < DAY_START_MINUTE,
+  ).length;
   const lines = [
     { icon: 'add-circle-outline', title: formatCount(createdRows.length, 'new table') },
     updatedRows.length > 0 && {
@@ -52,6 +57,13 @@ export function ImportSummary({ preview }) {
         <Notice
           tone="warning"
           message={`Nobody can sign up for ${formatCount(startedCount, 'table')} whose start has passed.`}
+        />
+      )}
+      {nightCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(nightCount, 'table')} after midnight`}
+          message="2:30 is read as a time at night. For the afternoon, write 14:30 or 2:30 PM."
         />
       )}
       {preview.ignoredHeadings.length > 0 && (

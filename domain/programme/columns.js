@@ -9,7 +9,7 @@ const HEADINGS_BY_COLUMN = {
   Start: ['start', 'starts', 'starttime', 'time'],
   Duration: ['duration', 'durationmin', 'durationminutes', 'durationhours', 'length', 'minutes'],
   End: ['end', 'ends', 'endtime'],
-  Seats: ['seats', 'players', 'maxplayers'],
+  Seats: ['seats', 'maxplayers', 'players'],
   Id: ['id', 'tableid'],
   Note: ['note', 'notes'],
   'BoardGameGeek id': ['boardgamegeekid', 'boardgamegeek', 'bggid', 'bgg'],

@@ -4,6 +4,7 @@ import { addDays } from '../time.js';
 import { ProgrammeError } from './ProgrammeError.js';
 
 const SPREADSHEET_EPOCH = '1899-12-30';
+const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 
 // Formats apply after `normalizeDate`, which separates the parts with single spaces.
 const UNAMBIGUOUS_FORMATS = [
@@ -22,8 +23,8 @@ function normalizeDate(text) {
   return text
     .toLowerCase()
     .replace(/[t\s](0?0:00(:00(\.0+)?)?z?|12:00(:00)?\sam)$/, '')
-    .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/, '')
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/, '$1')
     .replace(/\b(jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)[a-z]+/, '$1')
     .replace(/[\s,./\u2010-\u2015-]+/g, ' ')
     .replace(/\b0(\d)\b/g, '$1')
@@ -32,6 +33,12 @@ function normalizeDate(text) {
 
 function isInRange(date, range) {
   return date !== null && (!range || (date >= range.firstDate && date <= range.lastDate));
+}
+
+/** In "Fri 6 March", either part can be the mistake when the two disagree. */
+function matchesStatedWeekday(date, text) {
+  const weekday = WEEKDAY_PATTERN.exec(text)?.[1];
+  return !weekday || weekday.toLowerCase() === date.format('ddd').toLowerCase();
 }
 
 function parseDate(text, formats, range) {
@@ -45,7 +52,7 @@ function parseDate(text, formats, range) {
     : [normalizedText];
   const dates = texts
     .map((candidate) => moment.utc(candidate, formats, true))
-    .filter((date) => date.isValid())
+    .filter((date) => date.isValid() && matchesStatedWeekday(date, text))
     .map((date) => date.format('YYYY-MM-DD'));
   return dates.find((date) => isInRange(date, range)) ?? dates[0] ?? null;
 }

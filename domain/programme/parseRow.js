@@ -1,6 +1,6 @@
 import { importRowSchema } from '../schemas/import.js';
 import { isTableWithinInterval } from '../tableState.js';
-import { getCalendarInstant, getMinuteOfDay, MINUTE_MS } from '../time.js';
+import { getCalendarDate, getCalendarInstant, getMinuteOfDay, MINUTE_MS } from '../time.js';
 import { parseBggId, parseDuration, parseSeats, parseTime } from './cellValues.js';
 import { ProgrammeError } from './ProgrammeError.js';
 
@@ -77,8 +77,9 @@ function readOptionalFields(values) {
 /** Returns the row of one record of `readSheet`, or throws a `ProgrammeError` with the cause. */
 export function parseRow({ values, hasExtraCells }, context) {
   const { datesByText, timezone, conventionInterval } = context;
-  if (hasExtraCells)
+  if (hasExtraCells) {
     throw new ProgrammeError('row-extra-cells', 'row has more cells than headings');
+  }
 
   const gameTitle = readCell(values, 'Game', collapseSpaces);
   const roomName = readCell(values, 'Room', collapseSpaces);
@@ -102,5 +103,10 @@ export function parseRow({ values, hasExtraCells }, context) {
   if (conventionInterval && !isTableWithinInterval(fields, conventionInterval)) {
     throw createCellError('row-outside-convention', 'Date', `${values.Date} ${values.Start}`);
   }
-  return { ...result.data, date, minuteOfDay };
+  // A Start of 24:00 is 00:00 on the next date.
+  return {
+    ...result.data,
+    date: getCalendarDate(startAt, timezone),
+    minuteOfDay: minuteOfDay % MINUTES_PER_DAY,
+  };
 }

@@ -8,6 +8,7 @@ import { ProgrammeError } from './ProgrammeError.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LINE_COUNT = 30;
+const MAX_HEADER_LINE_COUNT = 30;
 
 function cleanCell(cell) {
   const text = cell.replace(/[\u200b\ufeff]/g, '').trim();
@@ -16,17 +17,25 @@ function cleanCell(cell) {
   return (hasStrayQuotes ? text.slice(1, -1).replaceAll('""', '"') : text).normalize();
 }
 
+/** A quoted cell can contain line breaks. */
+function countLines(rawCells) {
+  return rawCells.join('').split('\n').length;
+}
+
 /**
  * Finds the delimiter and the header line: the pair that names the most columns. Papa Parse's own
  * detection counts fields, which a title above the header defeats.
  */
 function findHeader(lines) {
-  const candidates = lines.slice(0, HEADER_SEARCH_LINE_COUNT).flatMap((line, lineIndex) =>
-    DELIMITERS.map((delimiter) => {
-      const headings = (Papa.parse(line, { delimiter }).data[0] ?? []).map(cleanCell);
-      return { lineIndex, delimiter, headings, indexByColumn: findColumnIndexes(headings) };
-    }),
-  );
+  const candidates = lines.slice(0, HEADER_SEARCH_LINE_COUNT).flatMap((_, lineIndex) => {
+    const text = lines.slice(lineIndex, lineIndex + MAX_HEADER_LINE_COUNT).join('\n');
+    return DELIMITERS.map((delimiter) => {
+      const [rawCells = []] = Papa.parse(text, { delimiter, newline: '\n', preview: 1 }).data;
+      const headings = rawCells.map(cleanCell);
+      const bodyLineIndex = lineIndex + countLines(rawCells);
+      return { bodyLineIndex, delimiter, headings, indexByColumn: findColumnIndexes(headings) };
+    });
+  });
   return maxBy(candidates, ({ indexByColumn }) => Object.keys(indexByColumn).length);
 }
 
@@ -43,7 +52,7 @@ function readRecords(text, delimiter, firstLineNumber) {
     }
     const cells = rawCells.map(cleanCell);
     if (cells.some(Boolean)) records.push({ lineNumber, cells });
-    lineNumber += rawCells.join('').split('\n').length;
+    lineNumber += countLines(rawCells);
   }
   return records;
 }
@@ -57,11 +66,11 @@ export function readSheet(text) {
     throw new ProgrammeError('programme-encoding', 'file is not UTF-8 text');
   }
   const lines = text.split(/\r\n?|\n/);
-  const { lineIndex, delimiter, headings, indexByColumn } = findHeader(lines);
+  const { bodyLineIndex, delimiter, headings, indexByColumn } = findHeader(lines);
   assertValidHeader(headings, indexByColumn);
 
-  const body = lines.slice(lineIndex + 1).join('\n');
-  const records = readRecords(body, delimiter, lineIndex + 2).filter(
+  const body = lines.slice(bodyLineIndex).join('\n');
+  const records = readRecords(body, delimiter, bodyLineIndex + 1).filter(
     ({ cells }) => !isEqual(cells, headings),
   );
   if (records.length === 0) throw new ProgrammeError('programme-empty', 'file has no data rows');

@@ -29,6 +29,7 @@ test.each([
   'March 6th, 2027',
   '06-Mar-27',
   'Sat 6 March',
+  '6th of March',
   '6.3.',
   '2027-03-06 00:00:00',
   '46452',
@@ -62,6 +63,10 @@ test.each(['90 min', '90.0', '1:30', '01:30:00', '1 h 30', '1h30m', '1.5 hours',
   },
 );
 
+test('reads a Start of 24:00 as midnight on the next date', () => {
+  expect(parseCells({ Start: '24:00' })).toMatchObject({ date: '2027-03-07', minuteOfDay: 0 });
+});
+
 test('reads an End before the Start as the next date', () => {
   expect(parseCells({ Start: '23:00', Duration: '', End: '01:00' }).durationMin).toBe(120);
 });
@@ -88,6 +93,7 @@ test.each([
   [{ Game: '' }, 'row-value-missing', 'Game'],
   [{ Date: '31/02/2027' }, 'row-value-unreadable', 'Date'],
   [{ Date: 'Saturday' }, 'row-value-unreadable', 'Date'],
+  [{ Date: 'Fri 6 March' }, 'row-value-unreadable', 'Date'],
   [{ Start: '2' }, 'row-value-unreadable', 'Start'],
   [{ Start: '14.3' }, 'row-value-unreadable', 'Start'],
   [{ Start: '14:30 PM' }, 'row-value-unreadable', 'Start'],

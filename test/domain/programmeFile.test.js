@@ -35,6 +35,12 @@ test.each([
     'hours in the heading',
     `${HEADER.replace('Duration', 'Duration (hours)')}\n${ROW.replace('90', '1.5')}`,
   ],
+  [
+    'a heading of two lines',
+    `${HEADER.replace('Duration', '"Duration\n(hours)"')}\n${ROW.replace('90', '1.5')}`,
+  ],
+  ['an unclosed quote in the title', `"Harbor Con\n${HEADER}\n${ROW}`],
+  ['Max players beside Players', `Players,${HEADER.replace('Seats', 'Max players')}\n2,${ROW}`],
 ])('reads %s', (_, text) => {
   expect(parseProgramme(text, CONVENTION)).toMatchObject({
     rows: [EXPECTED_ROW],
@@ -57,6 +63,10 @@ test('numbers a row by its line, after a title and a note of two lines', () => {
   const { rejectedRows } = parseLines(['Title', `${HEADER},Note`, `${ROW},"a\nb"`, '', 'Azul']);
 
   expect(rejectedRows).toMatchObject([{ lineNumber: 6, gameTitle: 'Azul' }]);
+});
+
+test('numbers a row by its line, after a heading of two lines', () => {
+  expect(parseLines([`${HEADER},"Host\nname"`, ROW]).rows).toMatchObject([{ lineNumber: 3 }]);
 });
 
 test('names the columns that it does not use', () => {

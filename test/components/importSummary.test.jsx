@@ -1,0 +1,31 @@
+import { render, screen } from '@testing-library/react-native';
+import { ImportSummary } from '../../components/imports/ImportSummary';
+import { ServicesContext } from '../../context/ServicesContext';
+import { createTestClock } from '../support/testClock';
+
+function renderSummary(minutesOfDay) {
+  const preview = {
+    createdRows: minutesOfDay.map((minuteOfDay) => ({ minuteOfDay, startAt: Infinity })),
+    updatedRows: [],
+    rejectedRows: [],
+    newRoomNames: [],
+    ignoredHeadings: [],
+  };
+  render(
+    <ServicesContext value={{ clock: createTestClock() }}>
+      <ImportSummary preview={preview} />
+    </ServicesContext>,
+  );
+}
+
+test('warns of the tables that start between midnight and 05:00', () => {
+  renderSummary([0, 150, 300, 870]);
+
+  expect(screen.getByText('2 tables after midnight')).toBeOnTheScreen();
+});
+
+test('has no warning for tables that start by day', () => {
+  renderSummary([300, 870]);
+
+  expect(screen.queryByText(/after midnight/)).toBeNull();
+});
