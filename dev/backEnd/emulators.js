@@ -59,7 +59,7 @@ function waitUntilReady({ child, exitCode }, onLogLine) {
 
 /** Starts the Firebase emulators on `host`. Resolves to `{ exitCode }` when they accept requests. */
 export async function startEmulators(addCleanup, { host, variables, onLogLine }) {
-  const firebasePath = findExecutable(['firebase'], 'Run: npm install --global firebase-tools');
+  const firebasePath = findExecutable(['firebase'], 'Run: npm install --global firebase-tools@14');
   await writeFile(CONFIG_PATH, JSON.stringify(createConfig(host), null, 2));
   // The CLI writes its debug logs to the working directory.
   const logDirectory = await mkdtemp(path.join(tmpdir(), 'tablecall-emulators-'));

@@ -32,7 +32,7 @@ export function assertNodeVersion() {
 export function assertJavaInstalled() {
   // macOS has a `java` launcher on the PATH even when no runtime is installed.
   if (spawnSync('java', ['-version']).status === 0) return;
-  throw new CommandError('java is not on the PATH. Install Java 21 for the Firestore emulator.');
+  throw new CommandError('java is not on the PATH. The Firestore emulator needs Java 11 or later.');
 }
 
 export function isPortInUse(port) {

@@ -38,7 +38,8 @@ function startExpo(addCleanup, { isLan, publicHost }) {
   const args = ['start', `--port=${EXPO_PORT}`, isLan ? '--lan' : '--localhost'];
   return startPackageBinary(addCleanup, 'expo', args, {
     cwd: DEV_DIRECTORY,
-    env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
+    // The project uses no Expo account, and Expo's checks of its own servers fail without internet.
+    env: { ...process.env, EXPO_OFFLINE: '1', REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
   });
 }
 
