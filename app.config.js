@@ -1,3 +1,4 @@
+const { withInfoPlist } = require('expo/config-plugins');
 const { PALETTE } = require('./constants/palette.mjs');
 const { version } = require('./package.json');
 
@@ -22,6 +23,15 @@ const COLLECTED_DATA_TYPES = [
   'ProductInteraction',
   'UserID',
 ];
+
+// expo-task-manager always adds the mode `fetch`. The app's only task runs on a remote notification.
+function withoutBackgroundFetch(config) {
+  return withInfoPlist(config, (plistConfig) => {
+    const plist = plistConfig.modResults;
+    plist.UIBackgroundModes = plist.UIBackgroundModes.filter((mode) => mode !== 'fetch');
+    return plistConfig;
+  });
+}
 
 module.exports = {
   name: 'Tablecall',
@@ -63,6 +73,7 @@ module.exports = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
+    withoutBackgroundFetch,
     ['expo-router', { sitemap: false }],
     'expo-localization',
     'expo-web-browser',
