@@ -1,34 +1,58 @@
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 import { useConvention } from '../../context/ConventionContext';
 import { roomFieldsSchema } from '../../domain/schemas/room';
 import { useCallable } from '../../hooks/useCallable';
 import { useClientId } from '../../hooks/useClientId';
 import { createFormResolver } from '../../utils/formResolver';
-import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { FormField } from '../ui/FormField';
 import { TextField } from '../ui/TextField';
 
 const resolveForm = createFormResolver(roomFieldsSchema);
 
-function RoomNameForm({ room, onSaved }) {
+function RoomFormSheet({ room, onClose, ...sheetProps }) {
   const { convention } = useConvention();
   const newRoomId = useClientId();
   const saveRoom = useCallable(room ? 'renameRoom' : 'createRoom');
   const { control, handleSubmit } = useForm({
     resolver: resolveForm,
-    defaultValues: { name: room?.name ?? '' },
+    values: { name: room?.name ?? '' },
   });
+  const { isDirty } = useFormState({ control });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const handleSave = handleSubmit(({ name }) =>
     saveRoom.mutate(
       { conventionId: convention.id, roomId: room?.id ?? newRoomId, name },
-      { onSuccess: onSaved },
+      { onSuccess: onClose },
     ),
   );
 
+  // Both branches render the same modal, because iOS cannot present a second one beside it.
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmSheet
+        title="Discard this name?"
+        message="What you entered hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        destructive
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+        {...sheetProps}
+      />
+    );
+  }
   return (
-    <>
+    <ConfirmSheet
+      title={room ? 'Rename room' : 'New room'}
+      confirmLabel="Save room"
+      pending={saveRoom.isPending}
+      onConfirm={handleSave}
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      {...sheetProps}
+    >
       <FormField
         as={TextField}
         control={control}
@@ -41,16 +65,14 @@ function RoomNameForm({ room, onSaved }) {
         onChange={saveRoom.reset}
         onSubmitEditing={handleSave}
       />
-      <Button label="Save room" pending={saveRoom.isPending} onPress={handleSave} />
-    </>
+    </ConfirmSheet>
   );
 }
 
-/** Renames `room`, or adds a room when it is null. */
-export function RoomNameSheet({ visible, room, onClose }) {
+/** Renames `room`, or adds a room when it is null. Each opening has a new form and client id. */
+export function RoomNameSheet(props) {
+  const [closeCount, setCloseCount] = useState(0);
   return (
-    <BottomSheet visible={visible} title={room ? 'Rename room' : 'New room'} onClose={onClose}>
-      <RoomNameForm room={room} onSaved={onClose} />
-    </BottomSheet>
+    <RoomFormSheet key={closeCount} onClosed={() => setCloseCount(closeCount + 1)} {...props} />
   );
 }
