@@ -32,11 +32,28 @@ async function createChannels() {
   );
 }
 
-/** Returns `{ token, platform }`. The token is from APNs on iOS and from FCM on Android. */
-async function getDeviceToken() {
-  await createChannels();
-  const { type, data } = await Notifications.getDevicePushTokenAsync();
-  return { token: data, platform: type };
+function createTokenMethods() {
+  let reportedToken = null;
+  Notifications.addPushTokenListener((token) => {
+    reportedToken = token;
+  });
+
+  /** Returns `{ token, platform }`. The token is from APNs on iOS and from FCM on Android. */
+  async function getDeviceToken() {
+    await createChannels();
+    // After one failure, getDevicePushTokenAsync rejects until the app restarts. FCM keeps trying.
+    const { type, data } = await Notifications.getDevicePushTokenAsync().catch(
+      (error) => reportedToken ?? Promise.reject(error),
+    );
+    return { token: data, platform: type };
+  }
+
+  function deleteDeviceToken() {
+    reportedToken = null;
+    return Notifications.unregisterForNotificationsAsync();
+  }
+
+  return { getDeviceToken, deleteDeviceToken };
 }
 
 /**
@@ -115,6 +132,14 @@ async function clearNotifications() {
 export function createPushService({ storage }) {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
+  let lastChange = Promise.resolve();
+
+  /** Changes run in order, so that an earlier list cannot schedule what a later call cancelled. */
+  function enqueueChange(applyChange) {
+    lastChange = lastChange.then(applyChange, applyChange);
+    return lastChange;
+  }
+
   /** Returns "granted", "denied" or "undetermined". */
   async function getPermissionStatus() {
     const { status, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -138,12 +163,12 @@ export function createPushService({ storage }) {
   return {
     getPermissionStatus,
     requestPermission,
-    getDeviceToken,
-    deleteDeviceToken: Notifications.unregisterForNotificationsAsync,
+    ...createTokenMethods(),
     onNotification,
     onBackgroundNotification,
-    setReminders,
-    cancelReminder: Notifications.cancelScheduledNotificationAsync,
-    clearNotifications,
+    setReminders: (reminders) => enqueueChange(() => setReminders(reminders)),
+    cancelReminder: (reminderId) =>
+      enqueueChange(() => Notifications.cancelScheduledNotificationAsync(reminderId)),
+    clearNotifications: () => enqueueChange(clearNotifications),
   };
 }

@@ -11,8 +11,11 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -22,6 +25,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 jest.mock('expo-task-manager');
 
@@ -83,6 +87,23 @@ test('returns the native token with its platform', async () => {
   expect(await pushService.getDeviceToken()).toEqual({ token: 'token', platform: Platform.OS });
 });
 
+describe('when the token request fails and the system reports a token later', () => {
+  beforeEach(() => {
+    Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+    Notifications.addPushTokenListener.mock.lastCall[0]({ type: Platform.OS, data: 'token' });
+  });
+
+  test('returns the reported token', async () => {
+    expect(await pushService.getDeviceToken()).toEqual({ token: 'token', platform: Platform.OS });
+  });
+
+  test('rejects once that token is deleted', async () => {
+    await pushService.deleteDeviceToken();
+
+    await expect(pushService.getDeviceToken()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
+  });
+});
+
 test('reports a push that arrives in the foreground', () => {
   const handler = subscribeHandler();
 
@@ -134,4 +155,38 @@ test('schedules the given reminders and cancels the others', async () => {
     content: { ...CONTENT, sound: true },
     trigger: { type: 'date', date: 60_000, channelId: 'reminders' },
   });
+});
+
+test.each([
+  ['setReminders', []],
+  ['cancelReminder', 'catan'],
+  ['clearNotifications', undefined],
+])('%s cancels a reminder that an unfinished call schedules', async (methodName, argument) => {
+  const scheduledIds = new Set();
+  Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () =>
+    [...scheduledIds].map((identifier) => ({ identifier })),
+  );
+  Notifications.scheduleNotificationAsync.mockImplementation(({ identifier }) =>
+    scheduledIds.add(identifier),
+  );
+  Notifications.cancelScheduledNotificationAsync.mockImplementation((id) =>
+    scheduledIds.delete(id),
+  );
+  Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(() => scheduledIds.clear());
+
+  await Promise.all([
+    pushService.setReminders([{ id: 'catan', fireAt: 60_000, ...CONTENT }]),
+    pushService[methodName](argument),
+  ]);
+
+  expect([...scheduledIds]).toEqual([]);
+});
+
+test('a failed change of the reminders does not block the next one', async () => {
+  Notifications.getAllScheduledNotificationsAsync.mockRejectedValue(new Error('storage failed'));
+  await expect(pushService.setReminders([])).rejects.toThrow('storage failed');
+
+  await pushService.cancelReminder('catan');
+
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('catan');
 });
