@@ -8,8 +8,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { QrScanner } from './QrScanner';
 
-function CameraPermissionPrompt({ canAskAgain, onRequest }) {
-  if (canAskAgain) {
+function CameraPermissionPrompt({ permission, onRequest }) {
+  if (permission.status === 'undetermined') {
     return (
       <EmptyState
         icon="qr-code-outline"
@@ -23,8 +23,12 @@ function CameraPermissionPrompt({ canAskAgain, onRequest }) {
     <EmptyState
       icon="camera-outline"
       title="Camera access is off"
-      message="Allow the camera in system settings to scan a code."
-      action={{ label: 'Open system settings', onPress: () => Linking.openSettings() }}
+      message="Tablecall needs the camera to scan a code."
+      action={
+        permission.canAskAgain
+          ? { label: 'Allow camera', onPress: onRequest }
+          : { label: 'Open system settings', onPress: () => Linking.openSettings() }
+      }
     />
   );
 }
@@ -54,10 +58,7 @@ export function ScanScreen() {
     >
       {permission?.granted && <QrScanner onScan={handleScan} />}
       {permission?.granted === false && (
-        <CameraPermissionPrompt
-          canAskAgain={permission.canAskAgain}
-          onRequest={() => requestPermission()}
-        />
+        <CameraPermissionPrompt permission={permission} onRequest={() => requestPermission()} />
       )}
     </Screen>
   );

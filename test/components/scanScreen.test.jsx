@@ -27,7 +27,7 @@ function scanCode(data) {
 }
 
 test('explains the camera’s purpose before asking for it', async () => {
-  const { requestPermission } = renderScreen({ granted: false, canAskAgain: true });
+  const { requestPermission } = renderScreen({ granted: false, status: 'undetermined' });
   expect(requestPermission).not.toHaveBeenCalled();
 
   await pressButton('Continue');
@@ -35,9 +35,21 @@ test('explains the camera’s purpose before asking for it', async () => {
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
-test('offers the system settings after a refusal', async () => {
+test('after a refusal, asks again while the system allows it', async () => {
+  const { requestPermission } = renderScreen({
+    granted: false,
+    status: 'denied',
+    canAskAgain: true,
+  });
+
+  await pressButton('Allow camera');
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('offers the system settings after a final refusal', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  renderScreen({ granted: false, canAskAgain: false });
+  renderScreen({ granted: false, status: 'denied', canAskAgain: false });
 
   await pressButton('Open system settings');
 

@@ -8,6 +8,17 @@ function getPrintPath({ conventionPath }) {
   return `${conventionPath}/admin/print`;
 }
 
+/** The screen reads the camera permission again when the page reports that it is visible. */
+function createCameraSteps(permissionState, expectedTitle) {
+  return async (page) => {
+    await page.evaluate((state) => {
+      navigator.permissions.query = async () => ({ state });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, permissionState);
+    await page.getByText(expectedTitle).waitFor();
+  };
+}
+
 export default [
   { name: 'invite', path: getInvitePath, login: 'organizer' },
   { name: 'invite-long-text', path: getInvitePath, data: 'longText' },
@@ -19,7 +30,16 @@ export default [
     refusals: { joinConvention: { reason: 'join-code-unknown' } },
     steps: pressButtons('Join'),
   },
-  { name: 'scan-permission', path: '/scan' },
+  {
+    name: 'scan-permission',
+    path: '/scan',
+    steps: createCameraSteps('prompt', 'Scan with your camera'),
+  },
+  {
+    name: 'scan-denied',
+    path: '/scan',
+    steps: createCameraSteps('denied', 'Camera access is off'),
+  },
   { name: 'print', path: getPrintPath, login: 'organizer' },
   {
     name: 'print-no-tables',
