@@ -9,6 +9,10 @@ function createBannerSteps(title, body) {
     );
 }
 
+function createWaitSteps(expectedText) {
+  return (page) => page.getByText(expectedText).last().waitFor();
+}
+
 export default [
   {
     name: 'inbox',
@@ -29,8 +33,26 @@ export default [
     pushOptions: { permissionStatus: 'undetermined' },
   },
   { name: 'inbox-loading', path: '/inbox', loading: ['notifications'] },
-  { name: 'inbox-error', path: '/inbox', failing: ['notifications'] },
-  { name: 'inbox-offline', path: '/inbox', isOffline: true },
+  {
+    name: 'inbox-error',
+    path: '/inbox',
+    failing: ['notifications'],
+    steps: createWaitSteps('Couldn’t load this'),
+  },
+  {
+    name: 'inbox-offline',
+    path: '/inbox',
+    isOffline: true,
+    pushOptions: GRANTED,
+    steps: createWaitSteps('You’re offline'),
+  },
+  {
+    name: 'inbox-not-downloaded',
+    path: '/inbox',
+    loading: ['notifications'],
+    isOffline: true,
+    steps: createWaitSteps('Not downloaded yet'),
+  },
   {
     name: 'banner',
     path: ({ conventionPath }) => `${conventionPath}/tables`,
