@@ -26,7 +26,9 @@ export async function searchGame(text) {
 export function expectPlayers(testId, names) {
   return waitFor(() => {
     const rows = within(screen.getByTestId(testId)).getAllByTestId('player-row');
-    expect(rows).toHaveLength(names.length);
+    // A failing matcher prints what it received, which takes seconds for rendered elements.
+    const rowCount = rows.length;
+    expect(rowCount).toBe(names.length);
     names.forEach((name, index) => expect(rows[index]).toHaveTextContent(name, { exact: false }));
   });
 }
