@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { createHash } from 'node:crypto';
@@ -27,7 +28,7 @@ function assertRowsWithinConvention(rows, convention) {
 }
 
 /** Compares with the row last imported, not with the table, so a repeat keeps edits made since. */
-function getAction(table, { importHash }, conventionId) {
+function getAction({ table, importHash }, conventionId) {
   if (table && table.conventionId !== conventionId) {
     throw createRefusal('already-exists', 'id-taken', `tableId ${table.id} is taken`);
   }
@@ -37,8 +38,8 @@ function getAction(table, { importHash }, conventionId) {
 
 /**
  * Authorizes an organizer and works out what importing `rows` does. Returns the convention's
- * `rooms`, the `newRoomNames`, and the items `{ row, rowIndex, tableId, importHash }` that are
- * `creations` and `updates`. The remaining rows are already imported.
+ * `rooms`, the `newRoomNames`, and the items `{ row, rowIndex, tableId, table, importHash }` that
+ * are `creations` and `updates`. The remaining rows are already imported.
  */
 export async function readImportPlan(firestore, transaction, userId, { conventionId, rows }) {
   const membership = await requireOrganizer(firestore, transaction, conventionId, userId);
@@ -46,7 +47,7 @@ export async function readImportPlan(firestore, transaction, userId, { conventio
   assertActiveMember(convention && membership, conventionId, userId);
   assertRowsWithinConvention(rows, convention);
 
-  const items = uniqBy(
+  const rowItems = uniqBy(
     rows.map((row, rowIndex) => ({
       row,
       rowIndex,
@@ -56,24 +57,21 @@ export async function readImportPlan(firestore, transaction, userId, { conventio
     'tableId',
   );
   const snapshots = await transaction.getAll(
-    ...items.map(({ tableId }) => firestore.doc(`tables/${tableId}`)),
+    ...rowItems.map(({ tableId }) => firestore.doc(`tables/${tableId}`)),
   );
-  const actions = items.map((item, index) =>
-    getAction(toRecord(snapshots[index]), item, conventionId),
-  );
+  const items = rowItems.map((item, index) => ({ ...item, table: toRecord(snapshots[index]) }));
+  const { create = [], update = [] } = groupBy(items, (item) => getAction(item, conventionId));
 
   const roomsQuery = firestore.collection('rooms').where('conventionId', '==', conventionId);
   const rooms = sortBy(toRecords(await transaction.get(roomsQuery)), 'order');
   const roomKeys = new Set(rooms.map((room) => foldText(room.name)));
-  const roomNames = items
-    .filter((_, index) => actions[index] !== 'keep')
-    .map(({ row }) => row.roomName);
+  const roomNames = [...create, ...update].map(({ row }) => row.roomName);
 
   return {
     rooms,
     newRoomNames: uniqBy(roomNames, foldText).filter((name) => !roomKeys.has(foldText(name))),
-    creations: items.filter((_, index) => actions[index] === 'create'),
-    updates: items.filter((_, index) => actions[index] === 'update'),
+    creations: create,
+    updates: update,
   };
 }
 

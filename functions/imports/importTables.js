@@ -85,10 +85,17 @@ function createTables({ firestore, getNow }, userId, data) {
   });
 }
 
+/** A row without a BoardGameGeek id keeps the table's linked game only under the same title. */
+function getChangedFields(table, fields) {
+  const isSameGame = foldText(fields.gameTitle) === foldText(table.gameTitle);
+  return isSameGame ? fields : { gameBggId: null, ...fields };
+}
+
 /** Returns null, or `{ rowIndex, reason }` when the table refuses the change. */
-async function applyUpdate(dependencies, userId, { tableId, fields, importHash, rowIndex }) {
+async function applyUpdate(dependencies, userId, { table, fields, importHash, rowIndex }) {
+  const data = { tableId: table.id, ...getChangedFields(table, fields), importHash };
   try {
-    await updateTable(dependencies, userId, { tableId, ...fields, importHash });
+    await updateTable(dependencies, userId, data);
     return null;
   } catch (error) {
     if (!(error instanceof HttpsError)) throw error;

@@ -108,6 +108,20 @@ describe('importTables', () => {
     expect(await listTables(convention)).toMatchObject([{ seats: 5, note: 'Teaching' }]);
   });
 
+  test.each([
+    ['CATAN', 13],
+    ['Azul', null],
+  ])(
+    'without a BoardGameGeek id column, the title %s leaves gameBggId %p',
+    async (gameTitle, gameBggId) => {
+      await importRows(convention, [{ externalId: 'A1', gameBggId: 13 }]);
+
+      await importRows(convention, [{ externalId: 'A1', gameTitle }]);
+
+      expect(await listTables(convention)).toMatchObject([{ gameTitle, gameBggId }]);
+    },
+  );
+
   test('reports a changed row whose table is cancelled', async () => {
     await importRows(convention, [{ externalId: 'A1' }]);
     const [{ id: tableId }] = await listTables(convention);
