@@ -5,8 +5,7 @@ import { useConnection } from './useConnection';
 const EMPTY_STATE = { data: undefined, isCurrent: false, error: null };
 const EMPTY_RESOURCE = { subscribe: () => noop, getState: () => EMPTY_STATE, startListener: noop };
 
-function getStatus({ data, error }, isOffline) {
-  if (data !== undefined) return 'ready';
+export function getMissingDataStatus(error, isOffline) {
   if (error) return 'error';
   return isOffline ? 'offline' : 'loading';
 }
@@ -19,7 +18,8 @@ export function useResource(resource) {
   const { subscribe, getState, startListener } = resource ?? EMPTY_RESOURCE;
   const state = useSyncExternalStore(subscribe, getState);
   const { isOffline } = useConnection();
-  return { ...state, status: getStatus(state, isOffline), retry: startListener };
+  const status = state.data === undefined ? getMissingDataStatus(state.error, isOffline) : 'ready';
+  return { ...state, status, retry: startListener };
 }
 
 /** Returns the `{ status, retry }` of several results, which is "ready" when all of them are. */

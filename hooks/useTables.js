@@ -7,7 +7,7 @@ import { subscribeToTableChanges } from '../firebase/tableChanges';
 import { createTableCache } from '../services/tableCache';
 import { createTableSource } from '../services/tableSource';
 import { useConnection } from './useConnection';
-import { useResource } from './useResource';
+import { getMissingDataStatus, useResource } from './useResource';
 
 const NO_TABLES = { tablesById: new Map(), isPartial: false };
 
@@ -25,8 +25,8 @@ function createConventionTableSource(firestore, { userId, cache }, conventionId)
 }
 
 /**
- * Returns `{ tablesById, isPartial, isCurrent, status, retry }` for the open convention. A table
- * keeps its identity until it changes. `isPartial` is true when the cache holds only some tables.
+ * Returns `{ tablesById, isPartial, isCurrent, status, error, retry }` for the open convention. A
+ * table keeps its identity until it changes. `isPartial` is true when the cache holds only some tables.
  */
 export function useTables() {
   const { firestore } = useServices();
@@ -35,18 +35,16 @@ export function useTables() {
   const resource = session.resources?.getResource(getConventionKey(conventionId, 'tables'), () =>
     createConventionTableSource(firestore, session, conventionId),
   );
-  const { data, isCurrent, status, retry } = useResource(resource);
-  const { tablesById, isPartial } = data ?? NO_TABLES;
-  return { tablesById, isPartial, isCurrent, status, retry };
+  const { data, ...result } = useResource(resource);
+  return { ...(data ?? NO_TABLES), ...result };
 }
 
 /** Returns `{ table, status, retry }`. `table` is null when `status` is "ready" and none exists. */
 export function useTable(tableId) {
-  const { tablesById, isCurrent, status, retry } = useTables();
+  const { tablesById, isCurrent, error, retry } = useTables();
   const { isOffline } = useConnection();
   const table = tablesById.get(tableId) ?? null;
-  // A table that the cache lacks may be newer than the cache.
-  const isUnconfirmed = status === 'ready' && !table && !isCurrent;
-  if (isUnconfirmed) return { table, status: isOffline ? 'offline' : 'loading', retry };
-  return { table, status, retry };
+  // A table that the phone lacks may be newer than the listener's last reply.
+  const isKnown = table !== null || (isCurrent && !isOffline);
+  return { table, status: isKnown ? 'ready' : getMissingDataStatus(error, isOffline), retry };
 }

@@ -78,6 +78,17 @@ test('says that a convention which was never opened is not downloaded', async ()
   expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
 });
 
+test('says that a table which was opened during an outage is not downloaded', async () => {
+  const { convention, conventionPath, phone } = await openSeatedPlayersApp();
+  phone.setAirplaneMode(true);
+  await screen.findByText(/You’re offline/);
+  const table = await backEnd.createTable(convention, { gameTitle: 'Azul' });
+
+  router.push(`${conventionPath}/table/${table.id}`);
+
+  expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
+});
+
 test('shows a table that was opened during an outage once the connection returns', async () => {
   const { convention, phone } = await openSeatedPlayersApp();
   phone.setAirplaneMode(true);
