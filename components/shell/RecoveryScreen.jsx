@@ -1,5 +1,4 @@
-import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { StatusBar } from 'expo-status-bar';
 import { useSession } from '../../context/SessionContext';
 import { useConnection } from '../../hooks/useConnection';
 import { EmptyState } from '../ui/EmptyState';
@@ -10,10 +9,6 @@ import { Wordmark } from '../ui/Wordmark';
 export function RecoveryScreen({ retry }) {
   const { cache, resources } = useSession();
   const { isOffline } = useConnection();
-
-  useEffect(() => {
-    SplashScreen.hideAsync();
-  }, []);
 
   // Cached data can be what failed to render. Offline it is the only copy, so it stays.
   function handleRetry() {
@@ -26,6 +21,7 @@ export function RecoveryScreen({ retry }) {
 
   return (
     <Screen title={<Wordmark />} leading="none">
+      <StatusBar style="light" />
       <EmptyState
         icon="construct-outline"
         title="Something went wrong"

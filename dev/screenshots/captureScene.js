@@ -35,9 +35,8 @@ async function openPage(browserContext, scene, { projectId, callFunction, ids },
   page.on('pageerror', (error) => reportProblem(error.stack || error.message));
   page.on('console', (message) => {
     // React logs a render error that an error boundary caught as an Error object.
-    if (message.type() === 'error' && /^\w*Error\b/.test(message.text())) {
-      reportProblem(message.text());
-    }
+    const isRenderError = message.type() === 'error' && /^\w*Error\b/.test(message.text());
+    if (isRenderError && !scene.hasRenderError) reportProblem(message.text());
   });
   const userId = scene.login && ids.getUserId(TEST_LOGINS[scene.login]?.person ?? scene.login);
   await routeRequests(page, scene, (name, data) => callFunction(userId, name, data));

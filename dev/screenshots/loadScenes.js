@@ -13,6 +13,7 @@ const SCENE_DIRECTORY = path.join(DEV_DIRECTORY, 'screenshots', 'scenes');
  * - `loading`, `failing`: names of the collections and callables that never answer, or that fail.
  * - `results`, `refusals`: by callable name, its result, or the `details` of its refusal.
  * - `isOffline`: cuts the network after the page has loaded.
+ * - `hasRenderError`: a render error is expected, and does not fail the scene.
  * - `pushOptions`: the options of createFakePushService.
  * - `height`: replaces the phone's height, to show all of a screen that scrolls.
  * - `steps(page, context)`: Playwright actions to run before the capture.
@@ -25,6 +26,7 @@ const SCENE_DEFAULTS = {
   results: {},
   refusals: {},
   isOffline: false,
+  hasRenderError: false,
 };
 
 function matchesFilter(feature, sceneName, filter) {

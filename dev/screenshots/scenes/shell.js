@@ -7,4 +7,12 @@ export default [
     login: 'noConventions',
     path: ({ conventionPath }) => `${conventionPath}/tables`,
   },
+  {
+    name: 'recovery',
+    path: ({ conventionPath }) => `${conventionPath}/tables`,
+    editRecords(records) {
+      records.conventions[0].name = { text: 'React cannot render an object' };
+    },
+    hasRenderError: true,
+  },
 ];
