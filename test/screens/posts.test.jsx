@@ -1,3 +1,4 @@
+/** @uses-functions-emulator */
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../support/buttons';
 import { createChatConvention, submitNewPost } from '../support/chatScreens';

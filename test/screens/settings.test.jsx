@@ -1,3 +1,4 @@
+/** @uses-functions-emulator */
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakePushService } from '../../dev/standIns/pushDevice';

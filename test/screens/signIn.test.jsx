@@ -1,3 +1,4 @@
+/** @uses-functions-emulator */
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { pressButton } from '../support/buttons';

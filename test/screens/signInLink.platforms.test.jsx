@@ -1,3 +1,4 @@
+/** @uses-functions-emulator */
 import { screen } from '@testing-library/react-native';
 import { dismissAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
