@@ -10,6 +10,17 @@ test('explains a link that matches no screen', async () => {
   expect(await screen.findByText('This link doesn’t lead anywhere')).toBeOnTheScreen();
 });
 
+test.each(['/no/such/screen', '/conventions/short-id/tables'])(
+  'leads from the unknown link %s to the conventions',
+  async (path) => {
+    await openApp({ user: await backEnd.createUser(), path });
+
+    await pressButton('Go to Tablecall');
+
+    expect(await screen.findByText('Join with a code or create a convention.')).toBeOnTheScreen();
+  },
+);
+
 test('tells a non-member who opens a convention link that they are not in it', async () => {
   const convention = await backEnd.createConvention();
   const user = await backEnd.createUser();
