@@ -12,7 +12,6 @@ import {
 import { toRecord } from './records';
 
 const PAGE_SIZE = 30;
-const MAX_CODE_POINT = '\u{10ffff}';
 
 function queryMembers(firestore, conventionId, status, ...constraints) {
   return query(
@@ -24,8 +23,9 @@ function queryMembers(firestore, conventionId, status, ...constraints) {
 }
 
 /**
- * Returns `{ members, nextCursor }`: one page, in name order, of the members whose `searchName`
- * starts with `namePrefix`. `role` and `cursor` may be null; `nextCursor` is null on the last page.
+ * Returns `{ members, nextCursor }`: one page, in name order, of the members whose
+ * `searchPrefixes` contain `namePrefix`. `role` and `cursor` may be null; `nextCursor` is null on
+ * the last page.
  */
 export async function fetchMemberPage(
   firestore,
@@ -34,8 +34,7 @@ export async function fetchMemberPage(
 ) {
   const constraints = [
     role && where('role', '==', role),
-    where('searchName', '>=', namePrefix),
-    where('searchName', '<=', `${namePrefix}${MAX_CODE_POINT}`),
+    where('searchPrefixes', 'array-contains', namePrefix),
     orderBy('searchName'),
     orderBy(documentId()),
     cursor && startAfter(cursor.searchName, cursor.id),

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
-import { foldText } from '../domain/text';
+import { getSearchPrefix } from '../domain/memberNames';
 import { fetchMemberCount, fetchMemberPage } from '../firebase/memberQueries';
 import { useConnection } from './useConnection';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -14,11 +14,11 @@ function getStatus({ data, isError }, isOffline) {
   return isError ? 'error' : 'loading';
 }
 
-/** Pages through the members whose name starts with `searchText`. They are not cached offline. */
+/** Pages through the members with a word that starts with `searchText`. Not cached offline. */
 export function useMemberSearch({ conventionId, searchText, status = 'active', role = null }) {
   const { firestore } = useServices();
   const { isOffline } = useConnection();
-  const namePrefix = useDebouncedValue(foldText(searchText), SEARCH_DELAY_MS);
+  const namePrefix = useDebouncedValue(getSearchPrefix(searchText), SEARCH_DELAY_MS);
   const filter = { conventionId, status, role, namePrefix };
   const result = useInfiniteQuery({
     queryKey: [QUERY_KEY, filter],

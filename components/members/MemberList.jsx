@@ -13,7 +13,7 @@ import { RoleBadge } from './RoleBadge';
 const NO_RESULTS_STATE = {
   icon: 'search',
   title: 'Nobody found',
-  message: 'Type the name from its first letter, or check the spelling.',
+  message: 'Type the start of their first name or surname, or check the spelling.',
 };
 
 function MemberRow({ member, onSelect }) {

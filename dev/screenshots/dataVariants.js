@@ -1,5 +1,5 @@
 import { LIMITS } from '../../domain/limits.js';
-import { foldText } from '../../domain/text.js';
+import { getMemberNameFields } from '../../domain/memberNames.js';
 
 const FILLER = ' and the Extraordinarily Long Anniversary Collector’s Edition';
 
@@ -26,7 +26,7 @@ function applyLongText(records) {
     conventions: extendCollection('conventions', { name: nameLength }),
     memberships: extendCollection('memberships', { displayName }).map((membership) => ({
       ...membership,
-      searchName: foldText(membership.displayName),
+      ...getMemberNameFields(membership.displayName),
     })),
     rooms: extendCollection('rooms', { name: nameLength }),
     tables: extendCollection('tables', { gameTitle: nameLength, note: noteLength }),

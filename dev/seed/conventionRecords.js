@@ -1,5 +1,5 @@
 import { getMembershipId } from '../../domain/ids.js';
-import { foldText } from '../../domain/text.js';
+import { getMemberNameFields } from '../../domain/memberNames.js';
 import { DAY_MS, floorToMinute, getConventionInterval } from '../../domain/time.js';
 import { PEOPLE } from './people.js';
 
@@ -32,8 +32,7 @@ export function createConventionRecords({ ids, now, timezone }, fields, roomName
       userId: ids.getUserId(person),
       role,
       status,
-      displayName,
-      searchName: foldText(displayName),
+      ...getMemberNameFields(displayName),
       joinedAt: now - 7 * DAY_MS,
     }));
   const organizerIds = memberships

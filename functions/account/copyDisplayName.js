@@ -1,4 +1,4 @@
-import { foldText } from '../../domain/text.js';
+import { getMemberNameFields } from '../../domain/memberNames.js';
 import { readRecord } from '../shared/access.js';
 import { runTransaction } from '../shared/transaction.js';
 
@@ -13,7 +13,7 @@ export function copyDisplayName({ firestore }, userId) {
     );
     for (const membership of memberships.docs) {
       if (membership.get('displayName') === displayName) continue;
-      transaction.update(membership.ref, { displayName, searchName: foldText(displayName) });
+      transaction.update(membership.ref, getMemberNameFields(displayName));
     }
   });
 }

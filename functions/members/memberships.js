@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { getMembershipId } from '../../domain/ids.js';
-import { foldText } from '../../domain/text.js';
+import { getMemberNameFields } from '../../domain/memberNames.js';
 import { getMembershipReference } from '../shared/access.js';
 
 /** This document exists from a membership's deactivation until its clean-up is complete. */
@@ -14,8 +14,7 @@ export function activateMembership(firestore, writer, { conventionId, profile, r
     userId: profile.id,
     role,
     status: 'active',
-    displayName: profile.displayName,
-    searchName: foldText(profile.displayName),
+    ...getMemberNameFields(profile.displayName),
     joinedAt: FieldValue.serverTimestamp(),
   });
   // A clean-up that resumed after a rejoin would release the member's new seats.

@@ -18,7 +18,11 @@ test('copies a new name and its search form to every membership', async () => {
 
   await backEnd.functions.copyDisplayName.run(await renameUser(user, 'Zoë Ångström'));
 
-  const names = { displayName: 'Zoë Ångström', searchName: 'zoe angstrom' };
+  const names = {
+    displayName: 'Zoë Ångström',
+    searchName: 'zoe angstrom',
+    searchPrefixes: expect.arrayContaining(['zoe', 'angstrom']),
+  };
   expect(await listMemberships(user)).toMatchObject([names, names]);
 });
 

@@ -37,6 +37,7 @@ test('adds the user as an attendee', async () => {
     status: 'active',
     displayName: 'Zoë',
     searchName: 'zoe',
+    searchPrefixes: ['', 'z', 'zo', 'zoe'],
   });
 });
 

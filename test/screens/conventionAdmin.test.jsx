@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 import { getMembershipId } from '../../domain/ids';
-import { foldText } from '../../domain/text';
+import { getMemberNameFields } from '../../domain/memberNames';
 import { selectDateRange } from '../support/fields';
 import { backEnd, openApp } from '../support/phone';
 import { pressButton } from '../support/buttons';
@@ -130,8 +130,7 @@ describe('members', () => {
       userId,
       role: 'attendee',
       status: 'active',
-      displayName,
-      searchName: foldText(displayName),
+      ...getMemberNameFields(displayName),
     });
   }
 
@@ -143,15 +142,15 @@ describe('members', () => {
     await waitFor(() => expect(screen.queryByText(question)).not.toBeOnTheScreen());
   }
 
-  test('finds a member by the start of the name, ignoring case and accents', async () => {
-    await addMembership('Émile');
+  test('finds a member by the start of the surname, ignoring case and accents', async () => {
+    await addMembership('Zoe Émile');
     await openAdmin('/members');
     await screen.findByText('Elena');
 
     fireEvent.changeText(screen.getByLabelText('Search members'), 'EMI');
 
     await waitFor(() => expect(screen.queryByText('Elena')).not.toBeOnTheScreen());
-    expect(await screen.findByText('Émile')).toBeOnTheScreen();
+    expect(await screen.findByText('Zoe Émile')).toBeOnTheScreen();
   });
 
   test('loads the next page at the end of the list, without skipping a namesake', async () => {
