@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { isConventionName } from '../../domain/conventionName.js';
-import { readRecord, requireOrganizer } from '../shared/access.js';
+import { getMembershipReference, readRecord, requireOrganizer } from '../shared/access.js';
 import { deleteDocuments } from '../shared/bulkWrites.js';
 import { createRefusal } from '../shared/refusal.js';
 import { runTransaction } from '../shared/transaction.js';
@@ -51,6 +51,8 @@ export async function deleteConvention({ firestore }, userId, { conventionId, na
       );
     }
     markConventionDeleted(firestore, transaction, conventionId);
+    // A large deletion outlasts the phone's timeout. The phone exits when this membership ends.
+    transaction.delete(getMembershipReference(firestore, conventionId, userId));
   });
   await deleteConventionData(firestore, conventionId);
 }

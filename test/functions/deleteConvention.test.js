@@ -1,5 +1,6 @@
+import { WriteBatch } from 'firebase-admin/firestore';
 import times from 'lodash/times.js';
-import { markConventionDeleted } from '../../functions/conventions/deleteConvention.js';
+import { getMembershipId } from '../../domain/ids.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
 const { firestore } = backEnd;
@@ -29,10 +30,15 @@ async function listDocumentPaths({ id }) {
   return snapshots.filter((snapshot) => snapshot.exists).map((snapshot) => snapshot.ref.path);
 }
 
+/** Starts a deletion that fails at its first batch, after the transaction has committed. */
 async function interruptDeletion() {
-  const batch = firestore.batch();
-  markConventionDeleted(firestore, batch, convention.id);
-  await batch.commit();
+  const commitSpy = jest.spyOn(WriteBatch.prototype, 'commit');
+  commitSpy.mockRejectedValue(new Error('interrupted'));
+  try {
+    await expect(deleteConvention()).rejects.toThrow('interrupted');
+  } finally {
+    commitSpy.mockRestore();
+  }
 }
 
 test('deletes the convention’s documents in every collection', async () => {
@@ -97,6 +103,16 @@ test('admits nobody once the deletion has started', async () => {
   await interruptDeletion();
 
   await expectRefusal(backEnd.createMember(convention), 'join-code-unknown');
+});
+
+test('ends the caller’s membership before it deletes the data', async () => {
+  const membershipId = getMembershipId(convention.id, convention.organizer.userId);
+
+  await interruptDeletion();
+
+  const paths = await listDocumentPaths(convention);
+  expect(paths).toContain(`rooms/${convention.rooms[0].id}`);
+  expect(paths).not.toContain(`memberships/${membershipId}`);
 });
 
 test('finishes an interrupted deletion on its schedule', async () => {
