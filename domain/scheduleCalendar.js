@@ -1,4 +1,5 @@
 import { ICalCalendar, ICalEventStatus, ICalEventTransparency } from 'ical-generator';
+import { getRoomName } from './rooms.js';
 import { isCommitment } from './schedule.js';
 import { getTableEndAt } from './tableState.js';
 import { MINUTE_MS } from './time.js';
@@ -21,7 +22,7 @@ export function createScheduleCalendar({ entries, convention, rooms, now }) {
   });
   for (const entry of entries) {
     const { table } = entry;
-    const room = rooms.find(({ id }) => id === table.roomId);
+    const roomName = getRoomName(rooms, table.roomId);
     calendar.createEvent({
       id: `${table.id}@tablecall`,
       // A calendar replaces an imported event only with one of a higher sequence number.
@@ -29,7 +30,7 @@ export function createScheduleCalendar({ entries, convention, rooms, now }) {
       stamp: new Date(now),
       start: new Date(table.startAt),
       end: new Date(getTableEndAt(table)),
-      location: room ? `${room.name}, ${convention.name}` : convention.name,
+      location: roomName ? `${roomName}, ${convention.name}` : convention.name,
       description: table.note,
       transparency: isCommitment(entry)
         ? ICalEventTransparency.OPAQUE

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
 import { getTablePath } from '../../domain/links';
+import { getRoomName } from '../../domain/rooms';
 import { getTableEndAt } from '../../domain/tableState';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { formatDuration } from '../../domain/timeFormat';
@@ -29,7 +30,7 @@ export function NextUpCard({ table }) {
   const { convention, rooms } = useConvention();
   const timeFormatter = useTimeFormatter();
   const now = useNow();
-  const roomName = rooms.find((room) => room.id === table.roomId)?.name;
+  const roomName = getRoomName(rooms, table.roomId);
 
   return (
     <Touchable

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
 import { getTablePath } from '../../domain/links';
+import { getRoomName } from '../../domain/rooms';
 import { getTableEndAt, isTableActive } from '../../domain/tableState';
 import { getConventionDay } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
@@ -37,13 +38,13 @@ export function ScheduleEntryRow({ entry }) {
   const { gameTitle, startAt } = table;
   const endAt = getTableEndAt(table);
   const day = getConventionDay(startAt, convention.timezone);
-  const dateMarker =
-    formatWeekdayMarker(startAt, day, convention.timezone) || formatDateOffset(startAt, endAt);
-  const roomName = rooms.find((room) => room.id === table.roomId)?.name;
+  const weekday = formatWeekdayMarker(startAt, day, convention.timezone);
+  const dateMarker = weekday || formatDateOffset(startAt, endAt);
+  const roomName = getRoomName(rooms, table.roomId);
   const badges = listBadges(entry, now);
   const labelParts = [
     gameTitle,
-    formatTimeRange(startAt, endAt),
+    `${weekday} ${formatTimeRange(startAt, endAt)}`.trim(),
     roomName,
     ...badges.map((badge) => badge.label),
   ];

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
 import { formatWeight } from '../../domain/games';
 import { getTablePath } from '../../domain/links';
+import { getRoomName } from '../../domain/rooms';
 import { getTableEndAt, isTableActive } from '../../domain/tableState';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
@@ -34,7 +35,7 @@ export const TableRow = memo(function TableRow({ table, day, role, position }) {
   const weekday = formatWeekdayMarker(startAt, day, convention.timezone);
   const timeRange = formatTimeRange(startAt, getTableEndAt(table));
   const timeText = `${weekday} ${timeRange}`.trim();
-  const roomName = rooms.find((room) => room.id === table.roomId)?.name;
+  const roomName = getRoomName(rooms, table.roomId);
   const reserveText = reserveCount > 0 ? `${reserveCount} in reserve` : null;
   const badge = getTableBadge({ table, now, role, position });
   const labelParts = [

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useConvention } from '../../context/ConventionContext';
+import { getRoomName } from '../../domain/rooms';
 import { formatCount } from '../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
@@ -21,9 +22,7 @@ export const TableSectionHeader = memo(function TableSectionHeader({
   const { formatTime } = useTimeFormatter();
 
   function getTitle() {
-    if (sectionKind === 'room') {
-      return rooms.find((room) => room.id === roomId)?.name ?? 'Room removed';
-    }
+    if (sectionKind === 'room') return getRoomName(rooms, roomId) ?? 'Room removed';
     if (sectionKind === 'hour') {
       const weekday = formatWeekdayMarker(startAt, day, convention.timezone);
       return `${weekday} ${formatTime(startAt)}`.trim();
