@@ -23,6 +23,7 @@ const CLOSED_COLLECTIONS = [
   'gameSearches',
   'imports',
   'joinCodes',
+  'leases',
   'memberCleanups',
   'rateLimits',
   'reports',
@@ -48,6 +49,7 @@ describe.each(CLOSED_COLLECTIONS)('%s', (collectionName) => {
       const firestore = getClientFirestore(users[role]);
       const userId = users[role]?.userId ?? backEnd.createId();
       const reference = doc(firestore, collectionName, userId);
+      await backEnd.setFields(reference.path, { userId, conventionId });
 
       await assertFails(getDoc(reference));
       await assertFails(
@@ -60,6 +62,9 @@ describe.each(CLOSED_COLLECTIONS)('%s', (collectionName) => {
         ),
       );
       await assertFails(setDoc(reference, { userId, conventionId }));
+      await assertFails(
+        setDoc(doc(firestore, collectionName, backEnd.createId()), { userId, conventionId }),
+      );
       await assertFails(deleteDoc(reference));
     },
   );

@@ -69,13 +69,17 @@ describe.each(['tables', 'signups'])('%s', (collectionName) => {
     await assertFails(listDocuments('member'));
   });
 
-  test.each(['host', 'player', 'member', 'organizer', 'signed-out user'])(
-    'the %s cannot update or delete',
-    async (role) => {
-      await assertFails(updateDoc(getReference(role), { seats: 20, sequenceNumber: 0 }));
-      await assertFails(deleteDoc(getReference(role)));
-    },
-  );
+  test.each([
+    'host',
+    'player',
+    'member',
+    'organizer',
+    'member of another convention',
+    'signed-out user',
+  ])('the %s cannot update or delete', async (role) => {
+    await assertFails(updateDoc(getReference(role), { seats: 20, sequenceNumber: 0 }));
+    await assertFails(deleteDoc(getReference(role)));
+  });
 });
 
 test('a member cannot seat themselves', async () => {
