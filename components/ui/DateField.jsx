@@ -5,7 +5,7 @@ import { Field } from './Field';
 import { FieldButton } from './FieldButton';
 import { RangeCalendar } from './RangeCalendar';
 
-/** `value`, `minDate`, `maxDate` and `initialDate` are YYYY-MM-DD strings. */
+/** `value`, `minDate` and `initialDate` are YYYY-MM-DD strings. */
 export function DateField({
   label,
   hint,
@@ -13,7 +13,6 @@ export function DateField({
   value = null,
   onChange,
   minDate,
-  maxDate,
   initialDate,
   placeholder = 'Choose a date',
   disabled,
@@ -42,7 +41,6 @@ export function DateField({
           startDate={value}
           endDate={value}
           minDate={minDate}
-          maxDate={maxDate}
           initialDate={initialDate}
           onSelect={handleSelect}
         />

@@ -20,7 +20,6 @@ export function DateRangeField({
   value,
   onChange,
   minDate,
-  maxDate,
   initialDate,
   placeholder = 'Choose the dates',
   disabled,
@@ -70,7 +69,6 @@ export function DateRangeField({
           startDate={draftRange.startDate}
           endDate={draftRange.endDate}
           minDate={minDate}
-          maxDate={maxDate}
           initialDate={initialDate}
           onSelect={handleSelect}
         />

@@ -18,6 +18,7 @@ export function FieldButton({ label, valueText, placeholder, icon, error, disabl
     <Touchable
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText ?? placeholder }}
+      accessibilityHint={error}
       disabled={disabled}
       onPress={handlePress}
       style={tw.style(

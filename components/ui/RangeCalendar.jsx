@@ -1,4 +1,5 @@
 import { useCalendars } from 'expo-localization';
+import { createContext, use } from 'react';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { FONT_FAMILIES } from '../../constants/theme';
@@ -8,26 +9,32 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-function CalendarDay({ date, state, startDate, endDate, onSelect }) {
+// A `dayComponent` that closed over the range would remount, and lose the screen reader's focus.
+const RangeContext = createContext(null);
+
+function CalendarDay({ date, state }) {
   const { tw } = useTheme();
+  const { startDate, endDate, minDate, onSelect } = use(RangeContext);
   const { dateString, day } = date;
   const isStart = dateString === startDate;
   const isEnd = dateString === endDate;
   const isSelected = startDate !== null && dateString >= startDate && dateString <= endDate;
+  // Calendar's own `minDate` never disables today.
+  const isDisabled = Boolean(minDate) && dateString < minDate;
   const restingTone = state === 'today' ? 'primary' : 'text';
   return (
     <Touchable
       testID={`calendar-day-${dateString}`}
       accessibilityLabel={formatDate(dateString)}
       aria-selected={isSelected}
-      disabled={state === 'disabled'}
+      disabled={isDisabled}
       onPress={() => onSelect(dateString)}
       style={tw.style(
         '-my-1.5 h-11 self-stretch',
         isSelected && 'bg-success-fill',
         isStart && 'rounded-l-button',
         isEnd && 'rounded-r-button',
-        state === 'disabled' && 'opacity-30',
+        isDisabled && 'opacity-30',
       )}
     >
       <View
@@ -49,45 +56,37 @@ function CalendarDay({ date, state, startDate, endDate, onSelect }) {
 }
 
 /** A month calendar that highlights `startDate` to `endDate`, which are both null or both set. */
-export function RangeCalendar({ startDate, endDate, minDate, maxDate, initialDate, onSelect }) {
+export function RangeCalendar({ startDate, endDate, minDate, initialDate, onSelect }) {
   const { tw, colors, scheme } = useTheme();
   const [{ firstWeekday }] = useCalendars();
   return (
-    <Calendar
-      // Calendar reads its theme only when it mounts.
-      key={scheme}
-      testID="calendar"
-      current={startDate ?? initialDate ?? minDate}
-      minDate={minDate}
-      maxDate={maxDate}
-      firstDay={(firstWeekday ?? 2) - 1}
-      hideExtraDays
-      enableSwipeMonths
-      renderArrow={(direction) => (
-        <Icon
-          name={direction === 'left' ? 'chevron-back' : 'chevron-forward'}
-          size={24}
-          tone="primary"
-        />
-      )}
-      dayComponent={({ date, state }) => (
-        <CalendarDay
-          date={date}
-          state={state}
-          startDate={startDate}
-          endDate={endDate}
-          onSelect={onSelect}
-        />
-      )}
-      style={tw`-mx-4 min-h-91`}
-      theme={{
-        calendarBackground: colors.surface,
-        monthTextColor: colors.text,
-        textSectionTitleColor: colors.muted,
-        textMonthFontFamily: FONT_FAMILIES.bold,
-        textMonthFontWeight: 'normal',
-        textDayHeaderFontFamily: FONT_FAMILIES.medium,
-      }}
-    />
+    <RangeContext value={{ startDate, endDate, minDate, onSelect }}>
+      <Calendar
+        // Calendar reads its theme only when it mounts.
+        key={scheme}
+        testID="calendar"
+        current={startDate ?? initialDate ?? minDate}
+        firstDay={(firstWeekday ?? 2) - 1}
+        hideExtraDays
+        enableSwipeMonths
+        renderArrow={(direction) => (
+          <Icon
+            name={direction === 'left' ? 'chevron-back' : 'chevron-forward'}
+            size={24}
+            tone="primary"
+          />
+        )}
+        dayComponent={CalendarDay}
+        style={tw`-mx-4 min-h-91`}
+        theme={{
+          calendarBackground: colors.surface,
+          monthTextColor: colors.text,
+          textSectionTitleColor: colors.muted,
+          textMonthFontFamily: FONT_FAMILIES.bold,
+          textMonthFontWeight: 'normal',
+          textDayHeaderFontFamily: FONT_FAMILIES.medium,
+        }}
+      />
+    </RangeContext>
   );
 }

@@ -33,7 +33,7 @@ function DialogSelect({ options, selectedIndex, onSelect, ...buttonProps }) {
           onFocus={Keyboard.dismiss}
           style={tw`h-full`}
         >
-          {/* Android reports only a changed selection, so an empty field needs its own item. */}
+          {/* The dialog always selects an item, so an empty field needs one of its own. */}
           {selectedIndex < 0 && (
             <Picker.Item label={buttonProps.placeholder} value={-1} enabled={false} />
           )}

@@ -4,6 +4,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Field, getFieldBoxClasses } from './Field';
 import { IconButton } from './IconButton';
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 
 export function Stepper({
   label,
@@ -19,6 +20,9 @@ export function Stepper({
   style,
 }) {
   const { tw } = useTheme();
+  const spokenValue = `${label}: ${formatValue(value)}`;
+  useChangeAnnouncement(value, spokenValue);
+
   return (
     <Field label={label} hint={hint} error={error} style={style}>
       <View style={tw.style(getFieldBoxClasses({ error }), 'flex-row items-center px-0.5')}>
@@ -31,12 +35,7 @@ export function Stepper({
           disabled={disabled || value <= min}
           onPress={() => onChange(clamp(value - step, min, max))}
         />
-        <AppText
-          accessibilityLabel={`${label}: ${formatValue(value)}`}
-          accessibilityLiveRegion="polite"
-          variant="heading"
-          style={tw`flex-1 text-center`}
-        >
+        <AppText accessibilityLabel={spokenValue} variant="heading" style={tw`flex-1 text-center`}>
           {formatValue(value)}
         </AppText>
         <IconButton

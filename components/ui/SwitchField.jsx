@@ -1,9 +1,13 @@
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { Field, getFieldBoxClasses } from './Field';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
-/** `bare` omits the box, for a row inside a Card. */
+/**
+ * The whole row is the touch target, and screen readers use the switch itself. `bare` omits the
+ * box, for a row inside a Card.
+ */
 export function SwitchField({
   label,
   hint,
@@ -18,7 +22,13 @@ export function SwitchField({
   const { tw, colors } = useTheme();
   return (
     <Field error={error} style={style}>
-      <View style={!bare && tw.style(getFieldBoxClasses({ error }))}>
+      <Touchable
+        accessible={false}
+        accessibilityRole="none"
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={!bare && tw.style(getFieldBoxClasses({ error }))}
+      >
         <ListRow
           title={label}
           subtitle={hint}
@@ -26,16 +36,16 @@ export function SwitchField({
           trailing={
             <Switch
               accessibilityLabel={label}
+              accessibilityHint={hint}
               value={value}
               onValueChange={onChange}
               disabled={disabled}
-              hitSlop={8}
               trackColor={{ true: colors.primary, false: colors.muted }}
               thumbColor={colors.onBrand}
             />
           }
         />
-      </View>
+      </Touchable>
     </Field>
   );
 }

@@ -1,13 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
 import { DateRangeField } from '../../components/ui/DateRangeField';
 import { FormField } from '../../components/ui/FormField';
 import { SelectField } from '../../components/ui/SelectField';
 import { Stepper } from '../../components/ui/Stepper';
+import { SwitchField } from '../../components/ui/SwitchField';
 import { TextField } from '../../components/ui/TextField';
 import { TimeField } from '../../components/ui/TimeField';
 import {
@@ -26,6 +27,8 @@ beforeEach(() => {
   useCalendars.mockReturnValue([{ timeZone: 'America/Los_Angeles', uses24hourClock: true }]);
 });
 
+afterEach(() => jest.useRealTimers());
+
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
@@ -42,6 +45,12 @@ describe('SelectField', () => {
     await selectOption('Room', 'Library');
 
     expect(onChange.mock.calls).toEqual([['library']]);
+  });
+
+  test('gives a screen reader its error', () => {
+    render(<SelectField label="Room" options={options} error="Choose a room." />);
+
+    expect(screen.getByHintText('Choose a room.')).toHaveAccessibleName('Room');
   });
 
   test('lets an empty field choose its first option', async () => {
@@ -125,6 +134,26 @@ describe('date fields', () => {
     expect(onChange).not.toHaveBeenCalled();
   });
 
+  test('DateField ignores today when it is before minDate', async () => {
+    jest.useFakeTimers({ now: new Date(2027, 2, 11, 12) });
+    render(<DateField label="Day" value={null} minDate="2027-03-12" onChange={onChange} />);
+
+    await selectDate('Day', '2027-03-11');
+
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test('DateRangeField keeps a pressed day mounted, and so in the screen reader’s focus', () => {
+    render(<DateRangeField label="Dates" value={null} initialDate="2027-03-01" />);
+    pressButton('Dates');
+    const dayButton = screen.getByTestId('calendar-day-2027-03-12');
+
+    fireEvent.press(dayButton);
+
+    expect(dayButton).toBeOnTheScreen();
+    expect(dayButton).toBeSelected();
+  });
+
   test('DateRangeField reports a range that spans two months', async () => {
     render(
       <DateRangeField label="Dates" value={null} initialDate="2027-03-01" onChange={onChange} />,
@@ -153,6 +182,32 @@ test('Stepper stops at its maximum', () => {
 
   expect(onChange.mock.calls).toEqual([[600]]);
 });
+
+test('Stepper announces a new value, but not its first', () => {
+  jest.useFakeTimers();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  render(<Stepper label="Seats" value={4} min={1} max={20} />);
+  jest.runOnlyPendingTimers();
+
+  screen.rerender(<Stepper label="Seats" value={5} min={1} max={20} />);
+  jest.runOnlyPendingTimers();
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Seats: 5']]);
+});
+
+test.each([
+  [false, [[true]]],
+  [true, []],
+])(
+  'a press on the label of a SwitchField with disabled=%s reports %j',
+  (disabled, expectedCalls) => {
+    render(<SwitchField label="Reminders" value={false} disabled={disabled} onChange={onChange} />);
+
+    fireEvent.press(screen.getByText('Reminders'));
+
+    expect(onChange.mock.calls).toEqual(expectedCalls);
+  },
+);
 
 test('FormField shows the form’s error and keeps the text', async () => {
   function NameForm() {
