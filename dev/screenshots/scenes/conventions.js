@@ -41,6 +41,11 @@ const DETAILS = getAdminScene('/details');
 const ROOMS = getAdminScene('/rooms');
 const MEMBERS = getAdminScene('/members');
 const OVERVIEW = getAdminScene('/overview');
+const PICKER = {
+  login: 'organizer',
+  path: ({ conventionPath, getTableId }) => `${conventionPath}/table/${getTableId('hosted')}`,
+  steps: pressButtons('Change host'),
+};
 
 export default [
   { name: 'list', ...LIST, editRecords: addPastAndFutureConventions },
@@ -91,6 +96,15 @@ export default [
   { name: 'rooms-reordered', ...ROOMS, steps: pressButtons(/^Move .* up$/) },
   { name: 'rooms-add', ...ROOMS, steps: pressButtons('Add a room') },
   {
+    name: 'rooms-discard',
+    ...ROOMS,
+    async steps(page) {
+      await pressButton(page, 'Add a room');
+      await page.getByLabel('Room name').fill('Attic');
+      await pressButton(page, 'Not now');
+    },
+  },
+  {
     name: 'rooms-delete-refused',
     ...ROOMS,
     refusals: { deleteRoom: { reason: 'room-has-tables', tableCount: 9 } },
@@ -115,6 +129,16 @@ export default [
   { name: 'members-offline', ...MEMBERS, isOffline: true, steps: pressButtons('Organizers') },
   { name: 'members-actions', ...MEMBERS, steps: pressButtons(/Hugo/) },
   { name: 'members-remove', ...MEMBERS, steps: pressButtons(/Hugo/, 'Remove from convention') },
+  { name: 'member-picker', ...PICKER },
+  { name: 'member-picker-long-text', ...PICKER, data: 'longText' },
+  {
+    name: 'member-picker-no-results',
+    ...PICKER,
+    async steps(page) {
+      await PICKER.steps(page);
+      await page.getByLabel('Search members').fill('zz');
+    },
+  },
   { name: 'overview', ...OVERVIEW, height: 1300 },
   { name: 'overview-empty', ...OVERVIEW, data: 'empty' },
   { name: 'overview-long-text', ...OVERVIEW, data: 'longText', height: 1500 },
