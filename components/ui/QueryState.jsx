@@ -2,6 +2,9 @@ import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
+import { useAnnouncement } from './useAnnouncement';
+
+const ERROR_TITLE = 'Couldn’t load this';
 
 /**
  * Renders `children` once `query.status` is "ready". Pass a function as `children` when the
@@ -9,6 +12,7 @@ import { SkeletonList } from './Skeleton';
  */
 export function QueryState({ query, skeleton, inline = false, children }) {
   const { tw } = useTheme();
+  useAnnouncement(query.status === 'error' ? ERROR_TITLE : null);
 
   if (query.status === 'loading') {
     return (
@@ -37,7 +41,7 @@ export function QueryState({ query, skeleton, inline = false, children }) {
       <EmptyState
         inline={inline}
         icon="alert-circle-outline"
-        title="Couldn’t load this"
+        title={ERROR_TITLE}
         message="Check your connection and try again."
         action={{ label: 'Try again', onPress: () => query.retry() }}
       />
