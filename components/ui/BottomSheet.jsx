@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,8 @@ import { AppText } from './AppText';
 // Reanimated skips this animation when the system asks for reduced motion.
 const ENTERING_ANIMATION = SlideInDown.duration(220);
 const CLOSING_SWIPE_DISTANCE = 32;
+// Below this window height, divided by the font scale, a fixed footer can leave the content no room.
+const MIN_SCALED_HEIGHT_FOR_FIXED_FOOTER = 450;
 
 function SheetHeader({ title, subtitle, headerAction, onClose }) {
   const { tw } = useTheme();
@@ -56,6 +58,8 @@ function SheetHeader({ title, subtitle, headerAction, onClose }) {
 function SheetContent({ scroll = true, footer, children, ...headerProps }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterFixed = !scroll || height / fontScale >= MIN_SCALED_HEIGHT_FOR_FIXED_FOOTER;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -84,11 +88,12 @@ function SheetContent({ scroll = true, footer, children, ...headerProps }) {
             contentContainerStyle={tw`gap-3 px-5 pb-1`}
           >
             {children}
+            {footer && !isFooterFixed && <View style={tw`gap-2`}>{footer}</View>}
           </ScrollView>
         ) : (
           <View style={tw`flex-1 gap-3 px-5`}>{children}</View>
         )}
-        {footer && <View style={tw`gap-2 px-5 pt-3`}>{footer}</View>}
+        {footer && isFooterFixed && <View style={tw`gap-2 px-5 pt-3`}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );

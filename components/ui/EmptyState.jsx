@@ -33,6 +33,7 @@ export function EmptyState({ icon, title, message, action, inline = false, child
   if (inline) return content;
   return (
     <ScrollView
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[tw`grow justify-center px-2`, { paddingBottom: bottomInset + 24 }]}
     >

@@ -1,11 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SHADOWS } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './useBottomInset';
+
+// VoiceOver presents tabs only inside a "tabbar", a role that Android rejects.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 function TabButton({ options, isFocused, onPress }) {
   const { tw, colors } = useTheme();
@@ -58,7 +61,7 @@ export function TabBar({ state, descriptors, navigation }) {
         style={[tw`absolute inset-x-0 bottom-0`, { height: bottom + TAB_BAR_HEIGHT }]}
       />
       <View
-        accessibilityRole="tablist"
+        accessibilityRole={TAB_BAR_ROLE}
         style={[
           tw.style(
             'absolute inset-x-4 flex-row rounded-[26px] border bg-brand p-[5px]',

@@ -17,6 +17,33 @@ test('the Android back button closes a sheet', () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  [120, 1],
+  [5, 0],
+])(
+  'a swipe of %i points down a sheet’s header calls onClose %i times',
+  (distance, expectedCount) => {
+    const onClose = jest.fn();
+    render(<BottomSheet visible title="Filter tables" onClose={onClose} />);
+
+    fireEvent(screen.getByRole('header'), 'responderGrant', { nativeEvent: { pageY: 300 } });
+    fireEvent(screen.getByRole('header'), 'responderRelease', {
+      nativeEvent: { pageY: 300 + distance },
+    });
+
+    expect(onClose).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('the VoiceOver escape gesture closes a sheet', () => {
+  const onClose = jest.fn();
+  render(<BottomSheet visible title="Filter tables" onClose={onClose} />);
+
+  fireEvent(screen.getByRole('header'), 'accessibilityEscape');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 test('a pending confirmation can be neither repeated nor closed', () => {
   const handler = jest.fn();
   render(
