@@ -5,6 +5,7 @@ import { useConvention } from '../../context/ConventionContext';
 import { formatDateRange } from '../../domain/timeFormat';
 import { useConnection } from '../../hooks/useConnection';
 import { useFilteredTables } from '../../hooks/useFilteredTables';
+import { getMissingDataStatus } from '../../hooks/useResource';
 import { useTableFilter } from '../../hooks/useTableFilter';
 import { useTables } from '../../hooks/useTables';
 import { useTheme } from '../../hooks/useTheme';
@@ -14,11 +15,12 @@ import { EmptyState } from '../ui/EmptyState';
 import { FloatingButton } from '../ui/FloatingButton';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 import { NoTablesState } from './NoTablesState';
 import { TableFilterChips } from './TableFilterChips';
 import { TableFilterSheet } from './TableFilterSheet';
 import { TableList } from './TableList';
-import { TableListHeader } from './TableListHeader';
+import { formatResultCount, TableListHeader } from './TableListHeader';
 import { TableSearchBar } from './TableSearchBar';
 
 export function TableBrowser() {
@@ -26,7 +28,7 @@ export function TableBrowser() {
   const router = useRouter();
   const { convention } = useConvention();
   const { isOffline } = useConnection();
-  const { tablesById, isPartial, status, retry } = useTables();
+  const { tablesById, isPartial, status, error, retry } = useTables();
   const { filter, updateFilter, resetFilter } = useTableFilter();
   const { records, inactiveCount, otherDayCount } = useFilteredTables(filter);
   const [grouping, setGrouping] = useState('room');
@@ -44,7 +46,12 @@ export function TableBrowser() {
 
   // A partial cache cannot prove that nothing matches.
   const isResultUnknown = isPartial && records.length === 0;
-  const pendingStatus = isOffline ? 'offline' : 'loading';
+  const resultStatus = isResultUnknown ? getMissingDataStatus(error, isOffline) : status;
+  useChangeAnnouncement(
+    JSON.stringify(filter),
+    resultStatus === 'ready' ? formatResultCount(records.length) : null,
+  );
+
   const hasTables = tablesById.size > 0;
   const hasNoResults = hasTables && records.length === 0;
   const inactiveToggle = inactiveCount > 0 && (
@@ -66,7 +73,7 @@ export function TableBrowser() {
       {(hasTables || status === 'loading') && (
         <TableFilterChips filter={filter} onChange={updateFilter} />
       )}
-      <QueryState query={{ status: isResultUnknown ? pendingStatus : status, retry }}>
+      <QueryState query={{ status: resultStatus, retry }}>
         {!hasTables && (
           <EmptyState
             icon="dice-outline"
@@ -93,10 +100,11 @@ export function TableBrowser() {
             grouping={grouping}
             header={
               <>
-                {isPartial && isOffline && (
+                {isPartial && (isOffline || Boolean(error)) && (
                   <Notice
                     tone="warning"
                     message="Some tables aren’t downloaded yet."
+                    action={error && { label: 'Try again', onPress: () => retry() }}
                     style={tw`mt-2`}
                   />
                 )}

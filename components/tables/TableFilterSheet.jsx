@@ -56,23 +56,24 @@ function StartTimeFields({ filter, onChange }) {
   );
 }
 
+/** Weights are decimals, so the bounds stay at least 1 apart: "2 to 2" would match almost nothing. */
 function WeightFields({ filter, onChange }) {
   return (
     <FieldRow>
       <SelectField
         label="Weight from"
-        options={WEIGHT_OPTIONS}
+        options={WEIGHT_OPTIONS.slice(0, -1)}
         value={filter.minWeight}
         onChange={(minWeight) =>
-          onChange({ minWeight, maxWeight: Math.max(minWeight, filter.maxWeight) })
+          onChange({ minWeight, maxWeight: Math.max(minWeight + 1, filter.maxWeight) })
         }
       />
       <SelectField
         label="Weight to"
-        options={WEIGHT_OPTIONS}
+        options={WEIGHT_OPTIONS.slice(1)}
         value={filter.maxWeight}
         onChange={(maxWeight) =>
-          onChange({ maxWeight, minWeight: Math.min(maxWeight, filter.minWeight) })
+          onChange({ maxWeight, minWeight: Math.min(maxWeight - 1, filter.minWeight) })
         }
       />
     </FieldRow>

@@ -10,14 +10,18 @@ const GROUPING_OPTIONS = [
   { value: 'time', label: 'By time' },
 ];
 
+export function formatResultCount(tableCount) {
+  return `${formatCount(tableCount, 'table')} found`;
+}
+
 export function TableListHeader({ tableCount, grouping, onGroupingChange }) {
   const { tw } = useTheme();
   const zoneLabel = useZoneLabel();
   return (
     <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
       <View>
-        <AppText accessibilityLiveRegion="polite" variant="label" tone="muted">
-          {`${formatCount(tableCount, 'table')} found`}
+        <AppText variant="label" tone="muted">
+          {formatResultCount(tableCount)}
         </AppText>
         {zoneLabel && (
           <AppText variant="small" tone="muted">
