@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import reject from 'lodash/reject.js';
 import sumBy from 'lodash/sumBy.js';
@@ -5,19 +6,26 @@ import uniq from 'lodash/uniq.js';
 import pLimit from 'p-limit';
 import { readRecord } from '../shared/access.js';
 import { readRecordsById } from '../shared/bulkReads.js';
+import { getTableParams } from '../tables/tableDocument.js';
 import { filterNewTableSubscribers, iterateMemberPages } from './broadcastAudience.js';
 import { isPushStale } from './staleness.js';
 
 const MAX_CONCURRENT_SEND_COUNT = 10;
 
-/** Drops the broadcasts whose table was cancelled while they waited for the digest. */
-async function filterCurrentTables(firestore, broadcasts) {
+/** A table can change while its broadcast waits for the digest. A cancelled one is dropped. */
+async function resolveNewTables(firestore, convention, broadcasts) {
   const tableIds = broadcasts.map(({ tableId }) => tableId).filter(Boolean);
   const tables = await readRecordsById(firestore, 'tables', tableIds);
-  const currentIds = new Set(
-    tables.filter(({ status }) => status !== 'cancelled').map(({ id }) => id),
-  );
-  return broadcasts.filter(({ tableId }) => !tableId || currentIds.has(tableId));
+  const roomIds = tables.map(({ roomId }) => roomId);
+  const roomsById = keyBy(await readRecordsById(firestore, 'rooms', roomIds), 'id');
+  const tablesById = keyBy(reject(tables, { status: 'cancelled' }), 'id');
+  return broadcasts.flatMap((broadcast) => {
+    if (!broadcast.tableId) return [broadcast];
+    const table = tablesById[broadcast.tableId];
+    if (!table) return [];
+    const tableParams = getTableParams(table, roomsById[table.roomId], convention);
+    return [{ ...broadcast, params: { ...broadcast.params, ...tableParams } }];
+  });
 }
 
 /** Completes an announcement with its message's text, or drops it when that is deleted. */
@@ -66,10 +74,11 @@ async function sendToMembers({ firestore, pushService }, broadcasts) {
   const { id, type, conventionId } = first;
   const isAnnouncement = type === 'announcement';
   const convention = await readRecord(firestore, firestore.doc(`conventions/${conventionId}`));
+  if (!convention) return;
   const currentBroadcasts = isAnnouncement
     ? await resolveAnnouncement(firestore, first)
-    : await filterCurrentTables(firestore, broadcasts);
-  if (!convention || currentBroadcasts.length === 0) return;
+    : await resolveNewTables(firestore, convention, broadcasts);
+  if (currentBroadcasts.length === 0) return;
 
   const header = { id, type, conventionId, conventionName: convention.name };
   for await (const page of iterateMemberPages(firestore, conventionId, first.cursor)) {

@@ -154,6 +154,23 @@ test('a digest omits a table that was cancelled meanwhile', async () => {
   expect(await gateway.listPushes(device)).toEqual([]);
 });
 
+test('a digest has the current time and room of a table that moved meanwhile', async () => {
+  await openTable(0);
+  const { device } = await createRecipient();
+  const table = await openTable(1, { gameTitle: 'Azul' });
+  await table.host.callFunction('updateTable', {
+    tableId: table.id,
+    startAt: convention.getInstant('18:00'),
+    roomId: convention.rooms[1].id,
+  });
+
+  await runDigestJob(10);
+
+  expect(await gateway.listPushes(device)).toMatchObject([
+    { title: 'New table: Azul', body: expect.stringMatching(/18:00–19:30.* · Library$/) },
+  ]);
+});
+
 test('a digest that fails is sent by the next run', async () => {
   await openTable(0);
   const { device } = await createRecipient();
