@@ -70,6 +70,7 @@ export const {
   sendBroadcast,
   sendDueDigests,
   sendNotification,
+  sendReminderRefresh,
   setMemberRole,
   setPostingPaused,
   signInPage,

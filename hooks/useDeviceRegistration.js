@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import noop from 'lodash/noop';
 import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { resetDevice } from '../services/resetDevice';
 import { useCallFunction } from './useCallable';
 import { useConnection } from './useConnection';
 import { useForegroundEffect } from './useForegroundEffect';
@@ -11,12 +11,6 @@ import { usePhoneTimeSettings } from './useTimeFormatter';
 
 const TOKEN_CACHE_KEY = 'deviceToken';
 const UNREGISTER_TIMEOUT_MS = 5000;
-
-/** Deleting the token stops pushes even when the server was not told. It can hang without signal. */
-function resetDevice(pushService) {
-  pushService.deleteDeviceToken().catch(noop);
-  return pushService.clearNotifications();
-}
 
 /** Keeps this device registered for the signed-in user, and resets it when the session ends. */
 export function useDeviceRegistration() {

@@ -1,4 +1,4 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import {
   listUpcomingGamesSchema,
@@ -10,6 +10,7 @@ import { BROADCAST_TIMEOUT_SECONDS, sendBroadcast, sendDueDigests } from './broa
 import { registerDevice, unregisterDevice } from './devices.js';
 import { listUpcomingGames } from './listUpcomingGames.js';
 import { sendNotification } from './sendNotification.js';
+import { sendReminderRefresh } from './sendReminderRefresh.js';
 
 export function createNotificationFunctions(dependencies) {
   const secrets = dependencies.secrets.push;
@@ -21,6 +22,10 @@ export function createNotificationFunctions(dependencies) {
     sendNotification: onDocumentCreated(
       { document: 'notifications/{notificationId}', retry: true, secrets },
       (event) => sendNotification(dependencies, event.params.notificationId),
+    ),
+    sendReminderRefresh: onDocumentDeleted(
+      { document: 'memberships/{membershipId}', secrets },
+      (event) => sendReminderRefresh(dependencies, event.data.data()),
     ),
     sendBroadcast: onDocumentCreated(
       { document: 'broadcasts/{broadcastId}', retry: true, ...broadcastOptions },
