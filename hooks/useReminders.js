@@ -13,10 +13,9 @@ import { usePhoneTimeSettings } from './useTimeFormatter';
 
 const QUERY_KEY = ['upcomingGames'];
 
-async function refreshUpcomingGames(queryClient) {
-  // A request in flight may have been answered before the change.
-  await queryClient.cancelQueries({ queryKey: QUERY_KEY });
-  await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+// A reset also discards the last result and any request in flight, which can predate the change.
+function refreshUpcomingGames(queryClient) {
+  return queryClient.resetQueries({ queryKey: QUERY_KEY });
 }
 
 /** Reschedules the reminders whenever the JSON form of `watchedValue` changes. */
