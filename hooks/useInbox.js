@@ -16,23 +16,36 @@ export function useUnreadNotifications() {
 }
 
 /**
+ * Marks read, once each, the unread notifications for which `isSeen(notification)` is true.
+ * Returns the ids that it has marked since the component mounted.
+ */
+export function useReadMarks(isSeen) {
+  const { firestore } = useServices();
+  const seenIds = useUnreadNotifications()
+    .filter(isSeen)
+    .map(({ id }) => id);
+  const [{ markedIds, latestIds }, setMarks] = useState({ markedIds: [], latestIds: [] });
+
+  const unmarkedIds = difference(seenIds, markedIds);
+  if (unmarkedIds.length > 0) {
+    setMarks({ markedIds: [...markedIds, ...unmarkedIds], latestIds: unmarkedIds });
+  }
+
+  useEffect(() => {
+    markNotificationsRead(firestore, latestIds);
+  }, [firestore, latestIds]);
+
+  return markedIds;
+}
+
+/**
  * Returns the inbox's live query result and marks its notifications read. `newIds` keeps those
  * that were unread during this visit, so that they stay highlighted.
  */
 export function useInbox() {
-  const { firestore } = useServices();
   const { userId } = useSession();
   const inbox = useLiveQuery(getInboxQuery(userId));
-  const unreadIds = useUnreadNotifications().map(({ id }) => id);
   const isFocused = useIsFocused();
-  const [{ newIds, idsToMark }, setVisit] = useState({ newIds: [], idsToMark: [] });
-
-  const unseenIds = isFocused && inbox.status === 'ready' ? difference(unreadIds, newIds) : [];
-  if (unseenIds.length > 0) setVisit({ newIds: [...newIds, ...unseenIds], idsToMark: unseenIds });
-
-  useEffect(() => {
-    markNotificationsRead(firestore, idsToMark);
-  }, [firestore, idsToMark]);
-
+  const newIds = useReadMarks(() => isFocused && inbox.status === 'ready');
   return { ...inbox, newIds };
 }

@@ -1,9 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { markNotificationsRead } from '../firebase/notificationQueries';
+import { getNotificationPath } from '../domain/links';
 import { setPendingLink } from '../services/pendingLink';
-import { useUnreadNotifications } from './useInbox';
+import { useReadMarks } from './useInbox';
 
 const DISPLAY_DURATION_MS = 7000;
 const MESSAGE_TYPES = ['thread-message', 'announcement'];
@@ -14,14 +14,17 @@ function enqueueNotification(queue, notification) {
   return [...queue.filter(({ data }) => data.type !== type || data.path !== path), notification];
 }
 
+function isMessageVisible({ type, path }, pathname) {
+  return MESSAGE_TYPES.includes(type) && path === pathname;
+}
+
 /**
  * Opens each notification that the user taps, and queues those that arrive in the foreground.
  * Returns `{ notification, openNotification, dismissNotification }` for the head of the queue.
  */
 export function useIncomingNotifications() {
-  const { firestore, pushService } = useServices();
+  const { pushService } = useServices();
   const pathname = usePathname();
-  const unreadNotifications = useUnreadNotifications();
   const receivedIds = useRef(new Set());
   const [queue, setQueue] = useState([]);
   const [openedId, setOpenedId] = useState(null);
@@ -39,10 +42,9 @@ export function useIncomingNotifications() {
         }
         // A push is delivered at least once. A reminder's id recurs when its game moves.
         const isRepeat = data.type !== 'reminder' && receivedIds.current.has(id);
-        const isAlreadyVisible = MESSAGE_TYPES.includes(data.type) && data.path === pathname;
         receivedIds.current.add(id);
-        if (!isRepeat && !isAlreadyVisible)
-          setQueue((queued) => enqueueNotification(queued, incoming));
+        if (isRepeat || isMessageVisible(data, pathname)) return;
+        setQueue((queued) => enqueueNotification(queued, incoming));
       }),
     [pushService, pathname],
   );
@@ -54,11 +56,11 @@ export function useIncomingNotifications() {
   }, [notification]);
 
   // After a cold start the inbox document arrives later than the tap.
-  const isOpenedUnread = unreadNotifications.some(({ id }) => id === openedId);
-  useEffect(() => {
-    if (!isOpenedUnread) return;
-    markNotificationsRead(firestore, [openedId]).then(() => setOpenedId(null));
-  }, [firestore, openedId, isOpenedUnread]);
+  useReadMarks(
+    (unread) =>
+      unread.id === openedId ||
+      isMessageVisible({ type: unread.type, path: getNotificationPath(unread) }, pathname),
+  );
 
   function dismissNotification() {
     setQueue((queued) => queued.slice(1));

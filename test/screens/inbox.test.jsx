@@ -80,3 +80,23 @@ test('an announcement opens the chat from another screen of the convention', asy
 
   expect(await screen.findByLabelText('Message everyone')).toBeOnTheScreen();
 });
+
+test('opening a thread marks its messages read and no other notification', async () => {
+  const { user, conventionPath, push } = await createNotifiedPlayer();
+  const { conventionId, tableId, sentAt } = await backEnd.getRecord(`notifications/${push.id}`);
+  const notificationPath = `notifications/${backEnd.createId()}`;
+  await backEnd.setFields(notificationPath, {
+    userId: user.userId,
+    conventionId,
+    type: 'thread-message',
+    threadId: tableId,
+    params: { threadKind: 'table', title: 'Catan' },
+    sentAt,
+    readAt: null,
+  });
+
+  await openApp({ user, path: `${conventionPath}/thread/${tableId}` });
+
+  await waitUntil(async () => (await backEnd.getRecord(notificationPath)).readAt);
+  expect(await backEnd.getRecord(`notifications/${push.id}`)).toMatchObject({ readAt: null });
+});
