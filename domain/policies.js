@@ -52,6 +52,6 @@ export const PRIVACY_SUMMARY = [
   {
     icon: 'trash-outline',
     title: 'Deleting your account',
-    text: 'Deleting your account removes all of this. Your chat messages stay under “Deleted user”, unless you choose to erase their text too.',
+    text: 'Deleting your account removes your contact details, identifiers, usage data and posts. Tables you opened stay, without your name. Your chat messages stay under “Deleted user”, unless you choose to erase their text too.',
   },
 ];

@@ -14,8 +14,9 @@ export function useProfileMutation(writeProfile) {
   const mutation = useMutation({
     mutationFn: async (value) => {
       // Firestore would queue the write in memory and lose it when the app ends.
-      if (isOffline)
+      if (isOffline) {
         throw new CallError(`users/${userId} was not written: the device is offline`, 'offline');
+      }
       await writeProfile(firestore, userId, value);
     },
   });
