@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useConvention } from '../context/ConventionContext';
 import { useOutboxStores } from '../context/OutboxContext';
 import { listOutboxItems } from '../services/outbox';
+import { useMemberships } from './useMemberships';
 
 /** Returns the open convention's unsent `items` with `action`, and the functions that change them. */
 export function useOutbox(action) {
@@ -17,6 +18,22 @@ export function useOutbox(action) {
       outbox.enqueueItem({ id, action, payload: { ...fields, conventionId } }),
     retryItem: (item) => outbox.enqueueItem(item).catch(console.error),
     discardItem: (item) => outbox.discardItem(item.id).catch(console.error),
+  };
+}
+
+/** Returns the refused `items` of conventions of which the user is no longer a member. */
+export function useOrphanedItems() {
+  const { outbox } = useOutboxStores();
+  const conventionIds = useMemberships().data?.map(({ conventionId }) => conventionId);
+  const items = listOutboxItems(useStore(outbox.store)).filter(
+    ({ payload, refusalReason }) =>
+      refusalReason && conventionIds && !conventionIds.includes(payload.conventionId),
+  );
+
+  return {
+    items,
+    discardItems: () =>
+      Promise.all(items.map(({ id }) => outbox.discardItem(id))).catch(console.error),
   };
 }
 

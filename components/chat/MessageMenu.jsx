@@ -1,19 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
-import { AccessibilityInfo } from 'react-native';
 import { ContentMenu } from '../moderation/ContentMenu';
+import { copyText } from './copyText';
 
 export function MessageMenu({ message, ...sheetProps }) {
-  async function handleCopy() {
-    await setStringAsync(message.text);
-    AccessibilityInfo.announceForAccessibility('Copied');
-  }
-
   return (
     <ContentMenu
       targetKind="message"
       target={message}
       subtitle={message.text}
-      actions={[{ label: 'Copy', icon: 'copy-outline', onPress: handleCopy }]}
+      actions={[{ label: 'Copy', icon: 'copy-outline', onPress: () => copyText(message.text) }]}
       {...sheetProps}
     />
   );
