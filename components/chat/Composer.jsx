@@ -12,6 +12,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 
 // A draft may exceed the message limit, so that pasted text can be shortened instead of cut off.
 const MAX_DRAFT_LENGTH = 10 * LIMITS.messageLength;
@@ -24,15 +25,15 @@ const VERTICAL_PADDING = 13;
 function LengthCounter({ text }) {
   const { tw } = useTheme();
   const remainingCount = LIMITS.messageLength - text.trim().length;
-  if (remainingCount > COUNTER_THRESHOLD) return null;
+  const isTooLong = remainingCount < 0;
+  const isShown = remainingCount <= COUNTER_THRESHOLD;
+  const label = isTooLong ? `Too long by ${-remainingCount}` : `${remainingCount} left`;
+  useChangeAnnouncement(remainingCount, isShown ? label : null);
+
+  if (!isShown) return null;
   return (
-    <AppText
-      accessibilityLiveRegion="polite"
-      variant="small"
-      tone={remainingCount < 0 ? 'danger' : 'muted'}
-      style={tw`text-center`}
-    >
-      {remainingCount < 0 ? `Too long by ${-remainingCount}` : `${remainingCount} left`}
+    <AppText variant="small" tone={isTooLong ? 'danger' : 'muted'} style={tw`text-center`}>
+      {label}
     </AppText>
   );
 }

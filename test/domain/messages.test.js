@@ -4,6 +4,7 @@ import {
   countUnreadMessages,
   mergeMessages,
 } from '../../domain/messages.js';
+import { messageFieldsSchema } from '../../domain/schemas/chat.js';
 import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
 
 const NOON = Date.UTC(2027, 2, 13, 12);
@@ -101,4 +102,13 @@ test('countUnreadMessages ignores read, own, deleted and blocked messages', () =
 
   const reader = { userId: 'sam', blockedUserIds: ['finn'], readAt: NOON };
   expect(countUnreadMessages(messages, reader)).toBe(1);
+});
+
+test.each([
+  [500, true],
+  [501, false],
+])('counts an emoji as two characters: %i emoji are valid: %s', (emojiCount, isValid) => {
+  const { success } = messageFieldsSchema.safeParse({ text: '🎲'.repeat(emojiCount) });
+
+  expect(success).toBe(isValid);
 });
