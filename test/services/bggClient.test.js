@@ -35,6 +35,23 @@ test.each(['throttled', 'down'])('makes three attempts while the service is %s',
   expect(bgg.requestUrls).toHaveLength(3);
 });
 
+test.each([
+  [202, '<message>Your request has been accepted.</message>'],
+  [500, ''],
+  [503, ''],
+  [200, '<error message="Try again."/>'],
+])('retries after HTTP %i with the body "%s"', async (status, body) => {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response(body, { status }));
+
+  expect(await fetchGames(bgg.config, [13])).toMatchObject([{ title: 'Catan' }]);
+});
+
+test.each([400, 403])('does not retry after HTTP %i', async (status) => {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response('', { status }));
+
+  await expect(fetchGames(bgg.config, [13])).rejects.toThrow(`returned HTTP ${status}`);
+});
+
 test('aborts a request that exceeds the timeout', async () => {
   await bgg.setMode('slow');
 
