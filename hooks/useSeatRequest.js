@@ -11,7 +11,7 @@ import { usePushPermission } from './usePushPermission';
  * `status` is one of:
  * - "idle": nothing was requested, or `entry` shows the outcome;
  * - "confirming": the confirm sheet is open, with `isSending` and a refusal in `error`;
- * - "accepted": the server has replied, and `entry` has not changed yet;
+ * - "accepted": the server has sent `reply`, and `entry` has not changed yet;
  * - "unanswered": no reply arrived, and `entry` has not changed.
  */
 export function useSeatRequest(tableId, entry) {
@@ -38,6 +38,7 @@ export function useSeatRequest(tableId, entry) {
 
   return {
     status: getStatus(),
+    reply: mutation.data,
     error: mutation.error,
     isSending: mutation.isPending,
     sentRequest: mutation.variables,

@@ -28,8 +28,9 @@ export function OverlapNotice({ entries }) {
       ({ table }) =>
         `${formatTimeRange(table.startAt, getTableEndAt(table))} · ${shortenTitle(table.gameTitle)}`,
     );
-  if (entries.length > MAX_LISTED_COUNT)
+  if (entries.length > MAX_LISTED_COUNT) {
     lines.push(`and ${entries.length - MAX_LISTED_COUNT} more`);
+  }
   return (
     <Notice
       tone="warning"

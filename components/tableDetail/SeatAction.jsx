@@ -34,8 +34,9 @@ function getActionLabel(table, entry) {
 }
 
 function describeLeaving(table, entry) {
-  if (entry?.role === 'reserve')
+  if (entry?.role === 'reserve') {
     return 'If you join again, you’ll start at the end of the reserve.';
+  }
   return table.reserveCount > 0
     ? 'Your seat goes to the first player in reserve.'
     : 'Your seat will be free for someone else.';
@@ -48,6 +49,8 @@ export function SeatAction({ table }) {
   const request = useSeatRequest(table.id, entry);
   const disabledReason = useDisabledReason(table, entry);
   const isConfirming = request.status === 'confirming';
+  // The connection or the sign-up window can close while a sheet is open.
+  const sheetDisabledReason = request.isSending ? null : disabledReason;
 
   return (
     <>
@@ -55,12 +58,17 @@ export function SeatAction({ table }) {
       <Button
         label={getActionLabel(table, entry)}
         variant={entry ? 'secondary' : 'primary'}
-        pending={request.status === 'accepted'}
+        pending={request.status === 'accepted' && !disabledReason}
         disabled={scheduleStatus === 'loading'}
         disabledReason={disabledReason}
         onPress={request.openConfirmation}
       />
-      <SignUpSheet table={table} request={request} visible={isConfirming && !entry} />
+      <SignUpSheet
+        table={table}
+        request={request}
+        disabledReason={sheetDisabledReason}
+        visible={isConfirming && !entry}
+      />
       <ConfirmSheet
         destructive
         visible={isConfirming && Boolean(entry)}
@@ -69,6 +77,7 @@ export function SeatAction({ table }) {
         confirmLabel={entry?.role === 'reserve' ? 'Leave the reserve' : 'Give up my seat'}
         cancelLabel="Stay"
         pending={request.isSending}
+        disabledReason={sheetDisabledReason}
         error={request.error && getErrorMessage(request.error)}
         onConfirm={request.leaveTable}
         onClose={request.closeConfirmation}

@@ -19,6 +19,12 @@ function StatusLine({ icon, tone, text }) {
   );
 }
 
+/** `reply` is the result of a sign-up or switch, or null for leaving. */
+function describeReply(reply) {
+  if (!reply) return 'You’ve left this table';
+  return reply.kind === 'seated' ? 'You have a seat' : `You’re #${reply.position} in reserve`;
+}
+
 /** States where the user stands at a table. `request` is the result of `useSeatRequest`. */
 export function SeatStatus({ entry, request }) {
   const { isOffline } = useConnection();
@@ -34,6 +40,15 @@ export function SeatStatus({ entry, request }) {
             ? 'You’ll see here whether it went through once you’re back online.'
             : `So far ${currentState}. It’s safe to try again.`
         }
+      />
+    );
+  }
+  if (request.status === 'accepted' && isOffline) {
+    return (
+      <Notice
+        tone="info"
+        title={describeReply(request.reply)}
+        message="This screen will update once you’re back online."
       />
     );
   }

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
 import { shortenTitle } from '../../domain/games';
+import { getRoomName } from '../../domain/rooms';
 import { findOverlappingEntries } from '../../domain/schedule';
 import { getFreeSeatCount, getTableEndAt } from '../../domain/tableState';
 import { useNow } from '../../hooks/useNow';
@@ -27,7 +28,7 @@ function getRefusalText(error) {
 }
 
 /** `request` is the result of `useSeatRequest`. */
-export function SignUpSheet({ table, request, visible }) {
+export function SignUpSheet({ table, request, disabledReason, visible }) {
   const { tw } = useTheme();
   const { rooms } = useConvention();
   const { formatDay, formatTimeRange } = useTimeFormatter();
@@ -41,12 +42,12 @@ export function SignUpSheet({ table, request, visible }) {
     .filter((entry) => offersSeat && entry.role === 'seated' && now < entry.table.startAt)
     .slice(0, MAX_SWITCH_COUNT)
     .map((entry) => entry.table);
-  const roomName = rooms.find(({ id }) => id === table.roomId)?.name;
+  const roomName = getRoomName(rooms, table.roomId);
   const timeText = `${formatDay(table.startAt, now)}, ${formatTimeRange(table.startAt, getTableEndAt(table))}`;
 
   function getProgressProps(fromTableId) {
     const pending = isSending && sentRequest.data.fromTableId === fromTableId;
-    return { pending, disabled: isSending && !pending };
+    return { pending, disabled: isSending ? !pending : Boolean(disabledReason) };
   }
 
   function handleClose() {
@@ -71,6 +72,7 @@ export function SignUpSheet({ table, request, visible }) {
         <Notice message={error && getRefusalText(error)} />
         <Button
           label={getConfirmLabel(offersSeat, overlappingEntries.length > 0)}
+          disabledReason={disabledReason}
           onPress={() => request.signUp(offersSeat)}
           {...getProgressProps(undefined)}
         />

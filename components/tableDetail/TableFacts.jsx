@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
+import { getRoomName } from '../../domain/rooms';
 import { getTableEndAt, isTableActive } from '../../domain/tableState';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { formatDuration } from '../../domain/timeFormat';
@@ -48,7 +49,6 @@ export function TableFacts({ table }) {
   const zoneLabel = useZoneLabel();
   const now = useNow();
   const host = useMember(table.hostId);
-  const room = rooms.find(({ id }) => id === table.roomId);
 
   return (
     <>
@@ -60,7 +60,7 @@ export function TableFacts({ table }) {
         />
         <Fact
           icon="location-outline"
-          title={room?.name}
+          title={getRoomName(rooms, table.roomId) ?? 'Room removed'}
           details={[describeHost(table, host, now)]}
         />
       </Card>

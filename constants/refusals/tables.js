@@ -10,7 +10,7 @@ export const REFUSAL_MESSAGES = {
   'signup-closed': 'Sign-up has closed.',
   'reserve-full': `The reserve list is full. It holds ${LIMITS.reserveCount} people.`,
   'removed-from-table': 'You were removed from this table. Ask the host to allow you back.',
-  'host-cannot-sign-up': 'The host takes a seat by switching on “Host plays”.',
+  'host-cannot-sign-up': 'The host takes a seat by switching on “I’m playing too”.',
   'not-signed-up': 'You’re no longer signed up for the other table, so there’s nothing to leave.',
   'current-table-started': 'Your other game has started, so you can’t leave it now.',
   'not-host': 'Only the host or an organizer can do this.',

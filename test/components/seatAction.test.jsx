@@ -1,10 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { SeatAction } from '../../components/tableDetail/SeatAction';
 import { ConventionContext } from '../../context/ConventionContext';
 import { ServicesContext } from '../../context/ServicesContext';
 import { CallError, callFunction } from '../../firebase/callFunction';
+import { useConnection } from '../../hooks/useConnection';
 import { useSchedule } from '../../hooks/useSchedule';
 import { pressButton } from '../support/buttons';
 import { buildEntry, buildTable, CONVENTION, getInstant, ROOMS } from '../support/tableRows';
@@ -18,6 +19,7 @@ jest.mock('../../firebase/callFunction', () => ({
   ...jest.requireActual('../../firebase/callFunction'),
   callFunction: jest.fn(),
 }));
+jest.mock('../../hooks/useConnection');
 jest.mock('../../hooks/useSchedule');
 jest.mock('../../hooks/usePushPermission', () => ({
   usePushPermission: () => ({ requestPermission: jest.fn() }),
@@ -45,6 +47,7 @@ function renderSeatAction({ table = TABLE, entries = [], time = '13:00' } = {}) 
       </QueryClientProvider>
     </ServicesContext>
   );
+  useConnection.mockReturnValue({ isOffline: false });
   useSchedule.mockReturnValue({ entries, status: 'ready' });
   render(<SeatAction table={table} />, { wrapper });
 
@@ -52,6 +55,11 @@ function renderSeatAction({ table = TABLE, entries = [], time = '13:00' } = {}) 
     useSchedule.mockReturnValue({ entries: newEntries, status: 'ready' });
     screen.rerender(<SeatAction table={table} />);
   };
+}
+
+function disconnect() {
+  useConnection.mockReturnValue({ isOffline: true });
+  screen.rerender(<SeatAction table={{ ...TABLE }} />);
 }
 
 async function signUp() {
@@ -87,6 +95,32 @@ test('tells a user who loses the last seat their reserve position', async () => 
 
   expect(screen.getByText('Someone took the last seat first')).toBeOnTheScreen();
   expect(screen.getByText('You’re #2 in reserve.')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ kind: 'seated', position: null }, 'You have a seat'],
+  [{ kind: 'reserve', position: 2 }, 'You’re #2 in reserve'],
+])('shows the reply %j when the connection drops before the update', async (reply, expected) => {
+  callFunction.mockResolvedValue(reply);
+  renderSeatAction();
+  await signUp();
+
+  disconnect();
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sign up' })).not.toBeBusy();
+});
+
+test('disables the open sheet with the reason when the connection drops', async () => {
+  renderSeatAction({ entries: [buildEntry('Wingspan')] });
+  await pressButton('Sign up');
+
+  disconnect();
+
+  const sheet = within(screen.getByTestId('modal'));
+  expect(sheet.getByText('Connect to sign up.')).toBeOnTheScreen();
+  expect(sheet.getByRole('button', { name: 'Sign up anyway' })).toBeDisabled();
+  expect(sheet.getByRole('button', { name: /^Leave Wingspan/ })).toBeDisabled();
 });
 
 test('allows another attempt after a timeout', async () => {
