@@ -52,7 +52,7 @@ const APP_TESTS = '<rootDir>/test/{screens,acceptance}/**';
 module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
   // The emulators share the same cores, and a starved emulator looks like a lost connection.
-  maxWorkers: 2,
+  maxWorkers: '75%',
   // Firestore's transport can keep a socket open after `terminate`.
   forceExit: true,
   projects: [
