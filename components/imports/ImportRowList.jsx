@@ -18,9 +18,8 @@ function ImportRow({ row }) {
     ? getRefusalMessage(row.reason, row.details)
     : [
         `${formatDate(row.date)}, ${formatTimeRange(row.startAt, getTableEndAt(row))}`,
-        row.roomName,
-        formatCount(row.seats, 'seat'),
-      ].join(' · ');
+        `${row.roomName} · ${formatCount(row.seats, 'seat')}`,
+      ].join('\n');
 
   return (
     <Card accessible style={tw`mb-2 gap-1 py-3`}>

@@ -19,7 +19,7 @@ export function NotMemberScreen({ conventionId }) {
         inline
         icon="ticket-outline"
         title="You’re not in this convention"
-        message="Enter its join code to continue. If you were a member, you’ve left or been removed, or the convention was deleted."
+        message="Enter its join code. If you were a member, you’ve left or been removed, or it was deleted."
       />
       <JoinCodeForm onJoined={handleJoined} />
     </FormScreen>

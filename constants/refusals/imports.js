@@ -4,8 +4,8 @@ const ROW_LIMIT = LIMITS.importRowCount.toLocaleString('en-US');
 
 const EXAMPLES_BY_COLUMN = {
   Date: 'a date like 2027-03-13',
-  Start: 'a time like 14:30 or 2:30 PM',
-  End: 'a time like 14:30 or 2:30 PM',
+  Start: 'a time like 14:30 or 2:30\u00a0PM',
+  End: 'a time like 14:30 or 2:30\u00a0PM',
   Duration: 'minutes, like 90',
   Seats: 'one whole number, like 4',
   'BoardGameGeek id': 'the game’s number, like 13',
