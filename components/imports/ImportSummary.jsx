@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { formatCount } from '../../domain/text';
-import { DAY_START_MINUTE } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -10,6 +9,7 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 
 const NAMED_ROOM_COUNT = 3;
+const EARLY_START_MINUTE = 8 * 60;
 
 export function ImportSummary({ preview }) {
   const now = useNow();
@@ -17,8 +17,8 @@ export function ImportSummary({ preview }) {
   const { createdRows, updatedRows, unchangedCount, rejectedRows, newRoomNames } = preview;
   const startedCount = createdRows.filter((row) => row.startAt <= now).length;
   // "2:30" is read as 02:30, which its author may not have meant.
-  const nightCount = [...createdRows, ...updatedRows].filter(
-    (row) => row.minuteOfDay < DAY_START_MINUTE,
+  const earlyCount = [...createdRows, ...updatedRows].filter(
+    (row) => row.minuteOfDay < EARLY_START_MINUTE,
   ).length;
   const lines = [
     { icon: 'add-circle-outline', title: formatCount(createdRows.length, 'new table') },
@@ -59,10 +59,10 @@ export function ImportSummary({ preview }) {
           message={`Nobody can sign up for ${formatCount(startedCount, 'table')} whose start has passed.`}
         />
       )}
-      {nightCount > 0 && (
+      {earlyCount > 0 && (
         <Notice
           tone="warning"
-          title={`${formatCount(nightCount, 'table')} after midnight`}
+          title={`${formatCount(earlyCount, 'table')} between midnight and 08:00`}
           message="2:30 is read as a time at night. For the afternoon, write 14:30 or 2:30 PM."
         />
       )}

@@ -39,6 +39,8 @@ export const REFUSAL_MESSAGES = {
     `These column headings are missing: ${columns.join(', ')}.`,
   'programme-column-repeated': ({ column }) =>
     `Two columns are headed “${column}”. Remove or rename one of them.`,
+  'programme-timezone': ({ heading }) =>
+    `The heading “${heading}” names a time zone. Give the times in the convention’s own zone, and take the zone out of the heading.`,
   'programme-quote': ({ lineNumber }) =>
     `Line ${lineNumber} has a quotation mark (") that isn’t closed or is out of place.`,
   'programme-date-order': ({ value }) =>

@@ -15,6 +15,9 @@ const HEADINGS_BY_COLUMN = {
   'BoardGameGeek id': ['boardgamegeekid', 'boardgamegeek', 'bggid', 'bgg'],
 };
 
+// "UTC", "GMT+2", or an abbreviation in brackets such as "(CEST)".
+const TIMEZONE_PATTERN = /\b(UTC|GMT)\b|[([][A-Z]{1,3}T[)\]]/;
+
 function normalizeHeading(heading) {
   return foldText(heading).replace(/\(.*\)|\[.*\]|[^a-z]/g, '');
 }
@@ -33,7 +36,7 @@ export function findColumnIndexes(headings) {
   return indexByColumn;
 }
 
-/** Throws unless `headings` name every required column, and each column once. */
+/** Throws unless `headings` name every required column, each column once, and no time zone. */
 export function assertValidHeader(headings, indexByColumn) {
   const missingColumns = ['Game', 'Room', 'Date', 'Start', 'Seats'].filter(
     (column) => !(column in indexByColumn),
@@ -54,6 +57,11 @@ export function assertValidHeader(headings, indexByColumn) {
     if (normalizedHeadings.lastIndexOf(normalizedHeadings[index]) !== index) {
       const message = `header has the column ${column} more than once`;
       throw new ProgrammeError('programme-column-repeated', message, { column });
+    }
+    if (TIMEZONE_PATTERN.test(headings[index])) {
+      const details = { heading: headings[index] };
+      const message = `heading "${details.heading}" names a time zone`;
+      throw new ProgrammeError('programme-timezone', message, details);
     }
   }
 }

@@ -18,14 +18,14 @@ function renderSummary(minutesOfDay) {
   );
 }
 
-test('warns of the tables that start between midnight and 05:00', () => {
-  renderSummary([0, 150, 300, 870]);
+test('warns of the tables that start between midnight and 08:00', () => {
+  renderSummary([0, 360, 480, 870]);
 
-  expect(screen.getByText('2 tables after midnight')).toBeOnTheScreen();
+  expect(screen.getByText('2 tables between midnight and 08:00')).toBeOnTheScreen();
 });
 
 test('has no warning for tables that start by day', () => {
-  renderSummary([300, 870]);
+  renderSummary([480, 870]);
 
-  expect(screen.queryByText(/after midnight/)).toBeNull();
+  expect(screen.queryByText(/between midnight/)).toBeNull();
 });

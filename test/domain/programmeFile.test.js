@@ -51,6 +51,8 @@ test.each([
 test.each([
   ['programme-columns-missing', ['Game,Room,Date,Start', 'Catan,Hall,2027-03-05,14:30']],
   ['programme-column-repeated', [`${HEADER},Seats`, `${ROW},5`]],
+  ['programme-timezone', [HEADER.replace('Start', 'Start (UTC)'), ROW]],
+  ['programme-timezone', [HEADER.replace('Start', 'Start [CEST]'), ROW]],
   ['programme-empty', [HEADER]],
   ['programme-encoding', [HEADER, ROW.replace('Catan', 'K\ufffdnige')]],
   ['programme-quote', [HEADER, `"${ROW}`, ROW]],
