@@ -116,17 +116,26 @@ test('scanning an invitation joins its convention', async () => {
   expect(await findTablesTab()).toBeOnTheScreen();
 });
 
-test('an organizer prints the sheet of a room, and is told when a room has no tables', async () => {
+async function printRoomSheet(roomName) {
+  await openApp({ user: convention.organizer, path: `/conventions/${convention.id}/admin/print` });
+  await selectOption('Room', roomName);
+  await pressButton('Print room sheets');
+}
+
+test('an organizer prints the sheet of a room with its players', async () => {
   const player = await backEnd.createMember(convention, { displayName: 'Tomasz' });
   await backEnd.createTable(convention, { players: [player] });
-  await openApp({ user: convention.organizer, path: `/conventions/${convention.id}/admin/print` });
 
-  await selectOption('Room', 'Library');
-  await pressButton('Print room sheets');
-  await screen.findByText(/There are no tables to print/);
-  await selectOption('Room', 'Room A');
-  await pressButton('Print room sheets');
+  await printRoomSheet('Room A');
 
   await waitFor(() => expect(printAsync).toHaveBeenCalledTimes(1));
   expect(printAsync.mock.lastCall[0].html).toContain('Tomasz');
+});
+
+test('an organizer is told when a room has no tables to print', async () => {
+  await backEnd.createTable(convention);
+
+  await printRoomSheet('Library');
+
+  expect(await screen.findByText(/There are no tables to print/)).toBeOnTheScreen();
 });
