@@ -5,23 +5,20 @@ import { useRef } from 'react';
 import { useConvention } from '../context/ConventionContext';
 import { getChangedFields } from '../domain/tableForm';
 import { useCallFunction } from './useCallable';
-import { useClientId } from './useClientId';
 
 // A request without a reply may have committed. Both hooks remember that, so that the next attempt
 // leaves the table as the form shows it, even when the values have changed in between.
 
-/** Returns the mutation that creates a table from the form's values and resolves to its id. */
-export function useCreateTable(postId) {
+/** Returns the mutation that creates the table `tableId` from the form's values. */
+export function useCreateTable(tableId, postId) {
   const callServerFunction = useCallFunction();
   const conventionId = useConvention().convention.id;
-  const tableId = useClientId();
   const mayExistRef = useRef(false);
 
   return useMutation({
     async mutationFn(values) {
       await callServerFunction('createTable', { ...values, tableId, conventionId, postId });
       if (mayExistRef.current) await callServerFunction('updateTable', { ...values, tableId });
-      return tableId;
     },
     onError(error) {
       if (error.isOutcomeUnknown) mayExistRef.current = true;

@@ -29,6 +29,7 @@ function EditTableForm({ table, onSaved }) {
     <TableForm
       title={TITLE}
       submitLabel="Save"
+      tableId={table.id}
       storedTable={table}
       initialValues={initialValues}
       lockedFields={['seats', 'durationMin']}

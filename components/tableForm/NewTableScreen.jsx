@@ -4,6 +4,7 @@ import { useConvention } from '../../context/ConventionContext';
 import { getTablePath } from '../../domain/links';
 import { isPostActive } from '../../domain/posts';
 import { getNewTableValues, listRemainingDays } from '../../domain/tableForm';
+import { useClientId } from '../../hooks/useClientId';
 import { useNow } from '../../hooks/useNow';
 import { usePost } from '../../hooks/usePost';
 import { usePushPermission } from '../../hooks/usePushPermission';
@@ -23,12 +24,13 @@ function NewTableForm({ day, sourceTable, post }) {
   const { convention, rooms } = useConvention();
   const now = useNow();
   const { requestPermission } = usePushPermission();
-  const createTable = useCreateTable(post?.id);
+  const tableId = useClientId();
+  const createTable = useCreateTable(tableId, post?.id);
   const [initialValues] = useState(() =>
     getNewTableValues({ convention, rooms, now, day, sourceTable, post }),
   );
 
-  function handleSaved(tableId) {
+  function handleSaved() {
     router.replace(getTablePath(convention.id, tableId));
     requestPermission();
   }
@@ -37,6 +39,7 @@ function NewTableForm({ day, sourceTable, post }) {
     <TableForm
       title={TITLE}
       submitLabel="Open table"
+      tableId={tableId}
       initialValues={initialValues}
       lockedFields={post ? ['seats'] : []}
       saveMutation={createTable}

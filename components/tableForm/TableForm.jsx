@@ -1,28 +1,26 @@
 import { useRef, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { getErrorMessage, getRefusalMessage } from '../../constants/refusals';
+import { getRefusalMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
 import { LIMITS } from '../../domain/limits';
 import { findOverlappingEntries } from '../../domain/schedule';
 import { tableFieldsSchema } from '../../domain/schemas/table';
 import { doesEditUnseatPlayers, getChangedFields } from '../../domain/tableForm';
-import { getTableEndAt, getTableTimeReason } from '../../domain/tableState';
+import { getTableTimeReason } from '../../domain/tableState';
 import { useGameSelection } from '../../hooks/useGameSelection';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useSchedule';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { createFormResolver } from '../../utils/formResolver';
 import { OverlapNotice } from '../tableDetail/OverlapNotice';
-import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { FormField } from '../ui/FormField';
 import { FormScreen } from '../ui/FormScreen';
-import { Notice } from '../ui/Notice';
 import { SelectField } from '../ui/SelectField';
 import { TextField } from '../ui/TextField';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { GameField } from './GameField';
 import { NoSignupNotice } from './NoSignupNotice';
+import { SaveFooter } from './SaveFooter';
 import { SeatFields } from './SeatFields';
 import { SeatMovesNotice } from './SeatMovesNotice';
 import { StartField } from './StartField';
@@ -30,13 +28,15 @@ import { StartField } from './StartField';
 const resolver = createFormResolver(tableFieldsSchema);
 
 /**
+ * @param tableId Keeps a new table that is already stored from overlapping itself.
  * @param storedTable The live table when editing; absent for a new table.
  * @param lockedFields The fields that a game's suggestions must not replace.
- * @param saveMutation Receives the valid values. Its result is passed to `onSaved`.
+ * @param saveMutation Receives the valid values.
  */
 export function TableForm({
   title,
   submitLabel,
+  tableId,
   storedTable,
   initialValues,
   lockedFields,
@@ -44,7 +44,6 @@ export function TableForm({
   onSaved,
 }) {
   const { convention, rooms, membership } = useConvention();
-  const { formatTimeRange } = useTimeFormatter();
   const now = useNow();
   const { entries } = useSchedule();
   const scrollRef = useRef(null);
@@ -56,7 +55,7 @@ export function TableForm({
 
   const table = storedTable
     ? { ...storedTable, ...getChangedFields(initialValues, values) }
-    : values;
+    : { ...values, id: tableId };
   const isHost = !storedTable || storedTable.hostId === membership.userId;
   const hasNewStart = table.startAt !== storedTable?.startAt;
   const hasNewTime = hasNewStart || table.durationMin !== storedTable.durationMin;
@@ -67,9 +66,9 @@ export function TableForm({
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
-  function handleSaved(result) {
+  function handleSaved() {
     discardGuard.allowRemoval();
-    onSaved(result);
+    onSaved();
   }
 
   function saveTable(validValues) {
@@ -78,9 +77,9 @@ export function TableForm({
   }
 
   function handleValidSubmit(validValues) {
+    const needsConfirmation = storedTable && doesEditUnseatPlayers(storedTable, table);
     if (timeReason) scrollToErrors();
-    else if (storedTable && doesEditUnseatPlayers(storedTable, table))
-      setUnconfirmedValues(validValues);
+    else if (needsConfirmation) setUnconfirmedValues(validValues);
     else saveTable(validValues);
   }
 
@@ -91,14 +90,12 @@ export function TableForm({
       discardGuard={discardGuard}
       scrollRef={scrollRef}
       footer={
-        <>
-          <Notice message={saveMutation.error && getErrorMessage(saveMutation.error)} />
-          <Button
-            label={`${submitLabel} · ${formatTimeRange(table.startAt, getTableEndAt(table))}`}
-            pending={saveMutation.isPending}
-            onPress={() => handleSubmit(handleValidSubmit, scrollToErrors)()}
-          />
-        </>
+        <SaveFooter
+          table={table}
+          submitLabel={submitLabel}
+          saveMutation={saveMutation}
+          onSubmit={() => handleSubmit(handleValidSubmit, scrollToErrors)()}
+        />
       }
     >
       <GameField control={control} selection={gameSelection} />

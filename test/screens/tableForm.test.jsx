@@ -89,18 +89,29 @@ test('asks before it discards what was entered', async () => {
   expect(screen.getByDisplayValue('Bring snacks')).toBeOnTheScreen();
 });
 
-test('saving again after a lost reply leaves one table with the latest values', async () => {
+async function saveNewTableWithoutReply() {
   const phone = await openNewTableForm(host, convention);
   await fillRequiredFields();
   phone.proxies.functions.setMode('replies-lost');
   await pressButton(/^Open table/);
   await waitUntil(async () => (await listTables()).length > 0);
   phone.proxies.functions.setMode('online');
-  await screen.findByText(/couldn’t reach the server/);
+  await screen.findByText(/^The table was saved after all/);
+}
+
+test('a new table whose reply is lost does not overlap itself', async () => {
+  await saveNewTableWithoutReply();
+
+  expect(screen.queryByText(/^This overlaps/)).not.toBeOnTheScreen();
+});
+
+test('saving again after a lost reply leaves one table with the latest values', async () => {
+  await saveNewTableWithoutReply();
 
   await pressButton('Increase Seats');
-  await saveNewTable();
+  await pressButton(/^Save/);
 
+  await screen.findByTestId('table-hero');
   expect(await listTables()).toMatchObject([{ seats: 5 }]);
 });
 
