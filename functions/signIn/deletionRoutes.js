@@ -26,8 +26,9 @@ function showRequestForm(dependencies, { config }) {
 }
 
 async function startDeletionSession(dependencies, ipAddress, email) {
-  if (!(await consumeSessionQuota(dependencies, ipAddress, email)))
+  if (!(await consumeSessionQuota(dependencies, ipAddress, email))) {
     return EMAIL_FAILURES.rateLimited;
+  }
   const sessionId = await createSession(dependencies, { purpose: 'deletion' });
   return sendSessionLink(dependencies, { sessionId, email, landingPath: CONFIRMATION_PATH });
 }

@@ -1,5 +1,7 @@
 import { logger } from 'firebase-functions/logger';
+import isPlainObject from 'lodash/isPlainObject.js';
 import pickBy from 'lodash/pickBy.js';
+import { getClientAddress } from './clientAddress.js';
 import { DELETION_ROUTES } from './deletionRoutes.js';
 import { renderErrorPage, renderPoliciesPage } from './pages/informationPages.js';
 import { SIGN_IN_ROUTES } from './signInRoutes.js';
@@ -28,10 +30,10 @@ const ROUTES = [
 ];
 
 function getParams(request) {
-  return pickBy(
-    request.method === 'POST' ? request.body : request.query,
-    (value) => typeof value === 'string' && value.length <= MAX_PARAM_LENGTH,
-  );
+  const params = request.method === 'POST' ? request.body : request.query;
+  // A body that is not a form is a string or Buffer, of which `pickBy` would visit every index.
+  if (!isPlainObject(params)) return {};
+  return pickBy(params, (value) => typeof value === 'string' && value.length <= MAX_PARAM_LENGTH);
 }
 
 async function routeRequest(dependencies, config, request) {
@@ -45,7 +47,7 @@ async function routeRequest(dependencies, config, request) {
     return await route.handler(dependencies, {
       config,
       params: getParams(request),
-      ipAddress: request.ip,
+      ipAddress: getClientAddress(request),
     });
   } catch (error) {
     logger.error(`${route.method} ${route.path} failed`, error);

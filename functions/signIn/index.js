@@ -4,6 +4,7 @@ import { finishSignInSchema, startSignInSchema } from '../../domain/schemas/sign
 import { DELETION_TIMEOUT_SECONDS } from '../account/deleteAccount.js';
 import { parseData } from '../shared/callable.js';
 import { retryAppleRevocations } from './appleTokens.js';
+import { getClientAddress } from './clientAddress.js';
 import { finishSignIn } from './finishSignIn.js';
 import { handlePageRequest } from './handlePageRequest.js';
 import { purgeSessions } from './sessions.js';
@@ -13,7 +14,11 @@ export function createSignInFunctions(dependencies) {
   const secrets = dependencies.secrets.signIn;
   return {
     startSignIn: onCall({ secrets }, async ({ rawRequest, data }) =>
-      startSignIn(dependencies, rawRequest?.ip, parseData(startSignInSchema, data ?? {})),
+      startSignIn(
+        dependencies,
+        getClientAddress(rawRequest),
+        parseData(startSignInSchema, data ?? {}),
+      ),
     ),
     finishSignIn: onCall(async ({ data }) =>
       finishSignIn(dependencies, parseData(finishSignInSchema, data ?? {})),
