@@ -1,5 +1,5 @@
 import { logger } from 'firebase-functions/logger';
-import { MINUTE_MS } from '../../domain/time.js';
+import { DAY_MS } from '../../domain/time.js';
 import { eraseUserFromTables } from '../seats/releaseUserTables.js';
 import { toDocument } from '../shared/records.js';
 import { revokeAppleToken } from '../signIn/appleTokens.js';
@@ -9,9 +9,9 @@ import { leaveAllConventions } from './leaveAllConventions.js';
 export const DELETION_TIMEOUT_SECONDS = 540;
 
 // The marker must outlive the user's last ID token (one hour) and any outage of the scheduled job.
-const MARKER_LIFETIME_MS = 7 * 24 * 60 * MINUTE_MS;
+const MARKER_LIFETIME_MS = 7 * DAY_MS;
 
-/** While this document exists, the rules and `requireProfile` refuse the user's ID tokens. */
+/** While this document exists, the rules refuse profile writes and `requireProfile` refuses. */
 async function writeMarker({ firestore, getNow }, userId, fields) {
   const document = toDocument({ ...fields, expiresAt: getNow() + MARKER_LIFETIME_MS });
   await firestore.doc(`deletedUsers/${userId}`).set(document, { merge: true });
@@ -22,7 +22,10 @@ async function deleteIdentity(dependencies, userId) {
   const { users } = await auth.getUsers([{ uid: userId }]);
   if (users.length > 0) await revokeAppleToken(dependencies, users[0]);
   await firestore.doc(`users/${userId}`).delete();
-  if (users.length > 0) await auth.deleteUser(userId);
+  await auth.deleteUser(userId).catch((error) => {
+    // A repeat, a concurrent retry or the scheduled job can have deleted the Auth user.
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
 }
 
 // Every step is idempotent. The Auth user is last, so that the user can sign in to retry.

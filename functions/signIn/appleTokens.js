@@ -35,8 +35,10 @@ export async function revokeAppleToken(dependencies, authUser) {
   const token = await readRecord(dependencies.firestore, reference);
   if (!token) return;
 
-  await reference.update({ isRevocationPending: true });
-  await attemptRevocation(dependencies, reference, token.refreshToken);
+  // `update` would fail after a concurrent deletion of the same account has removed the document.
+  const { refreshToken } = token;
+  await reference.set({ refreshToken, isRevocationPending: true });
+  await attemptRevocation(dependencies, reference, refreshToken);
 }
 
 export async function retryAppleRevocations(dependencies) {

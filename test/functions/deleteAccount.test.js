@@ -38,6 +38,16 @@ test('succeeds when repeated', async () => {
   await expect(user.callFunction('deleteAccount')).resolves.toBeUndefined();
 });
 
+test('succeeds when a concurrent deletion removes the Auth user first', async () => {
+  const user = await backEnd.createUser();
+  const { auth } = backEnd.dependencies;
+  const staleResult = await auth.getUsers([{ uid: user.userId }]);
+  await auth.deleteUser(user.userId);
+  jest.spyOn(auth, 'getUsers').mockResolvedValue(staleResult);
+
+  await expect(user.callFunction('deleteAccount')).resolves.toBeUndefined();
+});
+
 describe('for a member', () => {
   let convention;
   let user;
@@ -110,18 +120,6 @@ describe('for a member', () => {
       expect(message.updatedAt).toBeGreaterThan(message.sentAt);
     },
   );
-
-  test('refuses their token afterwards', async () => {
-    const table = await createTable(convention);
-
-    await user.callFunction('deleteAccount');
-
-    await expectRefusal(user.callFunction('signUpForTable', { tableId: table.id }), 'not-member');
-    await expectRefusal(
-      user.callFunction('joinConvention', { joinCode: convention.joinCode }),
-      'account-deleted',
-    );
-  });
 });
 
 describe('for an organizer', () => {

@@ -4,6 +4,14 @@ import { backEnd } from '../support/server.js';
 
 const { createConvention, createMember, createTable } = backEnd;
 
+/** Writes a message, runs its trigger and returns its id. */
+async function sendThreadMessage(convention, author, threadId) {
+  const [messageId] = await createMessages(backEnd, convention, author, { threadId });
+  const data = await backEnd.firestore.doc(`messages/${messageId}`).get();
+  await backEnd.functions.notifyThread.run({ data, params: { messageId } });
+  return messageId;
+}
+
 async function addTableActivity(convention, user, friend) {
   await createTable(convention, { host: user, hostPlays: true, players: [friend] });
   const finishedTable = await createTable(convention, { host: user, players: [friend] });
@@ -23,9 +31,7 @@ async function addChatActivity(convention, user, friend) {
   const conventionId = convention.id;
   await createPost(backEnd, convention, user);
   const postId = await createPost(backEnd, convention, friend);
-  const [messageId] = await createMessages(backEnd, convention, user, { threadId: postId });
-  const data = await backEnd.firestore.doc(`messages/${messageId}`).get();
-  await backEnd.functions.notifyThread.run({ data, params: { messageId } });
+  const messageId = await sendThreadMessage(convention, user, postId);
 
   await user.callFunction('createAnnouncement', {
     conventionId,
@@ -45,6 +51,28 @@ async function addChatActivity(convention, user, friend) {
     category: 'spam',
   });
   await backEnd.setFields(`users/${friend.userId}`, { blockedUserIds: [user.userId] });
+}
+
+async function addOrganizerActivity(convention, user, friend) {
+  const target = { conventionId: convention.id, importId: backEnd.createId() };
+  const row = {
+    gameTitle: 'Azul',
+    roomName: 'Library',
+    startAt: convention.getInstant('18:00'),
+    durationMin: 60,
+    seats: 4,
+    occurrenceIndex: 0,
+  };
+  await user.callFunction('importTables', { ...target, rows: [row], fileName: 'programme.csv' });
+  await user.callFunction('finishImport', target);
+
+  const { id: tableId } = await createTable(convention, { host: user, gameBggId: 13 });
+  await user.callFunction('seatWalkIn', { tableId, guestId: backEnd.createId(), guestName: 'Ada' });
+  await user.callFunction('transferTable', { tableId, hostId: friend.userId });
+
+  const postId = await createPost(backEnd, convention, user);
+  await sendThreadMessage(convention, friend, postId);
+  await createTable(convention, { host: user, postId });
 }
 
 async function addFormerMemberships(user) {
@@ -68,6 +96,7 @@ test('leaves the uid, name and contact note in no document except a marker that 
   const friend = await createMember(convention);
   await addTableActivity(convention, user, friend);
   await addChatActivity(convention, user, friend);
+  await addOrganizerActivity(convention, user, friend);
   await addFormerMemberships(user);
   await user.callFunction('registerDevice', {
     token: backEnd.createId(),
