@@ -8,7 +8,7 @@ const CONSEQUENCES = html`<ul>
   <li>Your chat messages stay under “Deleted user”, unless you erase them too.</li>
   <li>
     If you’re a convention’s only organizer, the member who joined first takes over. To choose
-    someone, delete your account in the app.
+    someone, delete your account in the app. A convention with no other member is deleted.
   </li>
 </ul>`;
 

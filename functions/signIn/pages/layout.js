@@ -26,6 +26,7 @@ const STYLES = html`<style>
   label { margin-bottom: -6px; color: var(--muted); font-size: 0.8125rem; font-weight: 700; }
   input[type='email'], .button { width: 100%; min-height: 52px; padding: 12px 16px; border: 1px solid transparent; border-radius: 16px; font: inherit; }
   input[type='email'] { border-color: var(--border); background: var(--surface); color: var(--text); }
+  ::placeholder { color: var(--muted); opacity: 1; }
   input[aria-invalid='true'] { border-color: var(--danger); }
   :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
   .button { display: flex; align-items: center; justify-content: center; gap: 10px; background: var(--subtle); color: var(--text); font-weight: 700; text-align: center; text-decoration: none; cursor: pointer; }
