@@ -81,12 +81,14 @@ export function RoomsScreen() {
     setOpenSheet(null);
   }
 
+  const selectedRoomId = selectedRoom?.id;
+  const isFirstRoomSelected = selectedRoomId === order.rooms[0]?.id;
   const actions = [
     { label: 'Rename', icon: 'create-outline', onPress: () => setOpenSheet('name') },
-    selectedRoom?.id !== order.rooms[0]?.id && {
+    !isFirstRoomSelected && {
       label: 'Move to the top',
       icon: 'arrow-up',
-      onPress: () => order.moveRoom(selectedRoom.id, 0),
+      onPress: () => order.moveRoom(selectedRoomId, 0),
     },
     {
       label: 'Delete',
