@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useMemberships } from '../../hooks/useMemberships';
 import { useProfile } from '../../hooks/useProfile';
 import { useTheme } from '../../hooks/useTheme';
+import { OrphanedItemsCard } from '../chat/OrphanedItemsCard';
 import { InboxButton } from '../notifications/InboxButton';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -70,6 +71,7 @@ export function ConventionsScreen() {
         </>
       }
     >
+      <OrphanedItemsCard />
       <QueryState inline query={memberships} skeleton={<SkeletonList rowCount={2} />}>
         <ConventionList memberships={memberships.data} onOpen={openConvention} />
       </QueryState>
