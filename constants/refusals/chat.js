@@ -2,7 +2,7 @@ import { LIMITS } from '../../domain/limits';
 
 export const REFUSAL_MESSAGES = {
   'posting-paused': 'The organizers have paused posting.',
-  'thread-not-found': 'This conversation is no longer available.',
+  'thread-not-found': 'This thread is no longer available.',
   'message-not-found': 'This message is no longer available.',
   'not-author': 'Only the person who wrote this can change it.',
   'not-stored': 'Your phone couldn’t save this. Free up some storage and try again.',

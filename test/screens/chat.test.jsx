@@ -66,7 +66,9 @@ test('marks the tab as unread until the chat is opened', async () => {
 
   fireEvent.press(await screen.findByRole('tab', { name: 'Chat', value: { text: 'Unread' } }));
 
-  await waitFor(() => expect(screen.queryByRole('tab', { value: { text: 'Unread' } })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryAllByRole('tab', { value: { text: 'Unread' } }).length).toBe(0),
+  );
 });
 
 test('keeps a draft across a restart', async () => {

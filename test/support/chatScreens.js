@@ -38,8 +38,9 @@ export async function submitNewPost(gameTitle) {
   await pressButton('Post');
 }
 
+// A failing matcher on elements prints their React fibers at every poll, which blocks for seconds.
 export function waitUntilAbsent(text) {
-  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 export async function disconnectPhone(phone) {
