@@ -53,7 +53,8 @@ export async function fetchOlderMessages(firestore, thread, beforeMessageId) {
 
 /** Calls `onChange` with all messages of `thread` that were sent or changed after `changedAfter`. */
 export function subscribeToMessageChanges(firestore, thread, changedAfter, { onChange, onError }) {
-  const cursor = Timestamp.fromMillis(Math.ceil(changedAfter));
+  // Rounding down can repeat a change, whereas rounding up could skip one.
+  const cursor = Timestamp.fromMillis(Math.floor(changedAfter));
   return onSnapshot(
     queryThread(firestore, thread, where('updatedAt', '>', cursor)),
     ({ docs }) => onChange(docs.map(toRecord)),
