@@ -2,24 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useConvention } from '../context/ConventionContext';
 import { useCallFunction } from './useCallable';
 import { useConnection } from './useConnection';
-
-function getStatus({ data, isError }, isOffline) {
-  if (data) return 'ready';
-  if (isOffline) return 'offline';
-  return isError ? 'error' : 'loading';
-}
+import { getMissingDataStatus } from './useResource';
 
 /** Returns the result of `listReports` as `{ data, status, retry }`. */
 export function useReports() {
   const conventionId = useConvention().convention.id;
   const callFunction = useCallFunction();
   const { isOffline } = useConnection();
-  const query = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['reports', conventionId],
     queryFn: () => callFunction('listReports', { conventionId }),
     enabled: !isOffline,
     gcTime: 0,
   });
 
-  return { data: query.data, status: getStatus(query, isOffline), retry: query.refetch };
+  return { data, status: data ? 'ready' : getMissingDataStatus(error, isOffline), retry: refetch };
 }
