@@ -72,7 +72,7 @@ export function PostThread({ post }) {
         threadId={post.id}
         header={<PostHeader post={post} isActive={isActive} />}
         placeholder="Reply"
-        emptyMessage="Agree on a time and a place here."
+        emptyMessage={isActive ? 'Agree on a time and a place here.' : 'You can still write here.'}
       />
       {menu.target && (
         <PostMenu post={menu.target} visible={menu.visible} onClose={menu.closeMenu} />

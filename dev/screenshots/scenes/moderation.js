@@ -8,5 +8,6 @@ export default [
   { name: 'reports-long-text', data: 'longText' },
   { name: 'reports-empty', data: 'empty' },
   { name: 'reports-loading', loading: ['listReports'] },
+  { name: 'reports-not-downloaded', loading: ['listReports'], isOffline: true },
   { name: 'reports-error', failing: ['listReports'] },
 ].map((scene) => ({ ...REPORTS_SCENE, ...scene }));

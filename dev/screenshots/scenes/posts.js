@@ -23,6 +23,7 @@ export default [
   { name: 'list-empty', path: getListPath, data: 'empty' },
   { name: 'list-loading', path: getListPath, loading: ['lfgPosts'] },
   { name: 'list-error', path: getListPath, failing: ['lfgPosts'] },
+  { name: 'list-not-downloaded', path: getListPath, loading: ['lfgPosts'], isOffline: true },
   { name: 'list-pending', path: getListPath, isOffline: true, steps: createPost },
   {
     name: 'list-refused',

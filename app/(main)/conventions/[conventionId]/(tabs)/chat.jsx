@@ -2,16 +2,18 @@ import { Conversation } from '../../../../../components/chat/Conversation';
 import { PinnedAnnouncement } from '../../../../../components/chat/PinnedAnnouncement';
 import { RefusedReplyNotice } from '../../../../../components/chat/RefusedReplyNotice';
 import { ConventionTabScreen } from '../../../../../components/conventions/ConventionTabScreen';
+import { useIsCompact } from '../../../../../components/ui/useIsCompact';
 import { useConvention } from '../../../../../context/ConventionContext';
 import { useTheme } from '../../../../../hooks/useTheme';
 
 export default function ChatScreen() {
   const { tw } = useTheme();
   const { convention } = useConvention();
+  const audienceText = useIsCompact() ? convention.name : `Everyone at ${convention.name}`;
   return (
     <ConventionTabScreen
       title="Chat"
-      subtitle={convention.postingPaused ? 'Posting is paused' : `Everyone at ${convention.name}`}
+      subtitle={convention.postingPaused ? 'Posting is paused' : audienceText}
     >
       <Conversation
         threadId={null}

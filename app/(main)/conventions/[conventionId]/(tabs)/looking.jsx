@@ -37,7 +37,7 @@ export default function LookingScreen() {
             title="No open posts"
             message={
               canPost
-                ? 'Tap + to say what you’d like to play and when. Others can join you from here.'
+                ? 'Tap + to say what you’d like to play and when, so that others can join you.'
                 : 'This convention has ended.'
             }
           />
