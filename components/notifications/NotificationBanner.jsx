@@ -28,7 +28,7 @@ export function NotificationBanner({ notification, onOpen, onDismiss }) {
       <Animated.View
         entering={FadeInUp.duration(200)}
         style={[
-          tw`absolute inset-x-3 flex-row items-center rounded-card border border-border bg-surface`,
+          tw`absolute inset-x-3 flex-row items-center rounded-card border border-primary bg-surface`,
           SHADOWS.floating,
           { top: insets.top + 8 },
         ]}

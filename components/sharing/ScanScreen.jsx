@@ -23,7 +23,7 @@ function CameraPermissionPrompt({ permission, onRequest }) {
     <EmptyState
       icon="camera-outline"
       title="Camera access is off"
-      message="Tablecall needs the camera to scan a code."
+      message="Tablecall needs it to scan a code."
       action={
         permission.canAskAgain
           ? { label: 'Allow camera', onPress: onRequest }

@@ -1,6 +1,7 @@
 import { Share } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
 import { getTableLink } from '../../domain/links';
+import { getRoomName } from '../../domain/rooms';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 /** Returns `shareTable(table)`, which opens the share sheet with the table's link. */
@@ -9,7 +10,7 @@ export function useShareTable() {
   const { formatDateTime } = useTimeFormatter();
 
   return (table) => {
-    const roomName = rooms.find(({ id }) => id === table.roomId)?.name;
+    const roomName = getRoomName(rooms, table.roomId);
     const lines = [
       `${table.gameTitle} at ${convention.name}`,
       [formatDateTime(table.startAt), roomName].filter(Boolean).join(' · '),
