@@ -36,7 +36,7 @@ export function createTableSource({ tableCache, subscribeToChanges, getScheduleF
     { leading: false },
   );
 
-  function subscribe({ onData, onError }) {
+  function subscribeToTables({ onData, onError }) {
     let pendingRecords = [];
 
     const schedulePublish = throttle((serverCursor) => {
@@ -66,7 +66,7 @@ export function createTableSource({ tableCache, subscribeToChanges, getScheduleF
 
   return {
     initialData: data,
-    subscribe,
+    subscribe: subscribeToTables,
     discardData() {
       data = undefined;
       cursor = null;

@@ -7,7 +7,7 @@ const HOURS_AND_MINUTES_PATTERN =
   /^(\d+)\s*(?:h|hrs?|hours?)\s*([0-5]?\d)\s*(?:m|mins?|minutes?)?$/i;
 
 /** Reads "4", "4.0" and "4,00". Three zeros could be a thousands group, so they are not read. */
-export function parseInteger(text) {
+function parseInteger(text) {
   const match = /^\+?(\d+)(?:[.,]00?)?$/.exec(text);
   return match ? Number(match[1]) : null;
 }
