@@ -7,10 +7,16 @@ const RETRY_OPTIONS = { retries: 10, minTimeout: 100, factor: 1.5, randomize: tr
 
 const UPDATE_PAGE_SIZE = 250;
 
+// The codes that the SDK's own retry covers. Several can also follow a successful commit.
 const TRANSIENT_STATUS_CODES = new Set([
   GrpcStatus.ABORTED,
+  GrpcStatus.CANCELLED,
   GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.INTERNAL,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.UNAUTHENTICATED,
   GrpcStatus.UNAVAILABLE,
+  GrpcStatus.UNKNOWN,
 ]);
 
 function isTransientError(error) {
@@ -20,7 +26,10 @@ function isTransientError(error) {
   return isExpired || TRANSIENT_STATUS_CODES.has(error.code);
 }
 
-/** Runs `update` in a transaction and retries contention. `update` can run more than once. */
+/**
+ * Runs `update` in a transaction and retries transient errors. `update` must be idempotent: when
+ * the response to a commit is lost, it runs again on the committed data.
+ */
 export async function runTransaction(firestore, update) {
   try {
     return await pRetry(() => firestore.runTransaction(update, { maxAttempts: 1 }), {
