@@ -12,6 +12,9 @@ import { changeTables } from './tableTransaction.js';
 const CONCURRENT_TABLE_COUNT = 5;
 
 function removeUser(draft, userId) {
+  // The user has rejoined since the clean-up started, so this seat or table can be a new one.
+  if (draft.membershipByUserId.get(userId)?.status === 'active') return;
+
   removeSignup(draft, findSignup(draft, userId));
   if (draft.table.hostId !== userId) return;
 
@@ -22,7 +25,7 @@ function removeUser(draft, userId) {
 
 async function releaseTable(dependencies, { tableId, userId, actorId }) {
   try {
-    const options = { tableIds: [tableId], memberIds: [], actorId };
+    const options = { tableIds: [tableId], memberIds: [userId], actorId };
     await changeTables(dependencies, options, ([draft]) => removeUser(draft, userId));
   } catch (error) {
     if (error.details?.reason !== 'table-not-found') throw error;

@@ -16,9 +16,12 @@ beforeEach(async () => {
   user = await backEnd.createMember(convention);
 });
 
+async function setMembershipStatus(status) {
+  await backEnd.setFields(`memberships/${getMembershipId(convention.id, user.userId)}`, { status });
+}
+
 async function releaseUser() {
-  const membershipId = getMembershipId(convention.id, user.userId);
-  await backEnd.setFields(`memberships/${membershipId}`, { status: 'left' });
+  await setMembershipStatus('left');
   await releaseUserTables(backEnd.dependencies, {
     conventionId: convention.id,
     userId: user.userId,
@@ -89,6 +92,15 @@ test('leaves no signup when a sign-up races the clean-up', async () => {
   expect(await backEnd.getSignup(table.id, user.userId)).toBeNull();
 });
 
+test('keeps the seat of a user who rejoined before the clean-up reached it', async () => {
+  const table = await backEnd.createTable(convention, { players: [user] });
+  const { userId } = user;
+
+  await releaseUserTables(backEnd.dependencies, { conventionId: convention.id, userId });
+
+  expect(await backEnd.getSignup(table.id, userId)).toMatchObject({ kind: 'seated' });
+});
+
 test('deletes a signup whose table is already deleted', async () => {
   const table = await backEnd.createTable(convention, { players: [user] });
   await backEnd.firestore.doc(`tables/${table.id}`).delete();
@@ -104,6 +116,7 @@ test('eraseUserFromTables leaves the uid on no table or signup', async () => {
   const table = await backEnd.createTable(convention, { players: [user] });
   const signupId = getSignupId(table.id, user.userId);
   await table.host.callFunction('removePlayer', { tableId: table.id, signupId });
+  await setMembershipStatus('left');
 
   await eraseUserFromTables(backEnd.dependencies, user.userId);
 
