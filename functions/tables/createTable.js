@@ -26,7 +26,8 @@ function assertRepeat(existingTable, conventionId, userId) {
 }
 
 // Both limits are counted outside the transaction, where a count would lock the tables against
-// sign-ups. Simultaneous requests can therefore pass a limit by their number.
+// sign-ups. The lock on the membership makes the attendee's count exact. The convention's count has
+// no lock, so simultaneous hosts can pass that limit by their number.
 
 async function assertBelowConventionLimit(firestore, conventionId) {
   if ((await countConventionTables(firestore, conventionId)) >= LIMITS.tableCount) {
@@ -55,13 +56,14 @@ async function assertBelowAttendeeLimit(firestore, { conventionId, userId, role 
 function commitTable({ firestore, getNow }, userId, data) {
   const { tableId, conventionId, postId, ...fields } = data;
   const tableReference = firestore.doc(`tables/${tableId}`);
+  const membershipReference = getMembershipReference(firestore, conventionId, userId);
 
   return runTransaction(firestore, async (transaction) => {
     const now = getNow();
     const snapshots = await transaction.getAll(
       tableReference,
       firestore.doc(`conventions/${conventionId}`),
-      getMembershipReference(firestore, conventionId, userId),
+      membershipReference,
     );
     const [existingTable, convention, membership] = snapshots.map(toRecord);
     assertActiveMember(convention && membership, conventionId, userId);
@@ -84,6 +86,8 @@ function commitTable({ firestore, getNow }, userId, data) {
       tableReference,
       buildTableDocument({ conventionId, hostId: userId, creatorId: userId, fields, game }),
     );
+    // This write conflicts with the user's other requests, which then retry and count again.
+    transaction.update(membershipReference, { lastCreatedTableId: tableId });
     games.addRequests(transaction);
 
     const params = getTableParams(fields, room, convention);
@@ -99,7 +103,7 @@ function commitTable({ firestore, getNow }, userId, data) {
 }
 
 export async function createTable(dependencies, userId, data) {
-  // One user's requests run in turn, so that each counts the tables of the earlier ones.
+  // One user's transactions abort each other, so each process runs them in turn.
   await enqueueTask([userId], () => commitTable(dependencies, userId, data));
   return { tableId: data.tableId };
 }
