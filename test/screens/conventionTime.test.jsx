@@ -35,9 +35,11 @@ test('lists today’s tables across midnight in the convention’s zone', async 
 });
 
 test('shows the schedule in the convention’s zone with the phone’s 12-hour clock', async () => {
-  await openLateGames('schedule', { uses24hourClock: false });
+  const convention = await openLateGames('schedule', { uses24hourClock: false });
 
   expect(await screen.findByLabelText(/^Catan, 11:00 PM–12:30 AM \+1/)).toBeOnTheScreen();
-  expect(await screen.findByLabelText(/^Azul, 12:30 AM–2:00 AM,/)).toBeOnTheScreen();
+  const nextWeekday = formatWeekday(addDays(convention.startDate, 1));
+  const azulLabel = new RegExp(`^Azul, ${nextWeekday} 12:30 AM–2:00 AM,`);
+  expect(await screen.findByLabelText(azulLabel)).toBeOnTheScreen();
   expect(screen.getByText(/Helsinki time$/)).toBeOnTheScreen();
 });
