@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, useState } from 'react';
 import { Modal, Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
@@ -110,6 +111,13 @@ export function BottomSheet(props) {
   // The content keeps its last visible props while the modal fades out.
   const [contentProps, setContentProps] = useState(props);
   if (visible && contentProps !== props) setContentProps(props);
+
+  // A modal would otherwise cover the screen that a notification or a link opens.
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => (visible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [visible, navigation, onClose],
+  );
 
   // Modal calls onDismiss only on iOS.
   useEffect(() => {

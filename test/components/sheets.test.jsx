@@ -1,4 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { router, Stack, Tabs } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { BottomSheet } from '../../components/ui/BottomSheet';
@@ -71,4 +73,18 @@ test('an action runs once, after its sheet has closed', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Report' }));
 
   expect(sheetCountsAtPress).toEqual([0]);
+});
+
+test('a sheet closes when another screen opens over its tab', () => {
+  const onClose = jest.fn();
+  renderRouter({
+    _layout: () => <Stack />,
+    '(tabs)/_layout': () => <Tabs tabBar={() => null} />,
+    '(tabs)/index': () => <BottomSheet visible title="Filter tables" onClose={onClose} />,
+    inbox: () => null,
+  });
+
+  act(() => router.push('/inbox'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
