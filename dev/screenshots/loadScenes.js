@@ -11,6 +11,7 @@ const SCENE_DIRECTORY = path.join(DEV_DIRECTORY, 'screenshots', 'scenes');
  * - `login`: a key of TEST_LOGINS or PEOPLE, or null to be signed out.
  * - `data`: a key of DATA_VARIANTS. `editRecords(records, context)` changes it before the write.
  * - `loading`, `failing`: names of the collections and callables that never answer, or that fail.
+ *   "memberships by searchName" selects only the queries that are sorted by that field first.
  * - `results`, `refusals`: by callable name, its result, or the `details` of its refusal.
  * - `isOffline`: cuts the network after the page has loaded.
  * - `hasRenderError`: a render error is expected, and does not fail the scene.

@@ -6,16 +6,21 @@ const UNUSED_TARGET_ID = 999_998;
 // The rules have no match for this collection, so the server refuses a listener on it.
 const CLOSED_COLLECTION = 'closed';
 
-function getTargetCollection({ query, documents }) {
-  return query?.structuredQuery.from[0].collectionId ?? documents.documents[0].split('/').at(-2);
+/** Returns the names by which a scene can select a listener's target. */
+function listTargetNames({ query, documents }) {
+  if (!query) return [documents.documents[0].split('/').at(-2)];
+  const { from, orderBy } = query.structuredQuery;
+  const { collectionId } = from[0];
+  return [collectionId, `${collectionId} by ${orderBy?.[0].field.fieldPath}`];
 }
 
 function rewriteListenMessage(message, { loading, failing }) {
   if (!message.addTarget) return message;
   const { database, addTarget } = message;
-  const collectionName = getTargetCollection(addTarget);
-  if (loading.includes(collectionName)) return { database, removeTarget: UNUSED_TARGET_ID };
-  if (!failing.includes(collectionName)) return message;
+  const targetNames = listTargetNames(addTarget);
+  const isTargetName = (name) => targetNames.includes(name);
+  if (loading.some(isTargetName)) return { database, removeTarget: UNUSED_TARGET_ID };
+  if (!failing.some(isTargetName)) return message;
   const documents = { documents: [`${database}/documents/${CLOSED_COLLECTION}/document`] };
   return { database, addTarget: { targetId: addTarget.targetId, documents } };
 }

@@ -41,6 +41,7 @@ const DETAILS = getAdminScene('/details');
 const ROOMS = getAdminScene('/rooms');
 const MEMBERS = getAdminScene('/members');
 const OVERVIEW = getAdminScene('/overview');
+const MEMBER_QUERY = 'memberships by searchName';
 const PICKER = {
   login: 'organizer',
   path: ({ conventionPath, getTableId }) => `${conventionPath}/table/${getTableId('hosted')}`,
@@ -62,7 +63,7 @@ export default [
       await page.getByRole('button', { name: 'Join', exact: true }).click();
     },
   },
-  { name: 'new', ...FORM, height: 960 },
+  { name: 'new', ...FORM, height: 1140 },
   { name: 'new-invalid', ...FORM, steps: pressButtons('Add a room', 'Create convention') },
   { name: 'new-dates', ...FORM, steps: pressButtons('Dates') },
   { name: 'new-time-zone', ...FORM, steps: pressButtons('Time zone') },
@@ -81,10 +82,10 @@ export default [
     data: 'longText',
     steps: pressButtons('Convention menu', 'Leave convention'),
   },
-  { name: 'admin', ...HUB, height: 1040 },
+  { name: 'admin', ...HUB, height: 1120 },
   { name: 'admin-attendee', ...HUB, login: 'attendee' },
   { name: 'admin-delete', ...HUB, data: 'longText', steps: pressButtons('Delete convention') },
-  { name: 'details', ...DETAILS, height: 960 },
+  { name: 'details', ...DETAILS, height: 1220 },
   {
     name: 'details-refused',
     ...DETAILS,
@@ -112,6 +113,8 @@ export default [
   },
   { name: 'members', ...MEMBERS },
   { name: 'members-long-text', ...MEMBERS, data: 'longText' },
+  { name: 'members-loading', ...MEMBERS, loading: [MEMBER_QUERY] },
+  { name: 'members-error', ...MEMBERS, failing: [MEMBER_QUERY] },
   { name: 'members-removed', ...MEMBERS, steps: pressButtons('Removed') },
   {
     name: 'members-empty',
@@ -130,6 +133,8 @@ export default [
   { name: 'members-actions', ...MEMBERS, steps: pressButtons(/Hugo/) },
   { name: 'members-remove', ...MEMBERS, steps: pressButtons(/Hugo/, 'Remove from convention') },
   { name: 'member-picker', ...PICKER },
+  { name: 'member-picker-loading', ...PICKER, loading: [MEMBER_QUERY] },
+  { name: 'member-picker-error', ...PICKER, failing: [MEMBER_QUERY] },
   { name: 'member-picker-long-text', ...PICKER, data: 'longText' },
   {
     name: 'member-picker-no-results',
