@@ -122,6 +122,7 @@ describe('creating a message', () => {
     ['empty text', { text: '' }],
     ['blank text', { text: ' \n ' }],
     ['1001 characters', { text: 'x'.repeat(1001) }],
+    ['501 emoji, which are 1002 UTF-16 code units', { text: '🎲'.repeat(501) }],
     ['text that is not a string', { text: 5 }],
     ['a client’s sentAt', { sentAt: Timestamp.fromMillis(0) }],
     ['a client’s updatedAt', { updatedAt: Timestamp.fromMillis(0) }],
