@@ -33,7 +33,7 @@ const CONSEQUENCES = [
   {
     icon: 'chatbubbles-outline',
     title: 'Your messages lose your name',
-    subtitle: 'They stay in the chat under “Deleted user”.',
+    subtitle: 'They stay in the chat under “Deleted user”, unless you erase them in the next step.',
   },
 ];
 
@@ -106,12 +106,6 @@ export function DeleteAccountScreen() {
           <ListRow key={consequence.title} divider={index > 0} {...consequence} />
         ))}
       </Card>
-      <SwitchField
-        label="Erase my messages too"
-        hint="Removes their text from every chat."
-        value={eraseMessages}
-        onChange={setEraseMessages}
-      />
 
       <ConfirmSheet
         visible={isConfirming}
@@ -124,7 +118,15 @@ export function DeleteAccountScreen() {
         error={deletion.error && getDeletionErrorMessage(deletion.error)}
         onConfirm={handleConfirm}
         onClose={handleClose}
-      />
+      >
+        <SwitchField
+          label="Erase my messages too"
+          hint="Removes their text from every chat."
+          value={eraseMessages}
+          disabled={deletion.isPending}
+          onChange={setEraseMessages}
+        />
+      </ConfirmSheet>
     </Screen>
   );
 }

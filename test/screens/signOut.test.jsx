@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createFakePushService } from '../../dev/standIns/pushDevice';
 import { getPushGatewayUrl } from '../../dev/standIns/pushConfig';
@@ -15,6 +15,11 @@ async function listStoredEntries({ storage }, text) {
 async function expectSignedOutWithoutData(phone, user) {
   expect(await screen.findByRole('button', { name: SIGN_IN_LABEL })).toBeOnTheScreen();
   await waitUntil(async () => (await listStoredEntries(phone, user.userId)).length === 0);
+}
+
+async function openDeletionConfirmation() {
+  await screen.findByRole('button', { name: 'Delete my account', disabled: false });
+  await pressButton('Delete my account');
 }
 
 test('sign-out removes the device token and the reminders', async () => {
@@ -75,13 +80,25 @@ test('account deletion hands the convention to the chosen successor and clears t
   });
 });
 
+test('account deletion erases the messages when the confirmation asks for it', async () => {
+  const user = await backEnd.createUser();
+  const phone = await openApp({ user, path: '/settings/delete-account' });
+  await openDeletionConfirmation();
+  const eraseSwitch = await screen.findByRole('switch', { name: 'Erase my messages too' });
+
+  fireEvent(eraseSwitch, 'valueChange', true);
+  await pressButton('Delete for good');
+
+  await expectSignedOutWithoutData(phone, user);
+  expect(await backEnd.getRecord(`deletedUsers/${user.userId}`)).toMatchObject({
+    eraseMessages: true,
+  });
+});
+
 test('account deletion finishes on a retry after the connection failed', async () => {
   const user = await backEnd.createUser();
   const phone = await openApp({ user, path: '/settings/delete-account' });
-  await waitUntil(() =>
-    screen.queryByRole('button', { name: 'Delete my account', disabled: false }),
-  );
-  await pressButton('Delete my account');
+  await openDeletionConfirmation();
   phone.proxies.functions.setMode('offline');
   await pressButton('Delete for good');
   await screen.findByText(/Try again to finish it/);

@@ -46,6 +46,11 @@ export default [
   { name: 'privacy', path: '/settings/privacy' },
   { name: 'community-rules', path: '/community-rules', login: null },
   { name: 'delete', path: DELETION_PATH },
+  {
+    name: 'delete-confirm',
+    path: DELETION_PATH,
+    steps: (page) => pressButton(page, 'Delete my account'),
+  },
   { name: 'delete-offline', path: DELETION_PATH, isOffline: true },
   { name: 'delete-sole-organizer', ...SOLE_ORGANIZER },
   {
