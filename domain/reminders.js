@@ -19,7 +19,7 @@ export const SCHEDULE_CHANGE_TYPES = [
   'host-assigned',
   'host-changed',
   'table-changed',
-  'convention-deleted',
+  'membership-ended',
 ];
 
 /**

@@ -1,4 +1,4 @@
-import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import {
   listUpcomingGamesSchema,
@@ -23,9 +23,9 @@ export function createNotificationFunctions(dependencies) {
       { document: 'notifications/{notificationId}', retry: true, secrets },
       (event) => sendNotification(dependencies, event.params.notificationId),
     ),
-    sendReminderRefresh: onDocumentDeleted(
+    sendReminderRefresh: onDocumentWritten(
       { document: 'memberships/{membershipId}', secrets },
-      (event) => sendReminderRefresh(dependencies, event.data.data()),
+      ({ data }) => sendReminderRefresh(dependencies, data.before.data(), data.after.data()),
     ),
     sendBroadcast: onDocumentCreated(
       { document: 'broadcasts/{broadcastId}', retry: true, ...broadcastOptions },

@@ -1,15 +1,15 @@
 import { readRecord } from '../shared/access.js';
 
 /**
- * Sends a silent push to the user of the deleted `membership`, so that a closed app cancels the
- * convention's reminders. An active membership is deleted only with its convention.
+ * Sends a silent push when a membership stops being active, so that a closed app cancels the
+ * convention's reminders. `before` and `after` are undefined when the document does not exist.
  */
-export async function sendReminderRefresh({ firestore, pushService }, membership) {
-  const { conventionId, userId, status } = membership;
-  if (status !== 'active') return;
+export async function sendReminderRefresh({ firestore, pushService }, before, after) {
+  if (before?.status !== 'active' || after?.status === 'active') return;
+  const { conventionId, userId } = before;
   const profile = await readRecord(firestore, firestore.doc(`users/${userId}`));
   if (!profile || profile.remindersEnabled === false) return;
 
-  const payload = { id: conventionId, type: 'convention-deleted', conventionId, isSilent: true };
+  const payload = { id: conventionId, type: 'membership-ended', conventionId, isSilent: true };
   await pushService.sendToMany([userId], payload);
 }

@@ -19,7 +19,7 @@ async function createBackgroundDevice(currentUser) {
 test('a push about a deleted convention cancels its reminders', async () => {
   const pushService = await createBackgroundDevice(USER);
 
-  await pushService.receiveInBackground({ type: 'convention-deleted' });
+  await pushService.receiveInBackground({ type: 'membership-ended' });
 
   expect(pushService.state.reminders).toEqual([]);
 });

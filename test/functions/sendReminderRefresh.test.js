@@ -1,4 +1,3 @@
-import { getMembershipId } from '../../domain/ids.js';
 import { gateway, registerDevice } from '../support/pushGateway.js';
 import { backEnd } from '../support/server.js';
 
@@ -8,34 +7,40 @@ async function createRecipient(profileFields) {
   return { convention, member, device: await registerDevice(member) };
 }
 
-/** Runs the trigger with the stored membership as the deleted document. */
-async function runTrigger({ convention, member }) {
-  const path = `memberships/${getMembershipId(convention.id, member.userId)}`;
-  const snapshot = await backEnd.firestore.doc(path).get();
-  await backEnd.functions.sendReminderRefresh.run({ data: snapshot });
+/** Runs the trigger for a change of status. An undefined status is a missing document. */
+function runTrigger({ convention, member }, statusBefore, statusAfter) {
+  const [before, after] = [statusBefore, statusAfter].map((status) => ({
+    data: () => status && { conventionId: convention.id, userId: member.userId, status },
+  }));
+  return backEnd.functions.sendReminderRefresh.run({ data: { before, after } });
 }
 
-test('a member of a deleted convention gets a silent push', async () => {
+test.each([
+  ['whose convention is deleted', undefined],
+  ['who is removed', 'removed'],
+  ['who leaves on another phone', 'left'],
+])('a member %s gets a silent push', async (_, statusAfter) => {
   const recipient = await createRecipient();
 
-  await runTrigger(recipient);
+  await runTrigger(recipient, 'active', statusAfter);
 
   expect(await gateway.listPushes(recipient.device)).toEqual([
-    { id: recipient.convention.id, data: expect.objectContaining({ type: 'convention-deleted' }) },
+    { id: recipient.convention.id, data: expect.objectContaining({ type: 'membership-ended' }) },
   ]);
 });
 
 test('a member with reminders off gets no push', async () => {
-  await runTrigger(await createRecipient({ remindersEnabled: false }));
+  await runTrigger(await createRecipient({ remindersEnabled: false }), 'active', 'removed');
 
   expect(gateway.requests).toEqual([]);
 });
 
-test('a former member gets no push', async () => {
-  const { convention, member } = await createRecipient();
-  await member.callFunction('leaveConvention', { conventionId: convention.id });
-
-  await runTrigger({ convention, member });
+test.each([
+  ['a join', undefined, 'active'],
+  ['a rename', 'active', 'active'],
+  ['the deletion of a former membership', 'left', undefined],
+])('%s causes no push', async (_, statusBefore, statusAfter) => {
+  await runTrigger(await createRecipient(), statusBefore, statusAfter);
 
   expect(gateway.requests).toEqual([]);
 });
