@@ -15,13 +15,17 @@ import {
   queryConventionTables,
 } from './tableDocument.js';
 
+function createIdTakenRefusal(tableId, owner) {
+  return createRefusal(
+    'already-exists',
+    'table-id-taken',
+    `tableId ${tableId} belongs to ${owner}`,
+  );
+}
+
 function assertRepeat(existingTable, conventionId, userId) {
   if (existingTable.creatorId !== userId || existingTable.conventionId !== conventionId) {
-    throw createRefusal(
-      'already-exists',
-      'table-id-taken',
-      `tableId ${existingTable.id} belongs to another creator or convention`,
-    );
+    throw createIdTakenRefusal(existingTable.id, 'another creator or convention');
   }
 }
 
@@ -62,15 +66,18 @@ function commitTable({ firestore, getNow }, userId, data) {
     const now = getNow();
     const snapshots = await transaction.getAll(
       tableReference,
+      firestore.doc(`lfgPosts/${tableId}`),
       firestore.doc(`conventions/${conventionId}`),
       membershipReference,
     );
-    const [existingTable, convention, membership] = snapshots.map(toRecord);
+    const [existingTable, postWithSameId, convention, membership] = snapshots.map(toRecord);
     assertActiveMember(convention && membership, conventionId, userId);
     if (existingTable) {
       assertRepeat(existingTable, conventionId, userId);
       return;
     }
+    // Tables and posts share one namespace of thread ids.
+    if (postWithSameId) throw createIdTakenRefusal(tableId, 'a post');
 
     assertValidTime(convention, fields, now);
     const [room, games, postClosure] = await Promise.all([

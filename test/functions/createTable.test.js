@@ -75,6 +75,13 @@ test('refuses the id of a table of another creator', async () => {
   );
 });
 
+test('refuses the id of a post, whose thread the table would take over', async () => {
+  const tableId = backEnd.createId();
+  await backEnd.setFields(`lfgPosts/${tableId}`, { conventionId: convention.id });
+
+  await expectRefusal(createTable({ tableId }), 'table-id-taken');
+});
+
 test('copies the cover and weight of a cached game', async () => {
   const gameBggId = createUncachedBggId();
   const game = { thumbUrl: 'https://covers.example.test/catan.jpg', weight: 2.3 };
