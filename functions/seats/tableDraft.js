@@ -2,11 +2,9 @@ import maxBy from 'lodash/maxBy.js';
 import { getSignupId } from '../../domain/ids.js';
 import { assignSeats } from '../../domain/seating.js';
 import { getMembershipReference, readRecord } from '../shared/access.js';
-import { toRecord, toRecords } from '../shared/records.js';
+import { toRecord } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
-
-// Decoding up to 120 signups is a large part of each request, so a draft holds only these fields.
-const SEATING_FIELDS = ['userId', 'kind', 'position', 'sequenceNumber'];
+import { readSignups } from './signupCache.js';
 
 /**
  * Reads the draft of one table: its records, in a form that a handler edits. A handler assigns new
@@ -19,21 +17,14 @@ export async function readTableDraft({ firestore, getNow }, transaction, tableId
   if (!table) throw createTableNotFoundRefusal(tableId);
 
   const { conventionId } = table;
-  const [snapshots, signupSnapshot] = await Promise.all([
+  const [snapshots, signups] = await Promise.all([
     transaction.getAll(
       firestore.doc(`conventions/${conventionId}`),
       ...memberIds.map((userId) => getMembershipReference(firestore, conventionId, userId)),
     ),
-    // The lock on the table covers its signups. Inside the transaction this query would add a range
-    // lock, which the emulator extends to the signups of every table.
-    firestore
-      .collection('signups')
-      .where('tableId', '==', tableId)
-      .select(...SEATING_FIELDS)
-      .get(),
+    readSignups(firestore, table),
   ]);
   const [convention, ...memberships] = snapshots.map(toRecord);
-  const signups = toRecords(signupSnapshot);
   return {
     now: getNow(),
     convention,

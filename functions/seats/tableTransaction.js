@@ -7,6 +7,7 @@ import { isTableActive } from '../../domain/tableState.js';
 import { toDocument } from '../shared/records.js';
 import { enqueueTask } from '../shared/taskQueue.js';
 import { runTransaction } from '../shared/transaction.js';
+import { cacheSignups } from './signupCache.js';
 import { readTableDraft } from './tableDraft.js';
 import { addTableNotifications } from './tableNotifications.js';
 
@@ -46,6 +47,7 @@ async function writeTableDraft(firestore, transaction, draft, actorId) {
   // The table document is the lock of its signups, so it is written whenever they are.
   transaction.update(firestore.doc(`tables/${table.id}`), {
     ...toDocument(changedFields),
+    signupsVersion: cacheSignups(table.id, signups),
     updatedAt: FieldValue.serverTimestamp(),
   });
   if (wasActive) {

@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { toRecords } from '../shared/records.js';
+
+// Every write of a table's signups stores a new random `signupsVersion` on the table. A cached list
+// is therefore current exactly when its version is the table's, whichever process wrote last.
+
+const MAX_CACHED_TABLE_COUNT = 1000;
+const SEATING_FIELDS = ['userId', 'kind', 'position', 'sequenceNumber'];
+
+const entryByTableId = new Map();
+
+/** Returns the seating fields of the signups of `table`, which a transaction must have read. */
+export async function readSignups(firestore, table) {
+  const entry = entryByTableId.get(table.id);
+  if (entry && entry.signupsVersion === table.signupsVersion) return entry.signups;
+
+  // The lock on the table covers its signups. Inside the transaction this query would add a range
+  // lock, which the emulator extends to the signups of every table.
+  const query = firestore.collection('signups').where('tableId', '==', table.id);
+  return toRecords(await query.select(...SEATING_FIELDS).get());
+}
+
+/**
+ * Caches `signups` and returns the `signupsVersion` to commit with them. If the commit fails, no
+ * table has that version, so the entry is never used.
+ */
+export function cacheSignups(tableId, signups) {
+  if (entryByTableId.size >= MAX_CACHED_TABLE_COUNT) entryByTableId.clear();
+  const signupsVersion = randomUUID();
+  entryByTableId.set(tableId, { signupsVersion, signups });
+  return signupsVersion;
+}
