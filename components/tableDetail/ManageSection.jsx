@@ -16,8 +16,7 @@ export function ManageSection({ table, isHost, openSheet }) {
           icon="person-add-outline"
           title="Seat a walk-in"
           subtitle={isFull ? 'Needs a free seat' : null}
-          disabled={isFull}
-          onPress={() => openSheet('walk-in')}
+          onPress={isFull ? undefined : () => openSheet('walk-in')}
         />
         {isHost ? (
           <ListRow divider icon="repeat" title="Host again" onPress={openCopyForm} />

@@ -10,12 +10,12 @@ const NO_PLAYER = { userId: null };
 
 function describeRemoval(table, player) {
   return [
-    player.kind === 'seated' &&
-      table.reserveCount > 0 &&
-      'The first player in reserve gets the seat.',
     player.userId
       ? 'They’ll be told, and can’t sign up here again unless you allow it.'
       : 'Guests aren’t notified, so tell them yourself.',
+    player.kind === 'seated' &&
+      table.reserveCount > 0 &&
+      'The first player in reserve gets the seat.',
   ]
     .filter(Boolean)
     .join(' ');

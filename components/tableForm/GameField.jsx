@@ -10,15 +10,16 @@ import { Card } from '../ui/Card';
 import { Cover } from '../ui/Cover';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
+import { useIsCompact } from '../ui/useIsCompact';
 
 const COVER_SIZE = 60;
 
-function describeGame({ title, bggId, game, isLoadingDetails }) {
+function describeGame({ title, bggId, game, isLoadingDetails, isCompact }) {
   if (!title) return 'Search, or type your own title';
   if (!bggId) return 'Your own title';
   if (!game) return isLoadingDetails ? 'Getting the details…' : 'Cover and details will follow';
   const weightText = game.weight && `Weight\u00a0${formatWeight(game.weight)}`;
-  return [formatPlayerRange(game), weightText].filter(Boolean).join(' · ');
+  return [formatPlayerRange(game), weightText].filter(Boolean).join(isCompact ? '\n' : ' · ');
 }
 
 function SearchTile() {
@@ -43,7 +44,8 @@ export function GameField({ control, selection }) {
   const error = useFormState({ control }).errors.gameTitle?.message;
   const game = useGame(bggId).data;
   const { isLoadingDetails, selectGame } = selection;
-  const description = describeGame({ title, bggId, game, isLoadingDetails });
+  const isCompact = useIsCompact();
+  const description = describeGame({ title, bggId, game, isLoadingDetails, isCompact });
 
   function handleClose() {
     Keyboard.dismiss();

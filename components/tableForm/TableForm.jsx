@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { getRefusalMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
 import { LIMITS } from '../../domain/limits';
@@ -47,6 +48,7 @@ export function TableForm({
   const now = useNow();
   const { entries } = useSchedule();
   const scrollRef = useRef(null);
+  const startFieldYRef = useRef(0);
   const [unconfirmedValues, setUnconfirmedValues] = useState(null);
   const { control, handleSubmit, setValue } = useForm({ defaultValues: initialValues, resolver });
   const values = useWatch({ control });
@@ -62,8 +64,12 @@ export function TableForm({
   // A table that has started can keep its start.
   const timeReason = getTableTimeReason(convention, table, hasNewStart ? now : table.startAt);
 
-  function scrollToErrors() {
-    scrollRef.current?.scrollTo({ y: 0 });
+  function handleStartFieldLayout(event) {
+    startFieldYRef.current = event.nativeEvent.layout.y;
+  }
+
+  function scrollToOffset(y) {
+    scrollRef.current?.scrollTo({ y });
   }
 
   function handleSaved() {
@@ -78,7 +84,7 @@ export function TableForm({
 
   function handleValidSubmit(validValues) {
     const needsConfirmation = storedTable && doesEditUnseatPlayers(storedTable, table);
-    if (timeReason) scrollToErrors();
+    if (timeReason) scrollToOffset(startFieldYRef.current);
     else if (needsConfirmation) setUnconfirmedValues(validValues);
     else saveTable(validValues);
   }
@@ -94,7 +100,7 @@ export function TableForm({
           table={table}
           submitLabel={submitLabel}
           saveMutation={saveMutation}
-          onSubmit={() => handleSubmit(handleValidSubmit, scrollToErrors)()}
+          onSubmit={() => handleSubmit(handleValidSubmit, () => scrollToOffset(0))()}
         />
       }
     >
@@ -107,12 +113,14 @@ export function TableForm({
         placeholder="Choose a room"
         options={rooms.map((room) => ({ value: room.id, label: room.name }))}
       />
-      <FormField
-        as={StartField}
-        control={control}
-        name="startAt"
-        error={timeReason && getRefusalMessage(timeReason)}
-      />
+      <View onLayout={handleStartFieldLayout}>
+        <FormField
+          as={StartField}
+          control={control}
+          name="startAt"
+          error={timeReason && getRefusalMessage(timeReason)}
+        />
+      </View>
       {hasNewStart && !timeReason && <NoSignupNotice startAt={table.startAt} />}
       <SeatFields
         control={control}

@@ -56,6 +56,7 @@ export default [
     steps: pressButtons('Join reserve', 'Join the reserve'),
   },
   { name: 'sheet-leave', path: getPath('seated'), steps: pressButtons('Leave') },
+  { name: 'sheet-report', path: getPath('open'), steps: pressButtons('Report this table') },
   {
     name: 'manage-player',
     ...hostScene,
@@ -68,8 +69,15 @@ export default [
     results: contactNoteResults,
     steps: pressButtons('Priya', 'Remove from this table'),
   },
+  {
+    name: 'manage-transfer',
+    ...hostScene,
+    results: contactNoteResults,
+    steps: pressButtons('Priya', 'Make them the host'),
+  },
   { name: 'manage-change-host', ...hostScene, steps: pressButtons('Change host') },
   { name: 'manage-cancel', ...hostScene, steps: pressButtons('Cancel table') },
   { name: 'manage-walk-in', ...walkInScene, steps: pressButtons('Seat a walk-in') },
+  { name: 'manage-seat-member', ...walkInScene, steps: pressButtons('Seat a walk-in', 'Amara') },
   { name: 'manage-guest', ...walkInScene, steps: pressButtons('Seat a walk-in', 'A guest') },
 ];

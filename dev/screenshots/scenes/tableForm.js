@@ -27,11 +27,21 @@ export default [
     ...newTableScene,
     steps: pressButtons('Open table'),
   },
+  {
+    name: 'signup-closed',
+    ...newTableScene,
+    height: 1000,
+    editRecords(records, { now }) {
+      records.conventions[0].signupClosesAt = now - 3_600_000;
+    },
+  },
+  { name: 'discard', ...newTableScene, steps: pressButtons('Decrease Seats', 'Close') },
   { name: 'long-text', login: 'host', path: getEditPath('hosted'), data: 'longText' },
   { name: 'loading', path: getCopyPath, loading: ['tables'] },
   { name: 'edit-refused', login: 'host', path: getEditPath('finished') },
   {
     name: 'edit-seat-moves',
+    height: 1200,
     login: 'host',
     path: getEditPath('hostedFull'),
     steps: pressButtons('Decrease Seats', 'Decrease Seats'),
