@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { bggIdSchema, createTextSchema } from './fields.js';
 
-export const MIN_GAME_QUERY_LENGTH = 2;
+const MIN_GAME_QUERY_LENGTH = 2;
 
 export const searchGamesSchema = z.object({
   query: createTextSchema({ min: MIN_GAME_QUERY_LENGTH, max: LIMITS.nameLength }),

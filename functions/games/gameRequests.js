@@ -15,7 +15,7 @@ export async function readCachedGames(firestore, reader, bggIds) {
 }
 
 /** Adds a request to fetch `bggId` and copy it to its tables to `writer`, a transaction or batch. */
-export function addGameRequest(firestore, writer, bggId, now) {
+function addGameRequest(firestore, writer, bggId, now) {
   writer.set(firestore.doc(`gameRequests/${bggId}`), toDocument({ dueAt: now, failureCount: 0 }));
 }
 

@@ -40,7 +40,7 @@ afterEach(() => jest.useRealTimers());
 function renderSeatAction({ table = TABLE, entries = [], time = '13:00' } = {}) {
   const services = { clock: createTestClock(getInstant(time)) };
   const queryClient = new QueryClient();
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <ConventionContext value={CONVENTION_CONTEXT}>{children}</ConventionContext>
@@ -49,7 +49,7 @@ function renderSeatAction({ table = TABLE, entries = [], time = '13:00' } = {}) 
   );
   useConnection.mockReturnValue({ isOffline: false });
   useSchedule.mockReturnValue({ entries, status: 'ready' });
-  render(<SeatAction table={table} />, { wrapper });
+  render(<SeatAction table={table} />, { wrapper: Providers });
 
   return (newEntries) => {
     useSchedule.mockReturnValue({ entries: newEntries, status: 'ready' });
@@ -57,7 +57,7 @@ function renderSeatAction({ table = TABLE, entries = [], time = '13:00' } = {}) 
   };
 }
 
-function disconnect() {
+function dropConnection() {
   useConnection.mockReturnValue({ isOffline: true });
   screen.rerender(<SeatAction table={{ ...TABLE }} />);
 }
@@ -105,7 +105,7 @@ test.each([
   renderSeatAction();
   await signUp();
 
-  disconnect();
+  dropConnection();
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign up' })).not.toBeBusy();
@@ -115,7 +115,7 @@ test('disables the open sheet with the reason when the connection drops', async 
   renderSeatAction({ entries: [buildEntry('Wingspan')] });
   await pressButton('Sign up');
 
-  disconnect();
+  dropConnection();
 
   const sheet = within(screen.getByTestId('modal'));
   expect(sheet.getByText('Connect to sign up.')).toBeOnTheScreen();
