@@ -14,7 +14,12 @@ export function createIntegerSchema({ min, max }) {
 /** Accepts a string that has `min` to `max` characters after trimming. */
 export function createTextSchema({ min = 1, max }) {
   const error = `must be a string of ${min} to ${max} characters`;
-  return z.string({ error }).trim().min(min, { error }).max(max, { error });
+  // Zod's `max` counts code points. Text fields and firestore.rules count UTF-16 code units.
+  return z
+    .string({ error })
+    .trim()
+    .min(min, { error })
+    .refine((text) => text.length <= max, { error });
 }
 
 /** Like `createTextSchema`, but a missing or blank value becomes null. */
