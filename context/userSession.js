@@ -1,6 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import { reconnectFirestore, subscribeToReachability } from '../firebase/reachability';
+import {
+  pingFirestore,
+  reconnectFirestore,
+  subscribeToReachability,
+} from '../firebase/reachability';
 import { openCache } from '../services/cache';
 import { createConnection } from '../services/connection';
 import { createResourceRegistry } from '../services/resourceRegistry';
@@ -13,6 +17,7 @@ export async function openUserSession({ firestore, storage, clock }, userId) {
     cache,
     getNow: clock.getNow,
     subscribeToReachability: (onChange) => subscribeToReachability(firestore, userId, onChange),
+    pingServer: () => pingFirestore(firestore, userId),
     reconnect: () => reconnectFirestore(firestore),
   });
 

@@ -1,4 +1,13 @@
-import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getCountFromServer,
+  onSnapshot,
+  query,
+  where,
+} from 'firebase/firestore';
 
 /** Calls `onChange(isReachable)` as the listener on the user's profile gains or loses the server. */
 export function subscribeToReachability(firestore, userId, onChange) {
@@ -8,6 +17,13 @@ export function subscribeToReachability(firestore, userId, onChange) {
     (snapshot) => onChange(!snapshot.metadata.fromCache),
     // A refusal is also a reply from the server.
     () => onChange(true),
+  );
+}
+
+/** A count always makes a request of its own, and costs one read. */
+export function pingFirestore(firestore, userId) {
+  return getCountFromServer(
+    query(collection(firestore, 'memberships'), where('userId', '==', userId)),
   );
 }
 

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import throttle from 'lodash/throttle';
 import { createStore } from 'zustand/vanilla';
 
@@ -7,15 +8,24 @@ const RECOVERY_TIMEOUT_MS = 2000;
 const FIRST_RECONNECT_DELAY_MS = 20_000;
 const MAX_RECONNECT_DELAY_MS = 300_000;
 const MIN_CHECK_INTERVAL_MS = 5000;
+const PING_INTERVAL_MS = 30_000;
+const PING_TIMEOUT_MS = 10_000;
 
 /**
  * Tracks `{ isOffline, lastUpdatedAt }`. Only a reply from the server counts as online, because
  * venue Wi-Fi can be connected and reach nothing.
  *
  * @param subscribeToReachability Starts a listener that reports whether the server is reachable.
+ * @param pingServer Makes one request, and resolves when it is answered.
  * @param reconnect Reopens the connection to the server.
  */
-export function createConnection({ cache, getNow, subscribeToReachability, reconnect }) {
+export function createConnection({
+  cache,
+  getNow,
+  subscribeToReachability,
+  pingServer,
+  reconnect,
+}) {
   const store = createStore(() => ({
     isOffline: false,
     lastUpdatedAt: cache.readValue(LAST_UPDATE_KEY) ?? null,
@@ -27,6 +37,8 @@ export function createConnection({ cache, getNow, subscribeToReachability, recon
   let unsubscribe = null;
   let offlineTimer = null;
   let reconnectTimer = null;
+  let pingTimer = null;
+  let pingTimeoutTimer = null;
 
   function setServerReachable(isReachable) {
     if (isReachable || isServerReachable) {
@@ -40,6 +52,16 @@ export function createConnection({ cache, getNow, subscribeToReachability, recon
   function clearTimers() {
     clearTimeout(offlineTimer);
     clearTimeout(reconnectTimer);
+    clearInterval(pingTimer);
+    clearTimeout(pingTimeoutTimer);
+  }
+
+  // A listener on a link that has silently died looks like one with no changes to report.
+  function sendPing() {
+    const timer = setTimeout(checkConnection, PING_TIMEOUT_MS);
+    pingTimeoutTimer = timer;
+    // A ping that fails leaves the timer running, like one that is never answered.
+    pingServer().then(() => clearTimeout(timer), noop);
   }
 
   // The delay doubles, because a reconnection restarts a download that is only slow.
@@ -60,8 +82,12 @@ export function createConnection({ cache, getNow, subscribeToReachability, recon
   function handleReachability(isReachable) {
     clearTimers();
     setServerReachable(isReachable);
-    if (isReachable) store.setState({ isOffline: false });
-    else offlineTimer = setTimeout(markOffline, RECOVERY_TIMEOUT_MS);
+    if (isReachable) {
+      store.setState({ isOffline: false });
+      pingTimer = setInterval(sendPing, PING_INTERVAL_MS);
+    } else {
+      offlineTimer = setTimeout(markOffline, RECOVERY_TIMEOUT_MS);
+    }
   }
 
   return {

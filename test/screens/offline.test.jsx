@@ -40,6 +40,15 @@ test('shows the banner on Wi-Fi that reaches nothing', async () => {
   expect(await screen.findByText(/Last updated \d\d:\d\d/)).toBeOnTheScreen();
 });
 
+test('shows the banner when Wi-Fi stops reaching anything while the app is open', async () => {
+  const { phone } = await openSeatedPlayersApp();
+
+  phone.setNetworkMode('stalled');
+
+  const waitOptions = { timeout: 80_000, interval: 1000 };
+  expect(await screen.findByText(/You’re offline/, {}, waitOptions)).toBeOnTheScreen();
+}, 120_000);
+
 test('keeps the cached tables when Firestore emits its empty offline snapshot', async () => {
   const { phone } = await openSeatedPlayersApp();
   await restartApp(phone, 'offline');

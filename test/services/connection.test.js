@@ -9,6 +9,7 @@ afterEach(() => jest.useRealTimers());
 function startConnection() {
   let setReachable;
   const reconnect = jest.fn();
+  const pingServer = jest.fn().mockResolvedValue();
   const connection = createConnection({
     cache: { readValue: () => undefined, writeValue: () => {} },
     getNow: Date.now,
@@ -16,11 +17,12 @@ function startConnection() {
       setReachable = onChange;
       return () => {};
     },
+    pingServer,
     reconnect,
   });
   connection.startMonitoring();
   connection.handleNetworkState(WIFI);
-  return { connection, getState: connection.store.getState, setReachable, reconnect };
+  return { connection, getState: connection.store.getState, setReachable, pingServer, reconnect };
 }
 
 test('is offline on Wi-Fi from which no reply arrives', () => {
@@ -108,4 +110,26 @@ describe('on returning to the foreground', () => {
 
     expect(reconnect).toHaveBeenCalledTimes(1);
   });
+});
+
+test('leaves the connection alone while pings are answered', async () => {
+  const { setReachable, reconnect } = startConnection();
+  setReachable(true);
+
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(reconnect).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['is never answered', () => new Promise(() => {})],
+  ['fails', () => Promise.reject(new Error('connection reset'))],
+])('tests the connection when a ping %s', async (_, sendPing) => {
+  const { setReachable, pingServer, reconnect } = startConnection();
+  setReachable(true);
+  pingServer.mockImplementation(sendPing);
+
+  await jest.advanceTimersByTimeAsync(40_000);
+
+  expect(reconnect).toHaveBeenCalledTimes(1);
 });
