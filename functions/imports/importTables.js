@@ -8,30 +8,21 @@ import { foldText } from '../../domain/text.js';
 import { readTableGames } from '../games/gameRequests.js';
 import { createRefusal } from '../shared/refusal.js';
 import { runTransaction } from '../shared/transaction.js';
-import { buildTableDocument, countConventionTables } from '../tables/tableDocument.js';
+import { buildTableDocument } from '../tables/tableDocument.js';
 import { updateTable } from '../tables/updateTable.js';
 import { readImportPlan } from './importPlan.js';
 import { getImportReference, readImport } from './importRecord.js';
+import { checkTableLimit } from './tableLimit.js';
 
 const ROW_TABLE_FIELDS = ['gameTitle', 'gameBggId', 'startAt', 'durationMin', 'seats', 'note'];
 const UPDATE_CONCURRENCY = 10;
 
-async function assertWithinLimits(firestore, conventionId, { rooms, newRoomNames, creations }) {
+function assertWithinRoomLimit({ rooms, newRoomNames }) {
   if (rooms.length + newRoomNames.length > LIMITS.roomCount) {
     throw createRefusal(
       'resource-exhausted',
       'room-limit',
       `${newRoomNames.length} new rooms would exceed the limit of ${LIMITS.roomCount}`,
-    );
-  }
-  if (creations.length === 0) return;
-  // Outside the transaction, where the count would lock every table against sign-ups.
-  const tableCount = await countConventionTables(firestore, conventionId);
-  if (tableCount + creations.length > LIMITS.tableCount) {
-    throw createRefusal(
-      'resource-exhausted',
-      'table-limit-reached',
-      `${creations.length} new tables would exceed the limit of ${LIMITS.tableCount}`,
     );
   }
 }
@@ -58,7 +49,12 @@ function createTables({ firestore, getNow }, userId, data) {
     const importRecord = await readImport(firestore, transaction, data);
     const bggIds = plan.creations.map(({ row }) => row.gameBggId);
     const games = await readTableGames(firestore, transaction, bggIds, getNow());
-    await assertWithinLimits(firestore, conventionId, plan);
+    assertWithinRoomLimit(plan);
+    const addTableCount = await checkTableLimit(firestore, transaction, {
+      conventionId,
+      newTableCount: plan.creations.length,
+      now: getNow(),
+    });
 
     const getTableFields = addRooms(firestore, transaction, conventionId, plan);
     for (const { row, tableId, importHash } of plan.creations) {
@@ -73,6 +69,7 @@ function createTables({ firestore, getNow }, userId, data) {
       transaction.set(firestore.doc(`tables/${tableId}`), { ...document, importHash });
     }
     games.addRequests(transaction);
+    addTableCount();
     if (!importRecord && plan.creations.length > 0) {
       transaction.create(getImportReference(firestore, importId), {
         conventionId,

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../domain/limits.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
 function createRow(convention, fields) {
@@ -152,6 +153,21 @@ describe('importTables', () => {
     const rowFields = Array.from({ length: 199 }, (_, index) => ({ roomName: `Hall ${index}` }));
 
     await expectRefusal(importRows(convention, rowFields), 'room-limit');
+  });
+
+  test('refuses rows past the table limit, counting earlier imports', async () => {
+    jest.replaceProperty(LIMITS, 'tableCount', 2);
+    await importRows(convention, [{ seats: 3 }, { seats: 4 }]);
+
+    await expectRefusal(importRows(convention, [{ seats: 5 }]), 'table-limit-reached');
+  });
+
+  test('does not count an undone import towards the table limit', async () => {
+    jest.replaceProperty(LIMITS, 'tableCount', 2);
+    const { data } = await importRows(convention, [{ seats: 3 }, { seats: 4 }]);
+    await convention.organizer.callFunction('undoImport', data);
+
+    expect(await importRows(convention, [{ seats: 5 }])).toMatchObject({ tableCount: 1 });
   });
 
   test('names the row and field of an invalid value', async () => {

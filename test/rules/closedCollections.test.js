@@ -22,6 +22,7 @@ const CLOSED_COLLECTIONS = [
   'gameRequests',
   'gameSearches',
   'imports',
+  'tableCounts',
   'joinCodes',
   'leases',
   'memberCleanups',
