@@ -28,12 +28,12 @@ function createParticipants(messages) {
   return uniqBy(participants, 'id');
 }
 
-function createPosts({ ids, now, currentHourAt }, participants) {
+function createPosts({ ids, now, currentHalfHourAt }, participants) {
   return Object.entries(DEMO_POSTS).map(([key, { author, from, to, ...fields }]) => ({
     id: ids.getPostId(key),
     userId: ids.getUserId(author),
-    fromAt: currentHourAt + from * MINUTE_MS,
-    toAt: currentHourAt + to * MINUTE_MS,
+    fromAt: currentHalfHourAt + from * MINUTE_MS,
+    toAt: currentHalfHourAt + to * MINUTE_MS,
     status: 'active',
     responderCount: participants.filter(({ threadId }) => threadId === ids.getPostId(key)).length,
     tableId: null,

@@ -5,8 +5,8 @@ import { getTableStatus } from '../../domain/tableState.js';
 import { addDays, DAY_MS, getConventionInstant, MINUTE_MS } from '../../domain/time.js';
 import { buildTableDocument } from '../../functions/tables/tableDocument.js';
 
-function getStartAt({ today, timezone, currentHourAt }, start) {
-  if (typeof start === 'number') return currentHourAt + start * MINUTE_MS;
+function getStartAt({ today, timezone, currentHalfHourAt }, start) {
+  if (typeof start === 'number') return currentHalfHourAt + start * MINUTE_MS;
   const [dayOffset, time] = start;
   const [hour, minute] = time.split(':').map(Number);
   return getConventionInstant(addDays(today, dayOffset), hour * 60 + minute, timezone);

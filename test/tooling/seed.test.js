@@ -1,5 +1,5 @@
 import countBy from 'lodash/countBy.js';
-import times from 'lodash/times.js';
+import range from 'lodash/range.js';
 import { createDemoRecords } from '../../dev/seed/demoRecords.js';
 import { createProgrammeRecords } from '../../dev/seed/programmeRecords.js';
 import { createSeedContext } from '../../dev/seed/seedContext.js';
@@ -10,7 +10,7 @@ const timezone = 'Europe/Helsinki';
 // The clocks go forward during this day.
 const MIDNIGHT = Date.parse('2027-03-28T00:00+02:00');
 
-describe.each(times(24))('the demo, seeded %i hours after midnight', (hourCount) => {
+describe.each(range(0, 24, 0.5))('the demo, seeded %d hours after midnight', (hourCount) => {
   const context = createSeedContext({ now: MIDNIGHT + hourCount * HOUR_MS, timezone });
   const { conventions, tables } = createDemoRecords(context);
 
