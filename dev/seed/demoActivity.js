@@ -1,4 +1,4 @@
-// `ageMin` counts back from now. `from` and `to` are minutes after the current full hour.
+// `ageMin` counts back from now. `from` and `to` are minutes after the current half hour.
 
 // prettier-ignore
 export const DEMO_POSTS = {

@@ -6,7 +6,7 @@ export const ROOM_NAMES = {
   family: 'Family Corner',
 };
 
-// `start` is minutes after the current full hour, so that today has tables in every state at any
+// `start` is minutes after the current half hour, so that today has tables in every state at any
 // time of day, or `[dayOffset, 'HH:mm']`. `players` are in sign-up order; those past the seats are
 // the reserve. The host plays unless `hostPlays` is false. A null host is "Run by the organizers".
 function defineTable(gameTitle, room, start, durationMin, seats, host, players, options) {
