@@ -25,6 +25,8 @@ export function Conversation({ threadId, hostId, header, emptyMessage, placehold
   const { requestPermission } = usePushPermission();
   const isKeyboardVisible = useKeyboardState((keyboardState) => keyboardState.isVisible);
   const menu = useMenuTarget();
+  // KeyboardInsetView already applies the bottom inset that EmptyState adds by default.
+  const emptyStateStyle = tw`pb-0`;
 
   function handleSend() {
     if (isScrolledUp) listRef.current?.scrollToEnd();
@@ -58,8 +60,17 @@ export function Conversation({ threadId, hostId, header, emptyMessage, placehold
             onEditRefused={handleEditRefused}
           />
         ) : (
-          <QueryState query={history} skeleton={<ConversationSkeleton />}>
-            <EmptyState icon="chatbubbles-outline" title="No messages yet" message={emptyMessage} />
+          <QueryState
+            query={history}
+            skeleton={<ConversationSkeleton />}
+            contentStyle={emptyStateStyle}
+          >
+            <EmptyState
+              icon="chatbubbles-outline"
+              title="No messages yet"
+              message={emptyMessage}
+              contentStyle={emptyStateStyle}
+            />
           </QueryState>
         )}
       </View>

@@ -7,9 +7,17 @@ import { useBottomInset } from './useBottomInset';
 
 /**
  * Fills its parent and scrolls; `inline` renders a plain block for use inside a scroll view.
- * `action` holds the props of a Button.
+ * `action` holds the props of a Button. `contentStyle` overrides the scroll view's content style.
  */
-export function EmptyState({ icon, title, message, action, inline = false, children }) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  inline = false,
+  contentStyle,
+  children,
+}) {
   const { tw } = useTheme();
   const bottomInset = useBottomInset();
   const content = (
@@ -35,7 +43,11 @@ export function EmptyState({ icon, title, message, action, inline = false, child
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[tw`grow justify-center px-2`, { paddingBottom: bottomInset + 24 }]}
+      contentContainerStyle={[
+        tw`grow justify-center px-2`,
+        { paddingBottom: bottomInset + 24 },
+        contentStyle,
+      ]}
     >
       {content}
     </ScrollView>

@@ -8,9 +8,9 @@ const ERROR_TITLE = 'Couldn’t load this';
 
 /**
  * Renders `children` once `query.status` is "ready". Pass a function as `children` when the
- * content cannot be evaluated without `query.data`.
+ * content cannot be evaluated without `query.data`. `inline` and `contentStyle` go to EmptyState.
  */
-export function QueryState({ query, skeleton, inline = false, children }) {
+export function QueryState({ query, skeleton, inline = false, contentStyle, children }) {
   const { tw } = useTheme();
   useAnnouncement(query.status === 'error' ? ERROR_TITLE : null);
 
@@ -30,6 +30,7 @@ export function QueryState({ query, skeleton, inline = false, children }) {
     return (
       <EmptyState
         inline={inline}
+        contentStyle={contentStyle}
         icon="cloud-offline-outline"
         title="Not downloaded yet"
         message="It will load once you’re online."
@@ -40,6 +41,7 @@ export function QueryState({ query, skeleton, inline = false, children }) {
     return (
       <EmptyState
         inline={inline}
+        contentStyle={contentStyle}
         icon="alert-circle-outline"
         title={ERROR_TITLE}
         message="Check your connection and try again."
