@@ -1,4 +1,5 @@
 import times from 'lodash/times.js';
+import { getMembershipId } from '../../../domain/ids.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { pressButton, pressButtons } from '../steps.js';
@@ -62,6 +63,19 @@ export default [
     path: getChatPath,
     steps: (page) =>
       page.getByLabel('Message everyone').fill(''.padEnd(LIMITS.messageLength + 12, 'Meeples! ')),
+  },
+  {
+    name: 'orphaned-items',
+    path: getChatPath,
+    isOffline: true,
+    async steps(page, { firestore, conventionId, getUserId }) {
+      await sendMessage(page, 'Anyone up for Azul after lunch?');
+      const membershipId = getMembershipId(conventionId, getUserId('sam'));
+      await firestore.doc(`memberships/${membershipId}`).update({ status: 'removed' });
+      await page.context().setOffline(false);
+      await page.goto('/conventions');
+      await page.getByText('Not sent').waitFor();
+    },
   },
   {
     name: 'message-menu',

@@ -135,6 +135,7 @@ export default [
   { name: 'member-picker', ...PICKER },
   { name: 'member-picker-loading', ...PICKER, loading: [MEMBER_QUERY] },
   { name: 'member-picker-error', ...PICKER, failing: [MEMBER_QUERY] },
+  { name: 'member-picker-offline', ...PICKER, isOffline: true },
   { name: 'member-picker-long-text', ...PICKER, data: 'longText' },
   {
     name: 'member-picker-no-results',
@@ -149,4 +150,5 @@ export default [
   { name: 'overview-long-text', ...OVERVIEW, data: 'longText', height: 1500 },
   { name: 'overview-loading', ...OVERVIEW, loading: ['tables'] },
   { name: 'overview-error', ...OVERVIEW, failing: ['tables'] },
+  { name: 'overview-offline', ...OVERVIEW, isOffline: true },
 ];

@@ -36,6 +36,11 @@ export default [
     path: getListPath,
     steps: pressButtons('Options for Spirit Island'),
   },
+  {
+    name: 'close-confirm',
+    path: getListPath,
+    steps: pressButtons('Options for Spirit Island', 'Close post'),
+  },
   { name: 'form', path: getFormPath },
   { name: 'form-at-limit', path: getFormPath, editRecords: reachPostLimit },
   {

@@ -1,3 +1,5 @@
+import { restartWithPartialCache } from '../partialCache.js';
+
 function getPath({ conventionPath }) {
   return `${conventionPath}/schedule`;
 }
@@ -9,6 +11,7 @@ export default [
   { name: 'loading', path: getPath, loading: ['signups'] },
   { name: 'error', path: getPath, failing: ['signups'] },
   { name: 'offline', path: getPath, isOffline: true },
+  { name: 'partial-cache', path: getPath, height: 1000, steps: restartWithPartialCache },
   { name: 'empty', path: getPath, data: 'empty' },
   {
     name: 'gap-tables',

@@ -8,6 +8,18 @@ const hostScene = { login: 'host', path: getPath('hostedFull') };
 const walkInScene = { login: 'host', path: getPath('hosted') };
 const contactNoteResults = { getContactNote: { contactNote: 'priya on the con Discord' } };
 
+// The table fills after the sheet has offered a seat, and before the server handles the sign-up.
+async function loseLastSeat(page, { firestore, getTableId }) {
+  const tableReference = firestore.doc(`tables/${getTableId('open')}`);
+  await page.route(/signUpForTable$/, async (route) => {
+    const table = await tableReference.get();
+    await tableReference.update({ seats: table.get('seatedCount') });
+    await route.fallback();
+  });
+  await pressButtons('Sign up', 'Take the seat')(page);
+  await page.getByText('Someone took the last seat first').waitFor();
+}
+
 export default [
   { name: 'view-open', path: getPath('hosted') },
   { name: 'view-seated', path: getPath('seated'), height: 1300 },
@@ -37,6 +49,7 @@ export default [
     refusals: { signUpForTable: { reason: 'timeout' } },
     steps: pressButtons('Sign up', 'Take the seat'),
   },
+  { name: 'state-last-seat-lost', path: getPath('open'), steps: loseLastSeat },
   { name: 'state-offline', path: getPath('open'), isOffline: true },
   { name: 'state-loading', path: getPath('open'), loading: ['tables'] },
   { name: 'state-error', path: getPath('open'), failing: ['tables'] },
@@ -57,6 +70,11 @@ export default [
   },
   { name: 'sheet-leave', path: getPath('seated'), steps: pressButtons('Leave') },
   { name: 'sheet-report', path: getPath('open'), steps: pressButtons('Report this table') },
+  {
+    name: 'sheet-report-sent',
+    path: getPath('open'),
+    steps: pressButtons('Report this table', 'Spam', 'Send report'),
+  },
   {
     name: 'manage-player',
     ...hostScene,

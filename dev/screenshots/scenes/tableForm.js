@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { BGG_CATALOGUE } from '../../standIns/bggCatalogue.js';
 import { pressButton, pressButtons } from '../steps.js';
 
@@ -51,6 +52,19 @@ export default [
     login: 'host',
     path: getEditPath('hostedFull'),
     steps: pressButtons('Decrease Seats', 'Save'),
+  },
+  {
+    name: 'edit-saved-without-reply',
+    login: 'host',
+    path: getEditPath('hosted'),
+    refusals: { updateTable: { reason: 'timeout' } },
+    async steps(page, { firestore, getTableId }) {
+      await pressButtons('Increase Seats', 'Save')(page);
+      await firestore
+        .doc(`tables/${getTableId('hosted')}`)
+        .update({ seats: FieldValue.increment(1), updatedAt: FieldValue.serverTimestamp() });
+      await page.getByText('The table was saved after all').waitFor();
+    },
   },
   { name: 'search-idle', ...newTableScene, steps: searchFor('') },
   { name: 'search-loading', ...newTableScene, loading: ['searchGames'], steps: searchFor('Catan') },

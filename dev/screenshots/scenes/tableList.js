@@ -1,3 +1,4 @@
+import { restartWithPartialCache } from '../partialCache.js';
 import { pressButtons } from '../steps.js';
 
 function getPath({ conventionPath }) {
@@ -17,6 +18,7 @@ export default [
   { name: 'error', path: getPath, failing: ['tables'] },
   { name: 'offline', path: getPath, isOffline: true },
   { name: 'not-downloaded', path: getPath, loading: ['tables'], isOffline: true },
+  { name: 'partial-cache', path: getPath, steps: restartWithPartialCache },
   { name: 'empty', path: getPath, data: 'empty' },
   {
     name: 'no-results',
