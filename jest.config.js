@@ -13,7 +13,7 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
-const TEST_TIMEOUT_MS = 90_000;
+const TEST_TIMEOUT_MS = 120_000;
 
 function createNodeProject(displayName, directories) {
   return {

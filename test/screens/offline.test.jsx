@@ -47,7 +47,7 @@ test('shows the banner when Wi-Fi stops reaching anything while the app is open'
 
   const waitOptions = { timeout: 80_000, interval: 1000 };
   expect(await screen.findByText(/You’re offline/, {}, waitOptions)).toBeOnTheScreen();
-}, 120_000);
+});
 
 test('keeps the cached tables when Firestore emits its empty offline snapshot', async () => {
   const { phone } = await openSeatedPlayersApp();

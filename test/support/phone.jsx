@@ -24,7 +24,7 @@ export const { backEnd } = global;
 const BACK_END_PORTS = { ...PORTS, functions: backEnd.functionsPort };
 
 // The first call to each function starts a process in the Functions emulator.
-configure({ asyncUtilTimeout: 25_000 });
+configure({ asyncUtilTimeout: 40_000 });
 // The SDK logs every lost connection, which tests cause on purpose.
 setLogLevel('silent');
 

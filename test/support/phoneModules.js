@@ -1,6 +1,11 @@
 // Native modules that jest-expo does not cover, replaced by their makers' mocks or by stand-ins.
 
+const { Agent } = require('node:http');
 const { PORTS } = require('../../dev/environment');
+
+// The Firestore emulator closes a connection after its response. A request on a reused one fails,
+// and the SDK then waits up to 15 seconds before it retries.
+require('xhr2').nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 global.XMLHttpRequest = class extends require('xhr2') {
   // The request that ends a Firestore channel bypasses the phone's proxy, which may be closed. The
