@@ -42,14 +42,14 @@ async function renderTab(content, { isPartial = false, isOffline = false, error 
   const services = { clock: createTestClock(getInstant('09:00')) };
   const conventionContext = { convention: CONVENTION, rooms: ROOMS };
   const queryClient = new QueryClient();
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <ConventionContext value={conventionContext}>{children}</ConventionContext>
       </QueryClientProvider>
     </ServicesContext>
   );
-  renderRouter({ index: () => content }, { wrapper });
+  renderRouter({ index: () => content }, { wrapper: Providers });
   await runTimers();
 }
 
