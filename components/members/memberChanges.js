@@ -26,7 +26,7 @@ const STEP_DOWN = {
   message: 'You keep your seats and tables. Only another organizer can make you one again.',
 };
 
-const REMOVE_MEMBER = {
+export const REMOVE_MEMBER = {
   label: 'Remove from convention',
   icon: 'person-remove-outline',
   title: 'Remove this member?',

@@ -5,19 +5,8 @@ import { Field } from './Field';
 import { FieldButton } from './FieldButton';
 import { RangeCalendar } from './RangeCalendar';
 
-/** `value`, `minDate` and `initialDate` are YYYY-MM-DD strings. */
-export function DateField({
-  label,
-  hint,
-  error,
-  value = null,
-  onChange,
-  minDate,
-  initialDate,
-  placeholder = 'Choose a date',
-  disabled,
-  style,
-}) {
+/** `value` is a YYYY-MM-DD string. */
+export function DateField({ label, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSelect(date) {
@@ -26,24 +15,15 @@ export function DateField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label}>
       <FieldButton
         label={label}
-        valueText={value ? formatDate(value) : null}
-        placeholder={placeholder}
+        valueText={formatDate(value)}
         icon="calendar-outline"
-        error={error}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <RangeCalendar
-          startDate={value}
-          endDate={value}
-          minDate={minDate}
-          initialDate={initialDate}
-          onSelect={handleSelect}
-        />
+        <RangeCalendar startDate={value} endDate={value} onSelect={handleSelect} />
       </BottomSheet>
     </Field>
   );

@@ -5,33 +5,22 @@ import { Button } from './Button';
 import { Field } from './Field';
 import { FieldButton } from './FieldButton';
 import { RangeCalendar } from './RangeCalendar';
-
-const EMPTY_RANGE = { startDate: null, endDate: null };
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 
 function formatRange({ startDate, endDate }) {
-  return startDate ? formatDateRange(startDate, endDate) : null;
+  return formatDateRange(startDate, endDate);
 }
 
-/** `value` is `{ startDate, endDate }` as YYYY-MM-DD strings, or null. */
-export function DateRangeField({
-  label,
-  hint,
-  error,
-  value,
-  onChange,
-  minDate,
-  initialDate,
-  placeholder = 'Choose the dates',
-  disabled,
-  style,
-}) {
-  const range = value?.startDate ? value : EMPTY_RANGE;
+/** `value` is `{ startDate, endDate }`. These and `minDate` are YYYY-MM-DD strings. */
+export function DateRangeField({ label, hint, error, value, minDate, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const [draftRange, setDraftRange] = useState(range);
+  const [draftRange, setDraftRange] = useState(value);
   const [isSelectingEnd, setIsSelectingEnd] = useState(false);
+  const draftText = isSelectingEnd ? 'Now tap the last day.' : formatRange(draftRange);
+  useChangeAnnouncement(draftText, isOpen && draftText);
 
   function handleOpen() {
-    setDraftRange(range);
+    setDraftRange(value);
     setIsSelectingEnd(false);
     setIsOpen(true);
   }
@@ -48,28 +37,25 @@ export function DateRangeField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error}>
       <FieldButton
         label={label}
-        valueText={formatRange(range)}
-        placeholder={placeholder}
+        valueText={formatRange(value)}
         icon="calendar-outline"
         error={error}
-        disabled={disabled}
         onPress={handleOpen}
       />
       <BottomSheet
         visible={isOpen}
         title={label}
-        subtitle={formatRange(draftRange) ?? 'Tap the first day, then the last.'}
+        subtitle={draftText}
         onClose={() => setIsOpen(false)}
-        footer={<Button label="Done" disabled={!draftRange.startDate} onPress={handleDone} />}
+        footer={<Button label="Done" onPress={handleDone} />}
       >
         <RangeCalendar
           startDate={draftRange.startDate}
           endDate={draftRange.endDate}
           minDate={minDate}
-          initialDate={initialDate}
           onSelect={handleSelect}
         />
       </BottomSheet>

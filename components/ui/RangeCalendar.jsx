@@ -2,12 +2,17 @@ import { useCalendars } from 'expo-localization';
 import { createContext, use } from 'react';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { FONT_FAMILIES } from '../../constants/theme';
 import { formatDate } from '../../domain/timeFormat';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const MONDAY = 2;
+const CALENDAR_THEME = { calendarBackground: 'transparent' };
+// Seven columns share the width, so the text scales less than elsewhere.
+const MAX_FONT_SCALE = 1.4;
 
 // A `dayComponent` that closed over the range would remount, and lose the screen reader's focus.
 const RangeContext = createContext(null);
@@ -18,7 +23,7 @@ function CalendarDay({ date, state }) {
   const { dateString, day } = date;
   const isStart = dateString === startDate;
   const isEnd = dateString === endDate;
-  const isSelected = startDate !== null && dateString >= startDate && dateString <= endDate;
+  const isSelected = dateString >= startDate && dateString <= endDate;
   // Calendar's own `minDate` never disables today.
   const isDisabled = Boolean(minDate) && dateString < minDate;
   const restingTone = state === 'today' ? 'primary' : 'text';
@@ -46,7 +51,7 @@ function CalendarDay({ date, state }) {
         <AppText
           variant={isSelected || state === 'today' ? 'bodyStrong' : 'body'}
           tone={isStart || isEnd ? 'onPrimary' : restingTone}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {day}
         </AppText>
@@ -55,37 +60,67 @@ function CalendarDay({ date, state }) {
   );
 }
 
-/** A month calendar that highlights `startDate` to `endDate`, which are both null or both set. */
-export function RangeCalendar({ startDate, endDate, minDate, initialDate, onSelect }) {
-  const { tw, colors, scheme } = useTheme();
+/** Calendar's own header has unlabelled arrows, no name for TalkBack, and text that never scales. */
+function CalendarHeader({ month, addMonth, firstDay }) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`gap-1 pb-1`}>
+      <View style={tw`flex-row items-center`}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          variant="plain"
+          tone="primary"
+          onPress={() => addMonth(-1)}
+        />
+        <AppText
+          accessibilityRole="header"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={tw`flex-1 text-center`}
+        >
+          {month.toString('MMMM yyyy')}
+        </AppText>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          variant="plain"
+          tone="primary"
+          onPress={() => addMonth(1)}
+        />
+      </View>
+      <View aria-hidden style={tw`flex-row`}>
+        {[...WEEKDAY_NAMES.slice(firstDay), ...WEEKDAY_NAMES.slice(0, firstDay)].map((name) => (
+          <AppText
+            key={name}
+            variant="small"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={tw`flex-1 text-center`}
+          >
+            {name}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** A month calendar that highlights `startDate` to `endDate`. Dates are YYYY-MM-DD strings. */
+export function RangeCalendar({ startDate, endDate, minDate, onSelect }) {
+  const { tw } = useTheme();
+  // expo-localization counts weekdays from 1 for Sunday, and Calendar from 0.
   const [{ firstWeekday }] = useCalendars();
   return (
     <RangeContext value={{ startDate, endDate, minDate, onSelect }}>
       <Calendar
-        // Calendar reads its theme only when it mounts.
-        key={scheme}
-        testID="calendar"
-        current={startDate ?? initialDate ?? minDate}
-        firstDay={(firstWeekday ?? 2) - 1}
+        current={startDate}
+        firstDay={(firstWeekday ?? MONDAY) - 1}
         hideExtraDays
-        enableSwipeMonths
-        renderArrow={(direction) => (
-          <Icon
-            name={direction === 'left' ? 'chevron-back' : 'chevron-forward'}
-            size={24}
-            tone="primary"
-          />
-        )}
+        customHeader={CalendarHeader}
         dayComponent={CalendarDay}
-        style={tw`-mx-4 min-h-91`}
-        theme={{
-          calendarBackground: colors.surface,
-          monthTextColor: colors.text,
-          textSectionTitleColor: colors.muted,
-          textMonthFontFamily: FONT_FAMILIES.bold,
-          textMonthFontWeight: 'normal',
-          textDayHeaderFontFamily: FONT_FAMILIES.medium,
-        }}
+        theme={CALENDAR_THEME}
+        style={tw`-mx-4 min-h-87 px-0`}
       />
     </RangeContext>
   );

@@ -46,24 +46,32 @@ function DialogSelect({ options, selectedIndex, onSelect, ...buttonProps }) {
 
 function WheelSelect({ options, selectedIndex, onSelect, ...buttonProps }) {
   const { tw } = useTheme();
-  const [draftIndex, setDraftIndex] = useState(null);
+  // Separate states, because a wheel that is still turning reports a value after its sheet closes.
+  const [isOpen, setIsOpen] = useState(false);
+  const [draftIndex, setDraftIndex] = useState(0);
+
+  function handleOpen() {
+    setDraftIndex(Math.max(selectedIndex, 0));
+    setIsOpen(true);
+  }
 
   function handleDone() {
     if (draftIndex < options.length) onSelect(draftIndex);
-    setDraftIndex(null);
+    setIsOpen(false);
   }
 
   return (
     <View>
-      <FieldButton {...buttonProps} onPress={() => setDraftIndex(Math.max(selectedIndex, 0))} />
+      <FieldButton {...buttonProps} onPress={handleOpen} />
       <BottomSheet
-        visible={draftIndex !== null}
+        visible={isOpen}
         title={buttonProps.label}
-        onClose={() => setDraftIndex(null)}
+        onClose={() => setIsOpen(false)}
         footer={<Button label="Done" onPress={handleDone} />}
       >
         <Picker
           testID={`${buttonProps.label} picker`}
+          accessibilityLabel={buttonProps.label}
           selectedValue={draftIndex}
           onValueChange={(_, optionIndex) => setDraftIndex(optionIndex)}
           itemStyle={tw`font-medium text-[22px] text-text`}
@@ -85,12 +93,11 @@ export function SelectField({
   options,
   placeholder = 'Choose',
   disabled,
-  style,
 }) {
   const Select = Platform.OS === 'android' ? DialogSelect : WheelSelect;
   const selectedIndex = options.findIndex((option) => option.value === value);
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error}>
       <Select
         label={label}
         valueText={options[selectedIndex]?.label}

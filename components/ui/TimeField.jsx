@@ -36,11 +36,11 @@ function openAndroidDialog({ minuteOfDay, uses24HourClock, clearLabel, onSelect 
   });
 }
 
-function TimeWheel({ label, draftValue, clearLabel, onDraftChange, onSelect, onClose }) {
+function TimeWheel({ visible, label, draftValue, clearLabel, onDraftChange, onSelect, onClose }) {
   const { tw, scheme } = useTheme();
   return (
     <BottomSheet
-      visible={draftValue !== null}
+      visible={visible}
       title={label}
       headerAction={
         clearLabel && <Button label={clearLabel} variant="text" onPress={() => onSelect(null)} />
@@ -50,6 +50,7 @@ function TimeWheel({ label, draftValue, clearLabel, onDraftChange, onSelect, onC
     >
       <DateTimePicker
         testID={`${label} picker`}
+        accessibilityLabel={label}
         mode="time"
         display="spinner"
         value={createPickerDate(draftValue)}
@@ -73,11 +74,12 @@ export function TimeField({
   initialValue = NOON_MINUTE,
   clearable = false,
   disabled,
-  style,
 }) {
   const { formatMinuteOfDay } = usePhoneTimeFormatter();
-  const [draftValue, setDraftValue] = useState(null);
   const { uses24HourClock } = usePhoneTimeSettings();
+  // Separate states, because a wheel that is still turning reports a value after its sheet closes.
+  const [isWheelOpen, setIsWheelOpen] = useState(false);
+  const [draftValue, setDraftValue] = useState(initialValue);
   const clearLabel = clearable ? 'Clear' : null;
 
   function handleOpen() {
@@ -86,16 +88,17 @@ export function TimeField({
       openAndroidDialog({ minuteOfDay, uses24HourClock, clearLabel, onSelect: onChange });
     } else {
       setDraftValue(minuteOfDay);
+      setIsWheelOpen(true);
     }
   }
 
   function handleSelect(minuteOfDay) {
-    setDraftValue(null);
+    setIsWheelOpen(false);
     onChange(minuteOfDay);
   }
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error}>
       <FieldButton
         label={label}
         valueText={value === null ? null : formatMinuteOfDay(value)}
@@ -106,12 +109,13 @@ export function TimeField({
         onPress={handleOpen}
       />
       <TimeWheel
+        visible={isWheelOpen}
         label={label}
         draftValue={draftValue}
         clearLabel={clearLabel}
         onDraftChange={setDraftValue}
         onSelect={handleSelect}
-        onClose={() => setDraftValue(null)}
+        onClose={() => setIsWheelOpen(false)}
       />
     </Field>
   );

@@ -52,8 +52,7 @@ function pressCalendarDay(date) {
     fireEvent.press(screen.getByTestId(`calendar-day-${date}`));
     return;
   }
-  const arrowTestId = `calendar.header.${monthOffset > 0 ? 'rightArrow' : 'leftArrow'}`;
-  fireEvent.press(screen.getByTestId(arrowTestId, { includeHiddenElements: true }));
+  fireEvent.press(screen.getByLabelText(monthOffset > 0 ? 'Next month' : 'Previous month'));
   pressCalendarDay(date);
 }
 
