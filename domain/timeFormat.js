@@ -3,12 +3,15 @@ import {
   getConventionDay,
   getDayDifference,
   getMinuteOfDay,
+  HOUR_MS,
+  MINUTE_MS,
   toDateMoment,
   toZonedMoment,
 } from './time.js';
 import { getTimezoneCity } from './timezones.js';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const MAX_COUNTDOWN_MS = 3 * HOUR_MS;
 
 /** Formats `date` as "Sat 13 March". */
 export function formatDate(date) {
@@ -34,6 +37,13 @@ export function formatDuration(durationMin) {
   const minutes = durationMin % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
+}
+
+/** Returns "in 40 min" when `startAt` is within MAX_COUNTDOWN_MS after `now`, otherwise null. */
+export function formatCountdown(startAt, now) {
+  const remainingMs = startAt - now;
+  const isNear = remainingMs > 0 && remainingMs <= MAX_COUNTDOWN_MS;
+  return isNear ? `in ${formatDuration(remainingMs / MINUTE_MS)}` : null;
 }
 
 /** Creates the formatter for every instant that is shown in `timezone`. */
@@ -69,6 +79,17 @@ export function createTimeFormatter({ timezone, uses24HourClock }) {
     return RELATIVE_DAY_NAMES[dayCount] ?? formatDate(day);
   }
 
+  /**
+   * Formats the day to show beside the time of `startAt`. After midnight that is "Tonight" or the
+   * calendar date, because the convention day's date would be read as 24 hours earlier.
+   */
+  function formatStartDay(startAt, now) {
+    const day = getConventionDay(startAt, timezone);
+    const date = getCalendarDate(startAt, timezone);
+    if (date === day) return formatDay(startAt, now);
+    return day === getConventionDay(now, timezone) ? 'Tonight' : formatDate(date);
+  }
+
   /** Formats `instant` with its calendar date, as "Sat 13 March, 14:00". */
   function formatDateTime(instant) {
     return `${formatDate(getCalendarDate(instant, timezone))}, ${formatTime(instant)}`;
@@ -87,6 +108,7 @@ export function createTimeFormatter({ timezone, uses24HourClock }) {
     formatDateOffset,
     formatTimeRange,
     formatDay,
+    formatStartDay,
     formatDateTime,
     formatZoneLabel,
   };

@@ -4,8 +4,7 @@ import { useConvention } from '../../context/ConventionContext';
 import { getTablePath } from '../../domain/links';
 import { getRoomName } from '../../domain/rooms';
 import { getTableEndAt } from '../../domain/tableState';
-import { HOUR_MS, MINUTE_MS } from '../../domain/time';
-import { formatDuration } from '../../domain/timeFormat';
+import { formatCountdown } from '../../domain/timeFormat';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
@@ -13,15 +12,11 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-const MAX_COUNTDOWN_MS = 3 * HOUR_MS;
-
-function formatLeadText(table, now, { formatDay, formatTime }) {
-  const remainingMs = table.startAt - now;
-  if (remainingMs <= 0) return `Playing now, until ${formatTime(getTableEndAt(table))}`;
-  if (remainingMs <= MAX_COUNTDOWN_MS) {
-    return `Next up, in ${formatDuration(remainingMs / MINUTE_MS)}`;
-  }
-  return `Next up · ${formatDay(table.startAt, now)}, ${formatTime(table.startAt)}`;
+function formatLeadText(table, now, { formatStartDay, formatTime }) {
+  if (now >= table.startAt) return `Playing now, until ${formatTime(getTableEndAt(table))}`;
+  const countdown = formatCountdown(table.startAt, now);
+  if (countdown) return `Next up, ${countdown}`;
+  return `Next up · ${formatStartDay(table.startAt, now)}, ${formatTime(table.startAt)}`;
 }
 
 export function NextUpCard({ table }) {

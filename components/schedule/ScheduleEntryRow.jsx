@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { formatWeekdayMarker } from '../tables/formatWeekdayMarker';
-import { getRoleBadge, getTableBadge } from '../tables/TableStatusBadge';
+import { getRoleBadge, getTableBadge } from '../tables/tableBadges';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -33,14 +33,14 @@ export function ScheduleGapRow({ position, gap, tableCount }) {
   const isLink = tableCount > 0 || isPartial;
   const gapText = formatGap(position, gap, formatTime);
   const countText = isPartial ? 'Find a table' : formatFitCount(tableCount);
+  const Container = isLink ? Touchable : View;
 
   return (
     <TimelineRow>
-      <Touchable
-        accessibilityRole={isLink ? 'button' : 'text'}
+      <Container
+        accessible
         accessibilityLabel={`${gapText}, ${countText}`}
-        disabled={!isLink}
-        onPress={() => router.navigate(getGapPath(convention.id, gap))}
+        onPress={isLink ? () => router.navigate(getGapPath(convention.id, gap)) : undefined}
         style={tw`min-h-11 flex-row items-center gap-1 rounded-button border border-dashed border-muted/40 px-3 py-1.5`}
       >
         <View style={tw`flex-1 flex-row flex-wrap justify-between gap-x-2`}>
@@ -52,7 +52,7 @@ export function ScheduleGapRow({ position, gap, tableCount }) {
           </AppText>
         </View>
         {isLink && <Icon name="chevron-forward" size={15} tone="primary" />}
-      </Touchable>
+      </Container>
     </TimelineRow>
   );
 }

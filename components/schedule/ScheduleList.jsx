@@ -57,6 +57,7 @@ export function ScheduleList({ entries }) {
             <Button
               variant="text"
               label={`${showsEarlier ? 'Hide' : 'Show'} ${formatCount(earlierCount, 'earlier game')}`}
+              aria-expanded={showsEarlier}
               onPress={() => setShowsEarlier(!showsEarlier)}
               style={tw`-mb-2`}
             />

@@ -2,8 +2,8 @@ import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useConvention } from '../../context/ConventionContext';
 import { getPlayerCapacity } from '../../domain/seating';
-import { canSeeContactNote } from '../../domain/tableAccess';
 import { isTableActive } from '../../domain/tableState';
+import { formatCount } from '../../domain/text';
 import { useNow } from '../../hooks/useNow';
 import { useTableSignups } from '../../hooks/useTableSignups';
 import { useTheme } from '../../hooks/useTheme';
@@ -11,8 +11,10 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { QueryState } from '../ui/QueryState';
+import { formatSeatCount } from '../ui/SeatMeter';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SkeletonList } from '../ui/Skeleton';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 import { FreeSeatRows } from './FreeSeatRows';
 import { PlayerRow } from './PlayerRow';
 
@@ -25,7 +27,7 @@ function ReserveSection({ signups, getPressHandler }) {
   const listedSignups = isExpanded ? signups : signups.slice(0, INITIAL_RESERVE_ROW_COUNT);
   return (
     <>
-      <SectionHeader title="Reserve" detail={`${signups.length} waiting`} />
+      <SectionHeader title="Reserve" detail={formatCount(signups.length, 'player')} />
       <Card testID="reserve-players" padded={false} style={tw`py-2`}>
         {listedSignups.map((signup) => (
           <PlayerRow key={signup.id} player={signup} onPress={getPressHandler(signup)} />
@@ -42,7 +44,7 @@ function ReserveSection({ signups, getPressHandler }) {
   );
 }
 
-/** Calls `onSelectPlayer(player)` for a player whom the user can contact or manage. */
+/** Calls `onSelectPlayer(player)` for another member, or for a guest whom the user can manage. */
 export function PlayerSections({ table, canManagePlayers, onSelectPlayer }) {
   const { tw } = useTheme();
   const { membership } = useConvention();
@@ -50,12 +52,11 @@ export function PlayerSections({ table, canManagePlayers, onSelectPlayer }) {
   const { signups, ...query } = useTableSignups(table.id);
   const [seatedSignups, reserveSignups] = partition(signups, { kind: 'seated' });
   const host = table.hostId && { userId: table.hostId };
+  const countText = `${formatSeatCount(table.seatedCount, table.seats)}, ${table.reserveCount} in reserve`;
+  useChangeAnnouncement(countText, canManagePlayers ? countText : null);
 
   function getPressHandler(player) {
-    const { userId } = player;
-    const hasContactNote = userId && canSeeContactNote({ membership, table, signups, userId });
-    const isManageable = canManagePlayers && player !== host;
-    const isSelectable = userId !== membership.userId && (hasContactNote || isManageable);
+    const isSelectable = player.userId ? player.userId !== membership.userId : canManagePlayers;
     return isSelectable ? () => onSelectPlayer(player) : undefined;
   }
 

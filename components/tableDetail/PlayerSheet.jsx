@@ -1,38 +1,13 @@
 import { View } from 'react-native';
-import { getErrorMessage } from '../../constants/refusals';
-import { useContactNote } from '../../hooks/useContactNote';
+import { useConvention } from '../../context/ConventionContext';
+import { canSeeContactNote } from '../../domain/tableAccess';
+import { useBlockedUsers } from '../../hooks/useBlockedUsers';
 import { usePlayerName } from '../../hooks/usePlayerName';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
-import { Skeleton } from '../ui/Skeleton';
-
-function ContactNote({ tableId, userId }) {
-  const { tw } = useTheme();
-  const { data: contactNote, error, isPending, refetch } = useContactNote(tableId, userId);
-
-  if (error) {
-    const action = { label: 'Try again', onPress: () => refetch() };
-    return <Notice tone="warning" message={getErrorMessage(error)} action={action} />;
-  }
-  return (
-    <View style={tw`gap-1 rounded-button bg-background p-3.5`}>
-      <AppText variant="label" tone="muted">
-        Contact note
-      </AppText>
-      {isPending ? (
-        <Skeleton width="60%" height={21} />
-      ) : (
-        <AppText selectable tone={contactNote ? 'text' : 'muted'}>
-          {contactNote ?? 'They haven’t added one.'}
-        </AppText>
-      )}
-    </View>
-  );
-}
+import { ContactNote } from './ContactNote';
 
 function describeRole({ kind, position, guestName }) {
   if (!kind) return 'Host';
@@ -40,18 +15,36 @@ function describeRole({ kind, position, guestName }) {
   return guestName ? 'Guest without the app' : 'Seated';
 }
 
-/** `player` is a signup, or `{ userId }` for the host. */
+/** `player` is a signup, or `{ userId }` for the host. `openSheet` is that of `useSheetSequence`. */
 export function PlayerSheet({
-  tableId,
+  table,
+  signups,
   player,
   canManagePlayers,
-  onTransfer,
-  onRemove,
+  openSheet,
   ...sheetProps
 }) {
   const { tw } = useTheme();
+  const { membership } = useConvention();
+  const { blockedUserIds } = useBlockedUsers();
   const name = usePlayerName(player);
-  const canBecomeHost = Boolean(player.userId) && player.kind === 'seated';
+  const { userId, kind } = player;
+  const isMember = Boolean(userId);
+  const canRemove = canManagePlayers && Boolean(kind);
+  const canTransfer = canManagePlayers && isMember && kind === 'seated';
+  const canBlock = isMember && !blockedUserIds.includes(userId);
+
+  const actions = [
+    canTransfer && { sheetName: 'transfer', icon: 'swap-horizontal', title: 'Make them the host' },
+    canRemove && {
+      sheetName: 'remove-player',
+      icon: 'person-remove-outline',
+      title: 'Remove from this table',
+      destructive: true,
+    },
+    isMember && { sheetName: 'report-player', icon: 'flag-outline', title: 'Report' },
+    canBlock && { sheetName: 'block-player', icon: 'ban-outline', title: 'Block' },
+  ].filter(Boolean);
 
   return (
     <BottomSheet
@@ -60,29 +53,21 @@ export function PlayerSheet({
       footer={<Button label="Close" variant="secondary" onPress={sheetProps.onClose} />}
       {...sheetProps}
     >
-      {player.userId && <ContactNote tableId={tableId} userId={player.userId} />}
-      {canManagePlayers && player.kind && (
-        <View>
-          {canBecomeHost && (
-            <ListRow
-              icon="swap-horizontal"
-              title="Make them the host"
-              trailing={null}
-              onPress={onTransfer}
-              style={tw`px-0`}
-            />
-          )}
-          <ListRow
-            destructive
-            icon="person-remove-outline"
-            title="Remove from this table"
-            divider={canBecomeHost}
-            trailing={null}
-            onPress={onRemove}
-            style={tw`px-0`}
-          />
-        </View>
+      {isMember && canSeeContactNote({ membership, table, signups, userId }) && (
+        <ContactNote tableId={table.id} userId={userId} />
       )}
+      <View>
+        {actions.map(({ sheetName, ...rowProps }, actionIndex) => (
+          <ListRow
+            key={sheetName}
+            divider={actionIndex > 0}
+            trailing={null}
+            onPress={() => openSheet(sheetName, { player })}
+            style={tw`px-0`}
+            {...rowProps}
+          />
+        ))}
+      </View>
     </BottomSheet>
   );
 }

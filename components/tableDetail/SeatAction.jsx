@@ -8,6 +8,7 @@ import { useSeatRequest } from '../../hooks/useSeatRequest';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Notice } from '../ui/Notice';
 import { SeatStatus } from './SeatStatus';
 import { SignUpSheet } from './SignUpSheet';
 
@@ -44,7 +45,7 @@ function describeLeaving(table, entry) {
 
 /** Signs up for or leaves an active table. */
 export function SeatAction({ table }) {
-  const { entries, status: scheduleStatus } = useSchedule();
+  const { entries, status: scheduleStatus, retry } = useSchedule();
   const entry = entries.find((scheduleEntry) => scheduleEntry.table.id === table.id);
   const request = useSeatRequest(table.id, entry);
   const disabledReason = useDisabledReason(table, entry);
@@ -52,6 +53,10 @@ export function SeatAction({ table }) {
   // The connection or the sign-up window can close while a sheet is open.
   const sheetDisabledReason = request.isSending ? null : disabledReason;
 
+  if (scheduleStatus === 'error') {
+    const action = { label: 'Try again', onPress: () => retry() };
+    return <Notice message="Couldn’t check whether you’re signed up." action={action} />;
+  }
   return (
     <>
       <SeatStatus entry={entry} request={request} />

@@ -4,11 +4,10 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import { useAnnouncement } from '../ui/useAnnouncement';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 
 function StatusLine({ icon, tone, text }) {
   const { tw } = useTheme();
-  useAnnouncement(text);
   return (
     <View style={tw`flex-row items-center justify-center gap-1.5`}>
       <Icon name={icon} size={18} tone={tone} />
@@ -19,15 +18,19 @@ function StatusLine({ icon, tone, text }) {
   );
 }
 
-/** `reply` is the result of a sign-up or switch, or null for leaving. */
-function describeReply(reply) {
-  if (!reply) return 'You’ve left this table';
-  return reply.kind === 'seated' ? 'You have a seat' : `You’re #${reply.position} in reserve`;
+/** `signup` is `{ kind, position }`, or absent for a user who has left the table. */
+function describeSignup(signup) {
+  if (!signup) return 'You’re no longer signed up';
+  return signup.kind === 'seated' ? 'You have a seat' : `You’re #${signup.position} in reserve`;
 }
 
-/** States where the user stands at a table. `request` is the result of `useSeatRequest`. */
+/** Shows and announces the user's signup at a table. `request` is the result of `useSeatRequest`. */
 export function SeatStatus({ entry, request }) {
   const { isOffline } = useConnection();
+  const statusText = `${describeSignup(entry && { kind: entry.role, position: entry.position })}.`;
+  const showsLostSeatNotice = entry?.role === 'reserve' && request.hasLostLastSeat;
+  // A Notice announces its own text.
+  useChangeAnnouncement(statusText, showsLostSeatNotice ? null : statusText);
 
   if (request.status === 'unanswered') {
     const currentState = entry ? 'you’re still signed up' : 'you’re not signed up';
@@ -47,21 +50,17 @@ export function SeatStatus({ entry, request }) {
     return (
       <Notice
         tone="info"
-        title={describeReply(request.reply)}
+        title={describeSignup(request.reply)}
         message="This screen will update once you’re back online."
       />
     );
   }
   if (!entry) return null;
   if (entry.role === 'seated') {
-    return <StatusLine icon="checkmark-circle" tone="success" text="You have a seat." />;
+    return <StatusLine icon="checkmark-circle" tone="success" text={statusText} />;
   }
-
-  const positionText = `You’re #${entry.position} in reserve.`;
-  if (request.hasLostLastSeat) {
-    return (
-      <Notice tone="warning" title="Someone took the last seat first" message={positionText} />
-    );
+  if (showsLostSeatNotice) {
+    return <Notice tone="warning" title="Someone took the last seat first" message={statusText} />;
   }
-  return <StatusLine icon="hourglass" tone="warning" text={positionText} />;
+  return <StatusLine icon="hourglass" tone="warning" text={statusText} />;
 }

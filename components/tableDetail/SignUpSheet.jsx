@@ -31,7 +31,7 @@ function getRefusalText(error) {
 export function SignUpSheet({ table, request, disabledReason, visible }) {
   const { tw } = useTheme();
   const { rooms } = useConvention();
-  const { formatDay, formatTimeRange } = useTimeFormatter();
+  const { formatStartDay, formatTimeRange } = useTimeFormatter();
   const now = useNow();
   const overlappingEntries = findOverlappingEntries(useSchedule().entries, table);
   const { isSending, sentRequest, error } = request;
@@ -43,7 +43,7 @@ export function SignUpSheet({ table, request, disabledReason, visible }) {
     .slice(0, MAX_SWITCH_COUNT)
     .map((entry) => entry.table);
   const roomName = getRoomName(rooms, table.roomId);
-  const timeText = `${formatDay(table.startAt, now)}, ${formatTimeRange(table.startAt, getTableEndAt(table))}`;
+  const timeText = `${formatStartDay(table.startAt, now)}, ${formatTimeRange(table.startAt, getTableEndAt(table))}`;
 
   function getProgressProps(fromTableId) {
     const pending = isSending && sentRequest.data.fromTableId === fromTableId;

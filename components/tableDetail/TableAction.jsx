@@ -4,6 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 import { SeatAction } from './SeatAction';
 import { useTableNavigation } from './useTableNavigation';
 
@@ -12,6 +13,8 @@ export function TableAction({ table, isHost }) {
   const { tw } = useTheme();
   const { openEditForm, openCopyForm, openTableList } = useTableNavigation(table.id);
   const inactiveReason = getInactiveTableReason(table, useNow());
+  const inactiveText = inactiveReason && getRefusalMessage(inactiveReason);
+  useChangeAnnouncement(inactiveReason, inactiveText);
 
   if (!inactiveReason) {
     return isHost ? (
@@ -23,7 +26,7 @@ export function TableAction({ table, isHost }) {
   return (
     <>
       <AppText variant="caption" tone="muted" style={tw`text-center`}>
-        {getRefusalMessage(inactiveReason)}
+        {inactiveText}
       </AppText>
       {isHost ? (
         <Button label="Host again" onPress={openCopyForm} />

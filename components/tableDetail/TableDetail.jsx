@@ -4,6 +4,7 @@ import { isTableActive } from '../../domain/tableState';
 import { useNow } from '../../hooks/useNow';
 import { GameSection } from '../games/GameSection';
 import { useShareTable } from '../sharing/useShareTable';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -42,6 +43,11 @@ export function TableDetail({ table }) {
         footer={<TableAction table={table} isHost={isHost} />}
       >
         <TableFacts table={table} />
+        {table.note && (
+          <Card>
+            <AppText selectable>{`“${table.note}”`}</AppText>
+          </Card>
+        )}
         <PlayerSections
           table={table}
           canManagePlayers={canManagePlayers}

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
 import { getRoomName } from '../../domain/rooms';
 import { getTableEndAt, isTableActive } from '../../domain/tableState';
-import { HOUR_MS, MINUTE_MS } from '../../domain/time';
-import { formatDuration } from '../../domain/timeFormat';
+import { formatCountdown } from '../../domain/timeFormat';
 import { useMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
@@ -11,29 +10,27 @@ import { useTimeFormatter, useZoneLabel } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
+import { useIsCompact } from '../ui/useIsCompact';
 
-const COUNTDOWN_WINDOW_MS = 3 * HOUR_MS;
+// A longer name would take more than two lines beside the time.
+const MAX_INLINE_ROOM_NAME_LENGTH = 30;
 
-function Fact({ icon, title, details }) {
+function Fact({ icon, title, detail, detailLineCount, style }) {
   const { tw } = useTheme();
   return (
-    <View accessible style={tw`max-w-full grow flex-row items-center gap-2`}>
-      <Icon name={icon} size={22} tone="primary" />
+    <View accessible style={[tw`max-w-full flex-row items-center gap-2`, style]}>
+      <Icon name={icon} tone="primary" />
       <View style={tw`shrink`}>
         <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" tone="muted">
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
+        {Boolean(detail) && (
+          <AppText variant="caption" tone="muted" numberOfLines={detailLineCount}>
+            {detail}
+          </AppText>
+        )}
       </View>
     </View>
   );
-}
-
-/** Returns "in 40 min" for a start that is near, otherwise null. */
-function formatCountdown(table, now) {
-  const remainingMs = table.startAt - now;
-  const isNear = isTableActive(table, now) && remainingMs > 0 && remainingMs <= COUNTDOWN_WINDOW_MS;
-  return isNear ? `in ${formatDuration(remainingMs / MINUTE_MS)}` : null;
 }
 
 function describeHost(table, host, now) {
@@ -45,30 +42,36 @@ function describeHost(table, host, now) {
 export function TableFacts({ table }) {
   const { tw } = useTheme();
   const { rooms } = useConvention();
-  const { formatDay, formatTimeRange } = useTimeFormatter();
+  const { formatStartDay, formatTimeRange } = useTimeFormatter();
   const zoneLabel = useZoneLabel();
   const now = useNow();
-  const host = useMember(table.hostId);
+  const isCompact = useIsCompact();
+  const hostText = describeHost(table, useMember(table.hostId), now);
+  useChangeAnnouncement(table.hostId, hostText);
+
+  const roomName = getRoomName(rooms, table.roomId) ?? 'Room removed';
+  const isRoomInline = !isCompact && roomName.length <= MAX_INLINE_ROOM_NAME_LENGTH;
+  const timeDetails = [
+    formatStartDay(table.startAt, now),
+    isTableActive(table, now) && formatCountdown(table.startAt, now),
+    zoneLabel,
+  ];
 
   return (
-    <>
-      <Card style={tw`flex-row flex-wrap gap-3`}>
-        <Fact
-          icon="time-outline"
-          title={formatTimeRange(table.startAt, getTableEndAt(table))}
-          details={[formatDay(table.startAt, now), formatCountdown(table, now), zoneLabel]}
-        />
-        <Fact
-          icon="location-outline"
-          title={getRoomName(rooms, table.roomId) ?? 'Room removed'}
-          details={[describeHost(table, host, now)]}
-        />
-      </Card>
-      {table.note && (
-        <Card>
-          <AppText selectable>{`“${table.note}”`}</AppText>
-        </Card>
-      )}
-    </>
+    <Card style={tw`flex-row flex-wrap gap-3 px-3`}>
+      <Fact
+        icon="time-outline"
+        title={formatTimeRange(table.startAt, getTableEndAt(table))}
+        detail={timeDetails.filter(Boolean).join(' · ')}
+      />
+      {/* The host's name can be truncated here, because the player list shows it in full. */}
+      <Fact
+        icon="location-outline"
+        title={roomName}
+        detail={hostText}
+        detailLineCount={isRoomInline ? 1 : undefined}
+        style={isRoomInline ? tw`grow basis-40` : tw`w-full`}
+      />
+    </Card>
   );
 }

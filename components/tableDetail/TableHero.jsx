@@ -3,8 +3,9 @@ import { formatWeight, getWeightLabel } from '../../domain/games';
 import { LIMITS } from '../../domain/limits';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
-import { TableStatusBadge } from '../tables/TableStatusBadge';
+import { getTableBadge } from '../tables/tableBadges';
 import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
 import { Cover } from '../ui/Cover';
 import { Icon } from '../ui/Icon';
 import { useIsCompact } from '../ui/useIsCompact';
@@ -28,7 +29,7 @@ export function TableHero({ table }) {
     <View testID="table-hero" style={tw`flex-row items-end gap-3.5 px-4 pb-4`}>
       <Cover title={gameTitle} uri={thumbUrl} size={coverSize} />
       <View style={tw`flex-1 items-start gap-1`}>
-        <TableStatusBadge table={table} now={now} />
+        <Badge {...getTableBadge({ table, now })} />
         <AppText
           accessibilityRole="header"
           variant={getTitleVariant(gameTitle)}

@@ -1,7 +1,8 @@
 import { usePlayerName } from '../../hooks/usePlayerName';
 import { useTableSignups } from '../../hooks/useTableSignups';
+import { BlockSheet } from '../moderation/BlockSheet';
 import { ReportSheet } from '../moderation/ReportSheet';
-import { CallableConfirmSheet } from './CallableConfirmSheet';
+import { CallableConfirmSheet } from '../ui/CallableConfirmSheet';
 import { PlayerSheet } from './PlayerSheet';
 import { TransferSheets } from './TransferSheets';
 import { WalkInSheets } from './WalkInSheets';
@@ -31,11 +32,11 @@ export function TableSheets({ table, canManagePlayers, sheets }) {
   return (
     <>
       <PlayerSheet
-        tableId={table.id}
+        table={table}
+        signups={signups}
         player={player}
         canManagePlayers={canManagePlayers}
-        onTransfer={() => openSheet('transfer', { userId: player.userId })}
-        onRemove={() => openSheet('remove-player', { player })}
+        openSheet={openSheet}
         {...getSheetProps('player')}
       />
       <CallableConfirmSheet
@@ -57,9 +58,15 @@ export function TableSheets({ table, canManagePlayers, sheets }) {
         cancelLabel="Keep it"
         {...getSheetProps('cancel')}
       />
-      <WalkInSheets table={table} signups={signups} sheets={sheets} />
-      <TransferSheets table={table} signups={signups} sheets={sheets} />
+      <WalkInSheets table={table} signups={signups} player={player} sheets={sheets} />
+      <TransferSheets table={table} signups={signups} player={player} sheets={sheets} />
       <ReportSheet targetKind="table" targetId={table.id} {...getSheetProps('report')} />
+      <ReportSheet
+        targetKind="member"
+        targetId={player.userId}
+        {...getSheetProps('report-player')}
+      />
+      <BlockSheet userId={player.userId} {...getSheetProps('block-player')} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { MemberPickerSheet } from '../members/MemberPickerSheet';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
-import { CallableConfirmSheet } from './CallableConfirmSheet';
+import { CallableConfirmSheet } from '../ui/CallableConfirmSheet';
 import { PlayerRow } from './PlayerRow';
 
 const TITLE = 'Choose the new host';
@@ -40,14 +40,14 @@ function describeTransfer(table, viewerId) {
   return `${previousHost} the table, and the players are told.`;
 }
 
-/** `sheets` is the result of `useSheetSequence`. The flow starts at the sheet "choose-host". */
-export function TransferSheets({ table, signups, sheets }) {
+/** The flow starts at the sheet "choose-host", which selects `player`. See `useSheetSequence`. */
+export function TransferSheets({ table, signups, player, sheets }) {
   const { convention, membership, isOrganizer } = useConvention();
-  const { params, openSheet, getSheetProps } = sheets;
-  const name = usePlayerName({ userId: params.userId });
+  const { openSheet, getSheetProps } = sheets;
+  const name = usePlayerName(player);
 
   function handleSelect({ userId }) {
-    openSheet('transfer', { userId });
+    openSheet('transfer', { player: { userId } });
   }
 
   return (
@@ -69,7 +69,7 @@ export function TransferSheets({ table, signups, sheets }) {
       )}
       <CallableConfirmSheet
         callableName="transferTable"
-        data={{ tableId: table.id, hostId: params.userId }}
+        data={{ tableId: table.id, hostId: player.userId }}
         title={`Make ${name} the host?`}
         message={describeTransfer(table, membership.userId)}
         confirmLabel="Hand over"

@@ -3,15 +3,14 @@ import { usePlayerName } from '../../hooks/usePlayerName';
 import { MemberPickerSheet } from '../members/MemberPickerSheet';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { CallableConfirmSheet } from './CallableConfirmSheet';
+import { CallableConfirmSheet } from '../ui/CallableConfirmSheet';
 import { GuestSheet } from './GuestSheet';
 
-/** `sheets` is the result of `useSheetSequence`. The flow starts at the sheet "walk-in". */
-export function WalkInSheets({ table, signups, sheets }) {
+/** The flow starts at the sheet "walk-in", which selects `player`. See `useSheetSequence`. */
+export function WalkInSheets({ table, signups, player, sheets }) {
   const { convention } = useConvention();
-  const { params, openSheet, getSheetProps } = sheets;
-  const { userId } = params;
-  const name = usePlayerName({ userId });
+  const { openSheet, getSheetProps } = sheets;
+  const name = usePlayerName(player);
 
   return (
     <>
@@ -19,7 +18,7 @@ export function WalkInSheets({ table, signups, sheets }) {
         title="Seat a walk-in"
         conventionId={convention.id}
         excludedUserIds={[table.hostId, ...signups.map((signup) => signup.userId)]}
-        onSelect={(member) => openSheet('seat-member', { userId: member.userId })}
+        onSelect={({ userId }) => openSheet('seat-member', { player: { userId } })}
         {...getSheetProps('walk-in')}
       >
         <Card padded={false}>
@@ -32,7 +31,7 @@ export function WalkInSheets({ table, signups, sheets }) {
       </MemberPickerSheet>
       <CallableConfirmSheet
         callableName="seatWalkIn"
-        data={{ tableId: table.id, userId }}
+        data={{ tableId: table.id, userId: player.userId }}
         title={`Seat ${name}?`}
         message={`${table.gameTitle} goes into their schedule, and they’ll be told.`}
         confirmLabel="Seat them"

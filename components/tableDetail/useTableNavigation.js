@@ -10,6 +10,7 @@ export function useTableNavigation(tableId) {
     openEditForm: () => router.push(`${getTablePath(conventionId, tableId)}/edit`),
     openCopyForm: () => router.push(`${conventionPath}/table/new?copyTableId=${tableId}`),
     openThread: () => router.push(`${conventionPath}/thread/${tableId}`),
+    returnToTable: () => router.dismissTo(getTablePath(conventionId, tableId)),
     openTableList: () => router.dismissTo(`${conventionPath}/tables`),
   };
 }

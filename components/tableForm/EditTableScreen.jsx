@@ -1,14 +1,13 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { getRefusalMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
-import { getTablePath } from '../../domain/links';
 import { canManageTable } from '../../domain/tableAccess';
 import { getTableValues } from '../../domain/tableForm';
 import { getInactiveTableReason } from '../../domain/tableState';
 import { useNow } from '../../hooks/useNow';
 import { useUpdateTable } from '../../hooks/useSaveTable';
 import { useTable } from '../../hooks/useTables';
+import { useTableNavigation } from '../tableDetail/useTableNavigation';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
@@ -40,14 +39,10 @@ function EditTableForm({ table, onSaved }) {
 }
 
 export function EditTableScreen({ tableId }) {
-  const router = useRouter();
   const { convention, membership } = useConvention();
   const query = useTable(tableId);
   const refusalReason = getEditRefusalReason(membership, query.table, useNow());
-
-  function returnToTable() {
-    router.dismissTo(getTablePath(convention.id, tableId));
-  }
+  const { returnToTable, openTableList } = useTableNavigation(tableId);
 
   if (!refusalReason) return <EditTableForm table={query.table} onSaved={returnToTable} />;
   return (
@@ -57,7 +52,11 @@ export function EditTableScreen({ tableId }) {
           icon="lock-closed-outline"
           title="This table can’t be edited"
           message={getRefusalMessage(refusalReason)}
-          action={{ label: 'Back to the table', onPress: returnToTable }}
+          action={
+            query.table
+              ? { label: 'Back to the table', onPress: returnToTable }
+              : { label: 'Browse tables', onPress: openTableList }
+          }
         />
       </QueryState>
     </Screen>

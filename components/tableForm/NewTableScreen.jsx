@@ -11,6 +11,7 @@ import { usePushPermission } from '../../hooks/usePushPermission';
 import { combineResults } from '../../hooks/useResource';
 import { useCreateTable } from '../../hooks/useSaveTable';
 import { useTable } from '../../hooks/useTables';
+import { useTableNavigation } from '../tableDetail/useTableNavigation';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
@@ -52,6 +53,7 @@ function NewTableForm({ day, sourceTable, post }) {
 export function NewTableScreen({ copyTableId, postId, day }) {
   const { convention, membership } = useConvention();
   const now = useNow();
+  const { openTableList } = useTableNavigation(copyTableId);
   const tableQuery = useTable(copyTableId);
   const postQuery = usePost(postId);
   const query = combineResults(copyTableId ? [tableQuery, postQuery] : [postQuery]);
@@ -74,6 +76,7 @@ export function NewTableScreen({ copyTableId, postId, day }) {
           icon="flag-outline"
           title="This convention has ended"
           message="Tables can be opened only on the convention’s days."
+          action={{ label: 'Browse tables', onPress: openTableList }}
         />
       </QueryState>
     </Screen>

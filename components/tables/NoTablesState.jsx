@@ -4,7 +4,14 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 /** Explains an empty result in a convention that has tables. `children` are further actions. */
-export function NoTablesState({ filter, otherDayCount, onChange, onReset, onOpenTable, children }) {
+export function NoTablesState({
+  filter,
+  otherDayCount,
+  onChange,
+  onReset,
+  onCreateTable,
+  children,
+}) {
   const isNarrowed = filter.searchText.trim() !== '' || countActiveCriteria(filter) > 0;
   const content = isNarrowed
     ? {
@@ -17,7 +24,7 @@ export function NoTablesState({ filter, otherDayCount, onChange, onReset, onOpen
         icon: 'dice-outline',
         title: 'Nothing coming up',
         message: 'Open a table and others can join you.',
-        action: { label: 'Open a table', onPress: onOpenTable },
+        action: { label: 'Open a table', onPress: onCreateTable },
       };
 
   return (

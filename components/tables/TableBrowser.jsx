@@ -2,9 +2,11 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
+import { listRemainingDays } from '../../domain/tableForm';
 import { formatDateRange } from '../../domain/timeFormat';
 import { useConnection } from '../../hooks/useConnection';
 import { useFilteredTables } from '../../hooks/useFilteredTables';
+import { useNow } from '../../hooks/useNow';
 import { getMissingDataStatus } from '../../hooks/useResource';
 import { useTableFilter } from '../../hooks/useTableFilter';
 import { useTables } from '../../hooks/useTables';
@@ -31,10 +33,11 @@ export function TableBrowser() {
   const { tablesById, isPartial, status, error, retry } = useTables();
   const { filter, updateFilter, resetFilter } = useTableFilter();
   const { records, inactiveCount, otherDayCount } = useFilteredTables(filter);
+  const hasEnded = listRemainingDays(convention, useNow()).length === 0;
   const [grouping, setGrouping] = useState('room');
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
-  function handleOpenTable() {
+  function handleCreateTable() {
     const query = filter.day ? `?day=${filter.day}` : '';
     router.push(`/conventions/${convention.id}/table/new${query}`);
   }
@@ -47,9 +50,10 @@ export function TableBrowser() {
   // A partial cache cannot prove that nothing matches.
   const isResultUnknown = isPartial && records.length === 0;
   const resultStatus = isResultUnknown ? getMissingDataStatus(error, isOffline) : status;
+  const resultCount = resultStatus === 'ready' ? records.length : null;
   useChangeAnnouncement(
     JSON.stringify(filter),
-    resultStatus === 'ready' ? formatResultCount(records.length) : null,
+    resultCount === null ? null : formatResultCount(resultCount),
   );
 
   const hasTables = tablesById.size > 0;
@@ -79,7 +83,7 @@ export function TableBrowser() {
             icon="dice-outline"
             title="No tables yet"
             message="Be the first to host a game."
-            action={{ label: 'Open a table', onPress: handleOpenTable }}
+            action={{ label: 'Open a table', onPress: handleCreateTable }}
           />
         )}
         {hasNoResults && (
@@ -88,7 +92,7 @@ export function TableBrowser() {
             otherDayCount={otherDayCount}
             onChange={updateFilter}
             onReset={resetFilter}
-            onOpenTable={handleOpenTable}
+            onCreateTable={handleCreateTable}
           >
             {inactiveToggle}
           </NoTablesState>
@@ -119,11 +123,13 @@ export function TableBrowser() {
           />
         )}
       </QueryState>
-      {!hasNoResults && <FloatingButton label="New table" onPress={handleOpenTable} />}
+      {!hasNoResults && !hasEnded && (
+        <FloatingButton label="New table" onPress={handleCreateTable} />
+      )}
       <TableFilterSheet
         visible={isFilterSheetOpen}
         filter={filter}
-        tableCount={records.length}
+        tableCount={resultCount}
         onChange={updateFilter}
         onReset={resetFilter}
         onClose={() => setIsFilterSheetOpen(false)}

@@ -65,7 +65,7 @@ export function TableFilterChips({ filter, onChange }) {
       {filter.gap && (
         <View style={tw`flex-row px-4`}>
           <Chip
-            label={`Open tables, ${formatTimeRange(filter.gap.startAt, filter.gap.endAt)}`}
+            label={`Fits ${formatTimeRange(filter.gap.startAt, filter.gap.endAt)}`}
             accessibilityHint="Removes this filter"
             trailingIcon="close"
             selected

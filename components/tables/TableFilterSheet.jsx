@@ -80,7 +80,12 @@ function WeightFields({ filter, onChange }) {
   );
 }
 
-/** Changes apply at once, so that `tableCount` is the live result. */
+function getCloseLabel(tableCount) {
+  if (tableCount === null) return 'Done';
+  return tableCount > 0 ? `Show ${formatCount(tableCount, 'table')}` : 'No tables match';
+}
+
+/** Changes apply at once. `tableCount` is the live result, or null while that is unknown. */
 export function TableFilterSheet({ visible, filter, tableCount, onChange, onReset, onClose }) {
   const { tw } = useTheme();
   const { convention, rooms } = useConvention();
@@ -100,8 +105,8 @@ export function TableFilterSheet({ visible, filter, tableCount, onChange, onRese
       onClose={onClose}
       footer={
         <Button
-          label={tableCount > 0 ? `Show ${formatCount(tableCount, 'table')}` : 'No tables match'}
-          variant={tableCount > 0 ? 'primary' : 'secondary'}
+          label={getCloseLabel(tableCount)}
+          variant={tableCount === 0 ? 'secondary' : 'primary'}
           onPress={onClose}
         />
       }

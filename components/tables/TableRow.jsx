@@ -17,7 +17,7 @@ import { Icon } from '../ui/Icon';
 import { formatSeatCount, SeatMeter } from '../ui/SeatMeter';
 import { useIsCompact } from '../ui/useIsCompact';
 import { formatWeekdayMarker } from './formatWeekdayMarker';
-import { getTableBadge } from './TableStatusBadge';
+import { getTableBadge } from './tableBadges';
 
 /**
  * `day` is the day that the list shows, or null; a table on another date is marked with its

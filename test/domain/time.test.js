@@ -4,8 +4,14 @@ import {
   getDayInterval,
   getNearestConventionDay,
   HOUR_MS,
+  MINUTE_MS,
 } from '../../domain/time.js';
-import { createTimeFormatter, formatDateRange, formatDuration } from '../../domain/timeFormat.js';
+import {
+  createTimeFormatter,
+  formatCountdown,
+  formatDateRange,
+  formatDuration,
+} from '../../domain/timeFormat.js';
 
 const timezone = 'Europe/Helsinki';
 const formatter = createTimeFormatter({ timezone, uses24HourClock: true });
@@ -68,6 +74,26 @@ describe('formatting', () => {
     const now = Date.parse('2027-03-13T23:00+02:00');
 
     expect(formatter.formatDay(now + 2 * HOUR_MS, now)).toBe('Today');
+  });
+
+  test.each([
+    ['2027-03-13T23:59+02:00', 'Today'],
+    ['2027-03-14T00:30+02:00', 'Tonight'],
+    ['2027-03-14T05:00+02:00', 'Tomorrow'],
+    ['2027-03-15T00:30+02:00', 'Mon 15 March'],
+  ])('on Saturday 13 March, names the day of a start at %s "%s"', (start, expectedText) => {
+    const now = Date.parse('2027-03-13T14:00+02:00');
+
+    expect(formatter.formatStartDay(Date.parse(start), now)).toBe(expectedText);
+  });
+
+  test.each([
+    [0, null],
+    [40, 'in 40 min'],
+    [180, 'in 3 h'],
+    [181, null],
+  ])('formats the countdown to a start in %i minutes as %s', (remainingMin, expectedText) => {
+    expect(formatCountdown(remainingMin * MINUTE_MS, 0)).toBe(expectedText);
   });
 
   test.each([

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { ConventionTabScreen } from '../../../../../components/conventions/ConventionTabScreen';
 import { ScheduleList } from '../../../../../components/schedule/ScheduleList';
+import { ScheduleSkeleton } from '../../../../../components/schedule/ScheduleSkeleton';
 import { EmptyState } from '../../../../../components/ui/EmptyState';
 import { QueryState } from '../../../../../components/ui/QueryState';
-import { SkeletonList } from '../../../../../components/ui/Skeleton';
 import { useConvention } from '../../../../../context/ConventionContext';
 import { formatCount } from '../../../../../domain/text';
 import { useSchedule } from '../../../../../hooks/useSchedule';
@@ -23,7 +23,7 @@ export default function ScheduleScreen() {
           : convention.name
       }
     >
-      <QueryState query={{ status, retry }} skeleton={<SkeletonList imageSize={58} />}>
+      <QueryState query={{ status, retry }} skeleton={<ScheduleSkeleton />}>
         {entries.length > 0 ? (
           <ScheduleList entries={entries} />
         ) : (

@@ -1,6 +1,5 @@
 import { getFreeSeatCount, getTableStatus } from '../../domain/tableState';
 import { formatCount } from '../../domain/text';
-import { Badge } from '../ui/Badge';
 
 /** Returns the Badge props for a schedule entry's `role` and reserve `position`. */
 export function getRoleBadge(role, position) {
@@ -18,8 +17,4 @@ export function getTableBadge({ table, now, role, position }) {
   if (now >= table.startAt) return { label: 'In progress', tone: 'neutral' };
   if (status === 'full') return { label: 'Full', tone: 'warning' };
   return { label: `${formatCount(getFreeSeatCount(table), 'seat')} left`, tone: 'success' };
-}
-
-export function TableStatusBadge(statusProps) {
-  return <Badge {...getTableBadge(statusProps)} />;
 }

@@ -1,5 +1,5 @@
 import { useCallable } from '../../hooks/useCallable';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** A ConfirmSheet that calls `callableName` with `data`, and closes when that succeeds. */
 export function CallableConfirmSheet({ callableName, data, onClose, ...sheetProps }) {
