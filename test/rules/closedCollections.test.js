@@ -1,15 +1,6 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  where,
-} from 'firebase/firestore';
-import { getClientFirestore } from '../support/rules.js';
+import { createUsersByRole, MEMBER_ROLES } from '../support/roles.js';
+import * as client from '../support/rules.js';
 import { backEnd } from '../support/server.js';
 
 const CLOSED_COLLECTIONS = [
@@ -32,41 +23,28 @@ const CLOSED_COLLECTIONS = [
   'threadParticipants',
 ];
 
-const users = { 'signed-out user': null };
+const ROLES = [...MEMBER_ROLES, 'member of another convention', 'signed-out user'];
+
 let conventionId;
+let users;
 
 beforeAll(async () => {
   const convention = await backEnd.createConvention();
   conventionId = convention.id;
-  users.organizer = convention.organizer;
-  users.member = await backEnd.createMember(convention);
-  users['non-member'] = await backEnd.createUser();
+  users = await createUsersByRole(convention);
 });
 
 describe.each(CLOSED_COLLECTIONS)('%s', (collectionName) => {
-  test.each(['organizer', 'member', 'non-member', 'signed-out user'])(
-    'is closed to the %s, even for a document that names them',
-    async (role) => {
-      const firestore = getClientFirestore(users[role]);
-      const userId = users[role]?.userId ?? backEnd.createId();
-      const reference = doc(firestore, collectionName, userId);
-      await backEnd.setFields(reference.path, { userId, conventionId });
+  test.each(ROLES)('is closed to the %s, even for a document that names them', async (role) => {
+    const user = users[role];
+    const fields = { userId: user?.userId ?? backEnd.createId(), conventionId };
+    const path = `${collectionName}/${fields.userId}`;
+    await backEnd.setFields(path, fields);
 
-      await assertFails(getDoc(reference));
-      await assertFails(
-        getDocs(
-          query(
-            collection(firestore, collectionName),
-            where('userId', '==', userId),
-            where('conventionId', '==', conventionId),
-          ),
-        ),
-      );
-      await assertFails(setDoc(reference, { userId, conventionId }));
-      await assertFails(
-        setDoc(doc(firestore, collectionName, backEnd.createId()), { userId, conventionId }),
-      );
-      await assertFails(deleteDoc(reference));
-    },
-  );
+    await assertFails(client.getDocument(user, path));
+    await assertFails(client.listDocuments(user, collectionName, fields));
+    await assertFails(client.setDocument(user, path, fields));
+    await assertFails(client.setDocument(user, `${collectionName}/${backEnd.createId()}`, fields));
+    await assertFails(client.deleteDocument(user, path));
+  });
 });

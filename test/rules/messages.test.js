@@ -1,18 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  serverTimestamp,
-  setDoc,
-  Timestamp,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
-import { getClientFirestore } from '../support/rules.js';
+import { serverTimestamp, Timestamp } from 'firebase/firestore';
+import { ALL_ROLES, createUsersByRole, MEMBER_ROLES, NON_MEMBER_ROLES } from '../support/roles.js';
+import * as client from '../support/rules.js';
 import { backEnd } from '../support/server.js';
 
 let convention;
@@ -23,16 +12,8 @@ let paths;
 beforeAll(async () => {
   convention = await backEnd.createConvention();
   otherConvention = await backEnd.createConvention();
-  const [author, member, formerMember] = await backEnd.createMembers(convention, 3);
-  await formerMember.callFunction('leaveConvention', { conventionId: convention.id });
-  users = {
-    author,
-    member,
-    formerMember,
-    organizer: convention.organizer,
-    nonMember: otherConvention.organizer,
-    signedOut: null,
-  };
+  const author = await backEnd.createMember(convention);
+  users = { ...(await createUsersByRole(convention)), author };
   paths = {
     messages: `messages/${await backEnd.createMessage(convention, author)}`,
     lfgPosts: `lfgPosts/${(await backEnd.createPost(convention, author)).id}`,
@@ -40,7 +21,7 @@ beforeAll(async () => {
 });
 
 function writeMessage(user, fields, messageId = backEnd.createId()) {
-  return setDoc(doc(getClientFirestore(user), 'messages', messageId), {
+  return client.setDocument(user, `messages/${messageId}`, {
     conventionId: convention.id,
     threadId: null,
     userId: (user ?? users.author).userId,
@@ -53,51 +34,48 @@ function writeMessage(user, fields, messageId = backEnd.createId()) {
 }
 
 describe.each(['messages', 'lfgPosts'])('%s', (collectionName) => {
-  const getReference = (user) => doc(getClientFirestore(user), paths[collectionName]);
-  const listDocuments = (user, ...constraints) =>
-    getDocs(query(collection(getClientFirestore(user), collectionName), ...constraints));
+  const missingPath = `${collectionName}/${backEnd.createId()}`;
 
-  test.each(['author', 'member'])('lets the %s read and list', async (userName) => {
-    await assertSucceeds(getDoc(getReference(users[userName])));
-    await assertSucceeds(
-      listDocuments(users[userName], where('conventionId', '==', convention.id)),
-    );
+  function listAsRole(role) {
+    return client.listDocuments(users[role], collectionName, { conventionId: convention.id });
+  }
+
+  test.each(['author', ...MEMBER_ROLES])('lets the %s read and list', async (role) => {
+    await assertSucceeds(client.getDocument(users[role], paths[collectionName]));
+    await assertSucceeds(listAsRole(role));
   });
 
-  test.each(['nonMember', 'formerMember', 'signedOut'])('is hidden from %s', async (userName) => {
-    await assertFails(getDoc(getReference(users[userName])));
-    await assertFails(listDocuments(users[userName], where('conventionId', '==', convention.id)));
+  test.each(NON_MEMBER_ROLES)('is hidden from a %s', async (role) => {
+    await assertFails(client.getDocument(users[role], paths[collectionName]));
+    await assertFails(listAsRole(role));
   });
 
   test('denies a query that names no convention', async () => {
-    await assertFails(listDocuments(users.member));
+    await assertFails(client.listDocuments(users.attendee, collectionName));
   });
 
   test('tells a signed-in user that a document is missing', async () => {
-    const reference = doc(getClientFirestore(users.member), collectionName, backEnd.createId());
+    const snapshot = await client.getDocument(users.attendee, missingPath);
 
-    expect((await getDoc(reference)).exists()).toBe(false);
+    expect(snapshot.exists()).toBe(false);
   });
 
   test('does not tell a signed-out user that a document is missing', async () => {
-    await assertFails(getDoc(doc(getClientFirestore(null), collectionName, backEnd.createId())));
+    await assertFails(client.getDocument(null, missingPath));
   });
 
-  test.each(['author', 'member', 'organizer', 'nonMember', 'signedOut'])(
-    'denies an update or deletion by the %s',
-    async (userName) => {
-      await assertFails(updateDoc(getReference(users[userName]), { text: 'Changed' }));
-      await assertFails(deleteDoc(getReference(users[userName])));
-    },
-  );
+  test.each(['author', ...ALL_ROLES])('denies an update or deletion by the %s', async (role) => {
+    const path = paths[collectionName];
+
+    await assertFails(client.updateDocument(users[role], path, { text: 'Changed' }));
+    await assertFails(client.deleteDocument(users[role], path));
+  });
 });
 
 test('denies creating a post without the callable', async () => {
-  const reference = doc(getClientFirestore(users.author), 'lfgPosts', backEnd.createId());
+  const post = { conventionId: convention.id, userId: users.author.userId };
 
-  await assertFails(
-    setDoc(reference, { conventionId: convention.id, userId: users.author.userId }),
-  );
+  await assertFails(client.setDocument(users.author, `lfgPosts/${backEnd.createId()}`, post));
 });
 
 describe('creating a message', () => {
@@ -110,12 +88,12 @@ describe('creating a message', () => {
     await assertSucceeds(writeMessage(users.author, { text }));
   });
 
-  test.each(['nonMember', 'formerMember', 'signedOut'])('denies %s', async (userName) => {
-    await assertFails(writeMessage(users[userName]));
+  test.each(NON_MEMBER_ROLES)('denies a %s', async (role) => {
+    await assertFails(writeMessage(users[role]));
   });
 
   test('denies another user as the author', async () => {
-    await assertFails(writeMessage(users.member, { userId: users.author.userId }));
+    await assertFails(writeMessage(users.attendee, { userId: users.author.userId }));
   });
 
   test.each([
@@ -152,13 +130,13 @@ describe('creating a message', () => {
     test('accepts the same convention', async () => {
       const thread = await createThread(convention);
 
-      await assertSucceeds(writeMessage(users.member, { threadId: thread.id }));
+      await assertSucceeds(writeMessage(users.attendee, { threadId: thread.id }));
     });
 
     test('denies another convention', async () => {
       const thread = await createThread(otherConvention);
 
-      await assertFails(writeMessage(users.member, { threadId: thread.id }));
+      await assertFails(writeMessage(users.attendee, { threadId: thread.id }));
     });
   });
 });
@@ -168,7 +146,7 @@ describe('while posting is paused', () => {
   afterAll(() => backEnd.setPostingPaused(convention, false));
 
   test('denies an attendee’s message', async () => {
-    await assertFails(writeMessage(users.member));
+    await assertFails(writeMessage(users.attendee));
   });
 
   test('accepts an organizer’s message', async () => {
@@ -176,6 +154,6 @@ describe('while posting is paused', () => {
   });
 
   test('lets an attendee read', async () => {
-    await assertSucceeds(getDoc(doc(getClientFirestore(users.member), paths.messages)));
+    await assertSucceeds(client.getDocument(users.attendee, paths.messages));
   });
 });

@@ -1,100 +1,59 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
-import { getMembershipId, getSignupId } from '../../domain/ids.js';
-import { getClientFirestore } from '../support/rules.js';
+import { getSignupId } from '../../domain/ids.js';
+import { ALL_ROLES, createUsersByRole, MEMBER_ROLES, NON_MEMBER_ROLES } from '../support/roles.js';
+import * as client from '../support/rules.js';
 import { backEnd } from '../support/server.js';
 
-let convention;
+let conventionId;
+let table;
 let users;
 let paths;
-let table;
 
 beforeAll(async () => {
-  convention = await backEnd.createConvention();
-  const [host, player, member, removedMember] = await backEnd.createMembers(convention, 4);
-  const { organizer: outsider } = await backEnd.createConvention();
-  users = {
-    host,
-    player,
-    member,
-    organizer: convention.organizer,
-    'removed member': removedMember,
-    'member of another convention': outsider,
-    'signed-out user': null,
-  };
-  table = await backEnd.createTable(convention, { host, players: [player] });
+  const convention = await backEnd.createConvention();
+  const player = await backEnd.createMember(convention);
+  conventionId = convention.id;
+  table = await backEnd.createTable(convention, { players: [player] });
+  users = { ...(await createUsersByRole(convention)), host: table.host, player };
   paths = {
     tables: `tables/${table.id}`,
     signups: `signups/${getSignupId(table.id, player.userId)}`,
   };
-  const membershipId = getMembershipId(convention.id, removedMember.userId);
-  await backEnd.setFields(`memberships/${membershipId}`, { status: 'removed' });
 });
 
 describe.each(['tables', 'signups'])('%s', (collectionName) => {
-  function getReference(role) {
-    return doc(getClientFirestore(users[role]), paths[collectionName]);
-  }
-
-  function listDocuments(role, ...constraints) {
-    return getDocs(
-      query(collection(getClientFirestore(users[role]), collectionName), ...constraints),
-    );
-  }
-
-  test.each(['host', 'player', 'member'])('the %s can read', async (role) => {
-    await assertSucceeds(getDoc(getReference(role)));
-    await assertSucceeds(listDocuments(role, where('conventionId', '==', convention.id)));
+  test.each(['host', 'player', ...MEMBER_ROLES])('the %s can read', async (role) => {
+    await assertSucceeds(client.getDocument(users[role], paths[collectionName]));
+    await assertSucceeds(client.listDocuments(users[role], collectionName, { conventionId }));
   });
 
-  test.each(['removed member', 'member of another convention', 'signed-out user'])(
-    'a %s cannot read',
-    async (role) => {
-      await assertFails(getDoc(getReference(role)));
-      await assertFails(listDocuments(role, where('conventionId', '==', convention.id)));
-    },
-  );
+  test.each(NON_MEMBER_ROLES)('a %s cannot read', async (role) => {
+    await assertFails(client.getDocument(users[role], paths[collectionName]));
+    await assertFails(client.listDocuments(users[role], collectionName, { conventionId }));
+  });
 
   test('a member cannot list across conventions', async () => {
-    await assertFails(listDocuments('member'));
+    await assertFails(client.listDocuments(users.attendee, collectionName));
   });
 
-  test.each([
-    'host',
-    'player',
-    'member',
-    'organizer',
-    'member of another convention',
-    'signed-out user',
-  ])('the %s cannot update or delete', async (role) => {
-    await assertFails(updateDoc(getReference(role), { seats: 20, sequenceNumber: 0 }));
-    await assertFails(deleteDoc(getReference(role)));
+  test.each(['host', 'player', ...ALL_ROLES])('the %s cannot update or delete', async (role) => {
+    const path = paths[collectionName];
+
+    await assertFails(client.updateDocument(users[role], path, { seats: 20, sequenceNumber: 0 }));
+    await assertFails(client.deleteDocument(users[role], path));
   });
 });
 
 test('a member cannot seat themselves', async () => {
-  const { userId } = users.member;
-  const reference = doc(getClientFirestore(users.member), 'signups', getSignupId(table.id, userId));
+  const { userId } = users.attendee;
+  const path = `signups/${getSignupId(table.id, userId)}`;
+  const signup = { tableId: table.id, conventionId, userId, kind: 'seated' };
 
-  await assertFails(
-    setDoc(reference, { tableId: table.id, conventionId: convention.id, userId, kind: 'seated' }),
-  );
+  await assertFails(client.setDocument(users.attendee, path, signup));
 });
 
 test('a member cannot create a table directly', async () => {
-  const reference = doc(getClientFirestore(users.member), 'tables', backEnd.createId());
+  const fields = { conventionId, hostId: users.attendee.userId };
 
-  await assertFails(
-    setDoc(reference, { conventionId: convention.id, hostId: users.member.userId }),
-  );
+  await assertFails(client.setDocument(users.attendee, `tables/${backEnd.createId()}`, fields));
 });

@@ -1,17 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  serverTimestamp,
-  setDoc,
-  Timestamp,
-  updateDoc,
-} from 'firebase/firestore';
+import { serverTimestamp, Timestamp } from 'firebase/firestore';
 import { profileSchema } from '../../domain/schemas/profile.js';
-import { getClientFirestore } from '../support/rules.js';
+import { ALL_ROLES, createUsersByRole } from '../support/roles.js';
+import * as client from '../support/rules.js';
 import { backEnd } from '../support/server.js';
 
 const NEW_PROFILE = {
@@ -21,44 +12,50 @@ const NEW_PROFILE = {
   createdAt: serverTimestamp(),
 };
 
-const users = { 'signed-out user': null };
+let owner;
+let users;
 
-function getProfileReference(viewer, owner = viewer) {
-  return doc(getClientFirestore(viewer), 'users', owner.userId);
+function getProfilePath({ userId }) {
+  return `users/${userId}`;
+}
+
+function createOwnProfile(user, fields) {
+  return client.setDocument(user, getProfilePath(user), { ...NEW_PROFILE, ...fields });
+}
+
+function updateProfile(user, fields) {
+  return client.updateDocument(user, getProfilePath(owner), fields);
 }
 
 beforeAll(async () => {
   const convention = await backEnd.createConvention();
-  users.owner = await backEnd.createMember(convention);
-  users.organizer = convention.organizer;
-  users['other member'] = await backEnd.createMember(convention);
-  users['non-member'] = await backEnd.createUser();
+  owner = await backEnd.createMember(convention);
+  users = await createUsersByRole(convention);
 });
 
 describe('the owner', () => {
-  test('reads their profile', () => assertSucceeds(getDoc(getProfileReference(users.owner))));
+  test('reads their profile', () =>
+    assertSucceeds(client.getDocument(owner, getProfilePath(owner))));
 
   test('creates their profile', async () => {
     const user = await backEnd.createUser({ hasProfile: false });
 
-    await assertSucceeds(setDoc(getProfileReference(user), NEW_PROFILE));
+    await assertSucceeds(createOwnProfile(user));
   });
 
   test('cannot choose the creation time', async () => {
     const user = await backEnd.createUser({ hasProfile: false });
 
-    await assertFails(
-      setDoc(getProfileReference(user), { ...NEW_PROFILE, createdAt: Timestamp.fromMillis(0) }),
-    );
+    await assertFails(createOwnProfile(user, { createdAt: Timestamp.fromMillis(0) }));
   });
 
   test('changes their settings', () =>
     assertSucceeds(
-      updateDoc(getProfileReference(users.owner), {
+      updateProfile(owner, {
         pushNewTables: false,
         pushMyGames: false,
         remindersEnabled: false,
-        blockedUserIds: [users['non-member'].userId],
+        blockedUserIds: [users.attendee.userId],
       }),
     ));
 
@@ -72,7 +69,7 @@ describe('the owner', () => {
     ['a name of two emoji', { displayName: '🎲🎲' }],
     ['the longest name of emoji', { displayName: '🎲'.repeat(20) }],
   ])('saves %s that the form accepts', (_, fields) =>
-    assertSucceeds(updateDoc(getProfileReference(users.owner), profileSchema.parse(fields))),
+    assertSucceeds(updateProfile(owner, profileSchema.parse(fields))),
   );
 
   test.each([
@@ -88,33 +85,28 @@ describe('the owner', () => {
     ],
     ['a role', { role: 'organizer' }],
     ['a new creation time', { createdAt: serverTimestamp() }],
-  ])('cannot save %s', (_, fields) =>
-    assertFails(updateDoc(getProfileReference(users.owner), fields)),
-  );
+  ])('cannot save %s', (_, fields) => assertFails(updateProfile(owner, fields)));
 
   test('cannot delete their profile directly', () =>
-    assertFails(deleteDoc(getProfileReference(users.owner))));
+    assertFails(client.deleteDocument(owner, getProfilePath(owner))));
 
-  test('cannot list profiles', () =>
-    assertFails(getDocs(collection(getClientFirestore(users.owner), 'users'))));
+  test('cannot list profiles', () => assertFails(client.listDocuments(owner, 'users')));
 
   test('cannot recreate their profile after deleting their account', async () => {
     const user = await backEnd.createUser();
     await user.callFunction('deleteAccount');
 
-    await assertFails(setDoc(getProfileReference(user), NEW_PROFILE));
+    await assertFails(createOwnProfile(user));
   });
 });
 
-describe.each(['organizer', 'other member', 'non-member', 'signed-out user'])('the %s', (role) => {
+describe.each(ALL_ROLES)('the %s', (role) => {
   test('cannot read the profile', () =>
-    assertFails(getDoc(getProfileReference(users[role], users.owner))));
+    assertFails(client.getDocument(users[role], getProfilePath(owner))));
 
   test('cannot change the profile', () =>
-    assertFails(updateDoc(getProfileReference(users[role], users.owner), { pushMyGames: false })));
+    assertFails(updateProfile(users[role], { pushMyGames: false })));
 
   test("cannot create another user's profile", () =>
-    assertFails(
-      setDoc(getProfileReference(users[role], { userId: backEnd.createId() }), NEW_PROFILE),
-    ));
+    assertFails(client.setDocument(users[role], `users/${backEnd.createId()}`, NEW_PROFILE)));
 });

@@ -1,5 +1,16 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 import { LOOPBACK_HOST, PORTS } from '../../dev/environment.js';
 import { backEnd } from './server.js';
@@ -27,4 +38,28 @@ export function getClientFirestore(user) {
     ? environment.authenticatedContext(user.userId)
     : environment.unauthenticatedContext();
   return context.firestore();
+}
+
+// Each function below makes one request through that client.
+
+export function getDocument(user, path) {
+  return getDoc(doc(getClientFirestore(user), path));
+}
+
+/** Lists the documents whose fields equal those of `filters`. */
+export function listDocuments(user, collectionName, filters = {}) {
+  const constraints = Object.entries(filters).map(([field, value]) => where(field, '==', value));
+  return getDocs(query(collection(getClientFirestore(user), collectionName), ...constraints));
+}
+
+export function setDocument(user, path, fields) {
+  return setDoc(doc(getClientFirestore(user), path), fields);
+}
+
+export function updateDocument(user, path, fields) {
+  return updateDoc(doc(getClientFirestore(user), path), fields);
+}
+
+export function deleteDocument(user, path) {
+  return deleteDoc(doc(getClientFirestore(user), path));
 }
