@@ -1,6 +1,7 @@
 import { getMembershipId } from '../../domain/ids.js';
 import { getMemberNameFields } from '../../domain/memberNames.js';
 import { DAY_MS, floorToMinute, getConventionInterval } from '../../domain/time.js';
+import { buildProfile } from './buildProfile.js';
 import { PEOPLE } from './people.js';
 
 export const DEMO_JOIN_CODE = 'K7P2QX';
@@ -8,13 +9,7 @@ export const DEMO_JOIN_CODE = 'K7P2QX';
 export function createUserRecords({ ids, now }) {
   return Object.entries(PEOPLE).map(([person, { displayName, contactNote = null }]) => ({
     id: ids.getUserId(person),
-    displayName,
-    contactNote,
-    pushNewTables: true,
-    pushMyGames: true,
-    remindersEnabled: true,
-    blockedUserIds: [],
-    createdAt: now - 30 * DAY_MS,
+    ...buildProfile({ displayName, contactNote, createdAt: now - 30 * DAY_MS }),
   }));
 }
 

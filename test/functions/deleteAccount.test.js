@@ -1,5 +1,4 @@
 import { getMembershipId } from '../../domain/ids.js';
-import { createMessages, createPost } from '../support/accountDeletion.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
 const { createConvention, createMember, createMembers, createTable, getRecord, listRecords } =
@@ -98,7 +97,7 @@ describe('for a member', () => {
   });
 
   test('removes their posts', async () => {
-    const postId = await createPost(backEnd, convention, user);
+    const { id: postId } = await backEnd.createPost(convention, user);
 
     await user.callFunction('deleteAccount');
 
@@ -111,7 +110,7 @@ describe('for a member', () => {
   ])(
     'anonymizes their messages with eraseMessages $eraseMessages',
     async ({ eraseMessages, expected }) => {
-      const [messageId] = await createMessages(backEnd, convention, user);
+      const messageId = await backEnd.createMessage(convention, user);
 
       await user.callFunction('deleteAccount', { eraseMessages });
 

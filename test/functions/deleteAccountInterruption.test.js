@@ -1,5 +1,4 @@
 import { Transaction } from 'firebase-admin/firestore';
-import { createMessages } from '../support/accountDeletion.js';
 import { backEnd } from '../support/server.js';
 
 const MESSAGE_COUNT = 3000;
@@ -26,7 +25,7 @@ async function interruptDeletion(user, data, writeCount) {
 async function createAuthor(messageCount) {
   const convention = await backEnd.createConvention();
   const user = await backEnd.createMember(convention);
-  const messageIds = await createMessages(backEnd, convention, user, { messageCount });
+  const messageIds = await backEnd.createMessages(convention, user, messageCount);
   return { user, messageIds };
 }
 

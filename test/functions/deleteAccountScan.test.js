@@ -1,12 +1,12 @@
 import uniq from 'lodash/uniq.js';
-import { createMessages, createPost, findDocumentPaths } from '../support/accountDeletion.js';
+import { findDocumentPaths } from '../support/findDocumentPaths.js';
 import { backEnd } from '../support/server.js';
 
-const { createConvention, createMember, createTable } = backEnd;
+const { createConvention, createMember, createMessage, createPost, createTable } = backEnd;
 
 /** Writes a message, runs its trigger and returns its id. */
 async function sendThreadMessage(convention, author, threadId) {
-  const [messageId] = await createMessages(backEnd, convention, author, { threadId });
+  const messageId = await createMessage(convention, author, { threadId });
   const data = await backEnd.firestore.doc(`messages/${messageId}`).get();
   await backEnd.functions.notifyThread.run({ data, params: { messageId } });
   return messageId;
@@ -29,8 +29,8 @@ async function addTableActivity(convention, user, friend) {
 
 async function addChatActivity(convention, user, friend) {
   const conventionId = convention.id;
-  await createPost(backEnd, convention, user);
-  const postId = await createPost(backEnd, convention, friend);
+  await createPost(convention, user);
+  const { id: postId } = await createPost(convention, friend);
   const messageId = await sendThreadMessage(convention, user, postId);
 
   await user.callFunction('createAnnouncement', {
@@ -50,6 +50,12 @@ async function addChatActivity(convention, user, friend) {
     targetId: messageId,
     category: 'spam',
   });
+  await friend.callFunction('createReport', {
+    conventionId,
+    targetKind: 'member',
+    targetId: user.userId,
+    category: 'harassment',
+  });
   await backEnd.setFields(`users/${friend.userId}`, { blockedUserIds: [user.userId] });
 }
 
@@ -68,11 +74,17 @@ async function addOrganizerActivity(convention, user, friend) {
 
   const { id: tableId } = await createTable(convention, { host: user, gameBggId: 13 });
   await user.callFunction('seatWalkIn', { tableId, guestId: backEnd.createId(), guestName: 'Ada' });
+  await user.callFunction('updateTable', { tableId, note: 'Bring a pencil' });
   await user.callFunction('transferTable', { tableId, hostId: friend.userId });
 
-  const postId = await createPost(backEnd, convention, user);
+  const { id: postId } = await createPost(convention, user);
   await sendThreadMessage(convention, friend, postId);
   await createTable(convention, { host: user, postId });
+}
+
+async function addDeletedConvention(user) {
+  const { id: conventionId } = await createConvention({ organizer: user });
+  await user.callFunction('deleteConvention', { conventionId });
 }
 
 async function addFormerMemberships(user) {
@@ -98,6 +110,7 @@ test('leaves the uid, name and contact note in no document except a marker that 
   await addChatActivity(convention, user, friend);
   await addOrganizerActivity(convention, user, friend);
   await addFormerMemberships(user);
+  await addDeletedConvention(user);
   await user.callFunction('registerDevice', {
     token: backEnd.createId(),
     platform: 'ios',
@@ -112,12 +125,14 @@ test('leaves the uid, name and contact note in no document except a marker that 
     expect.arrayContaining([
       'broadcasts',
       'conventions',
+      'deletedConventions',
       'deviceTokens',
       'lfgPosts',
       'memberships',
       'messages',
       'notifications',
       'rateLimits',
+      'reminderRefreshes',
       'reports',
       'signups',
       'tables',

@@ -1,5 +1,5 @@
 import { listCallableRequests } from '../../dev/benchmark/callables/requests.js';
-import { findDocumentPaths } from '../support/accountDeletion.js';
+import { findDocumentPaths } from '../support/findDocumentPaths.js';
 import { backEnd } from '../support/server.js';
 
 const ACCESS_REFUSAL_REASONS = ['not-member', 'account-deleted'];

@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import times from 'lodash/times.js';
-import { writeDocuments } from '../../dev/benchmark/fixtures.js';
+import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { listDevices } from '../../functions/notifications/devices.js';
 import { gateway, registerDevice } from '../support/pushGateway.js';
 import { backEnd } from '../support/server.js';

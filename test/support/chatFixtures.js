@@ -1,31 +1,41 @@
+import { writeRecords } from '../../dev/seed/writeRecords.js';
 import { MINUTE_MS } from '../../domain/time.js';
+
+function buildMessage(convention, author, { sentAt = Date.now(), ...fields } = {}) {
+  return {
+    conventionId: convention.id,
+    threadId: null,
+    userId: author?.userId ?? null,
+    text: 'Hello',
+    sentAt,
+    updatedAt: sentAt,
+    deleted: false,
+    ...fields,
+  };
+}
 
 /** Creates the functions that arrange messages and posts in `backEnd`. */
 export function createChatFixtures(backEnd) {
-  const { createId, getRecord, setFields } = backEnd;
+  const { createId, firestore, getRecord } = backEnd;
+
+  async function storeMessages(messages) {
+    const records = messages.map((message) => ({ id: createId(), ...message }));
+    await writeRecords(firestore, { messages: records });
+    return records.map(({ id }) => id);
+  }
 
   /** Stores a message of `author`, or of a deleted account for null. Returns its id. */
-  async function createMessage(convention, author, { sentAt = Date.now(), ...fields } = {}) {
-    const messageId = createId();
-    await setFields(`messages/${messageId}`, {
-      conventionId: convention.id,
-      threadId: null,
-      userId: author?.userId ?? null,
-      text: 'Hello',
-      sentAt,
-      updatedAt: sentAt,
-      deleted: false,
-      ...fields,
-    });
+  async function createMessage(convention, author, fields) {
+    const [messageId] = await storeMessages([buildMessage(convention, author, fields)]);
     return messageId;
   }
 
   /** Stores "Message 1" to "Message `messageCount`", a minute apart. Returns their ids. */
   function createMessages(convention, author, messageCount) {
     const startAt = Date.now() - (messageCount + 1) * MINUTE_MS;
-    return Promise.all(
+    return storeMessages(
       Array.from({ length: messageCount }, (_, index) =>
-        createMessage(convention, author, {
+        buildMessage(convention, author, {
           text: `Message ${index + 1}`,
           sentAt: startAt + index * MINUTE_MS,
         }),

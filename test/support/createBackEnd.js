@@ -2,6 +2,7 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { ADMIN_SDK_VARIABLES, PROJECT_ID } from '../../dev/environment.js';
 import { BGG_STAND_IN_CONFIG } from '../../dev/standIns/bggConfig.js';
 import { createStandInSignInConfig } from '../../dev/standIns/identity/config.js';
@@ -12,7 +13,9 @@ import { createFixtures } from './fixtures.js';
 
 function getProjectApp(projectId) {
   const existingApp = getApps().find(({ name }) => name === projectId);
-  return existingApp ?? initializeApp({ projectId }, projectId);
+  // The Auth emulator closes an idle connection, and the SDK does not retry a write to a closed one.
+  const httpAgent = new Agent({ keepAlive: false });
+  return existingApp ?? initializeApp({ projectId, httpAgent }, projectId);
 }
 
 /** Returns the id of a new, empty project on the emulators, in which no trigger fires. */

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import sortBy from 'lodash/sortBy.js';
+import { buildProfile } from '../../dev/seed/buildProfile.js';
 import { getSignupId } from '../../domain/ids.js';
 import {
   addDays,
@@ -25,16 +26,8 @@ export function createFixtures(backEnd) {
       password: PASSWORD,
     });
     if (hasProfile) {
-      await setFields(`users/${userId}`, {
-        displayName,
-        contactNote: null,
-        pushNewTables: true,
-        pushMyGames: true,
-        remindersEnabled: true,
-        blockedUserIds: [],
-        createdAt: Date.now(),
-        ...profileFields,
-      });
+      const profile = buildProfile({ displayName, createdAt: Date.now(), ...profileFields });
+      await setFields(`users/${userId}`, profile);
     }
     return {
       userId,
