@@ -1,36 +1,32 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
+import express from 'express';
 import { LOOPBACK_HOST, PORTS } from '../environment.js';
 import { BGG_STAND_IN_CONFIG } from './bggConfig.js';
 import { renderCoverSvg, renderSearchXml, renderThingXml } from './bggResponses.js';
+import { allowAnyOrigin, startHttpServer } from './httpServer.js';
 
 const MODES = ['normal', 'slow', 'throttled', 'down'];
 const MAX_ID_COUNT = 20;
 const SLOW_DELAY_MS = 8000;
 const RATE_LIMIT_XML = '<error><message>Rate limit exceeded.</message></error>';
 
-function sendResponse(response, status, contentType, body) {
-  response.writeHead(status, { 'Content-Type': contentType, 'Access-Control-Allow-Origin': '*' });
-  response.end(body);
+function parseBggIds(query) {
+  return query.id?.split(',').map(Number) ?? [];
 }
 
-function sendText(response, status, text) {
-  sendResponse(response, status, 'text/plain', text);
+function sendCover({ params, path }, response) {
+  const svg = renderCoverSvg(Number(params.bggId));
+  if (svg) response.type('svg').send(svg);
+  else response.status(404).type('text').send(`no cover at ${path}`);
 }
 
-function sendXml(response, status, xml) {
-  sendResponse(response, status, 'text/xml; charset=utf-8', xml);
+function requireToken(request, response, next) {
+  if (request.get('Authorization') === `Bearer ${BGG_STAND_IN_CONFIG.token}`) next();
+  else response.status(401).type('text').send('Unauthorized.');
 }
 
-function sendCover(response, pathname) {
-  const svg = renderCoverSvg(Number.parseInt(pathname.split('/').at(-1), 10));
-  if (svg) sendResponse(response, 200, 'image/svg+xml', svg);
-  else sendText(response, 404, `no cover at ${pathname}`);
-}
-
-function parseBggIds(searchParams) {
-  return searchParams.get('id')?.split(',').map(Number) ?? [];
+function sendSearchResults({ query }, response) {
+  response.type('text/xml').send(renderSearchXml(query.query ?? '', query.exact === '1'));
 }
 
 /**
@@ -40,7 +36,7 @@ function parseBggIds(searchParams) {
  * `POST /mode?name=down` switches it to one of `MODES`. With `&id=13`, the mode applies only to
  * requests for that game, so that tests can share one server.
  */
-export async function startBggServer({
+export function startBggServer({
   host = LOOPBACK_HOST,
   publicHost = LOOPBACK_HOST,
   port = PORTS.bgg,
@@ -48,51 +44,40 @@ export async function startBggServer({
   let defaultMode = 'normal';
   const modesByBggId = new Map();
 
-  function handleModeRequest(response, searchParams) {
-    const mode = searchParams.get('name');
+  function setMode({ query }, response) {
+    const mode = query.name;
+    response.type('text');
     if (!MODES.includes(mode)) {
-      return sendText(response, 400, `name must be one of ${MODES.join(', ')}, received ${mode}`);
+      return response.status(400).send(`name must be one of ${MODES.join(', ')}, received ${mode}`);
     }
-    const bggIds = parseBggIds(searchParams);
+    const bggIds = parseBggIds(query);
     if (bggIds.length === 0) defaultMode = mode;
     for (const bggId of bggIds) modesByBggId.set(bggId, mode);
-    return sendText(response, 200, mode);
+    return response.send(mode);
   }
 
-  async function handleApiRequest(request, response, { pathname, searchParams }) {
-    const bggIds = parseBggIds(searchParams);
-    const modes = [defaultMode, ...bggIds.map((bggId) => modesByBggId.get(bggId))];
-    if (modes.includes('down')) return request.socket.destroy();
-    if (modes.includes('throttled')) return sendXml(response, 429, RATE_LIMIT_XML);
+  async function applyMode({ query, socket }, response, next) {
+    const modes = [defaultMode, ...parseBggIds(query).map((bggId) => modesByBggId.get(bggId))];
+    if (modes.includes('down')) return socket.destroy();
+    if (modes.includes('throttled'))
+      return response.status(429).type('text/xml').send(RATE_LIMIT_XML);
     if (modes.includes('slow')) await delay(SLOW_DELAY_MS, undefined, { ref: false });
+    return next();
+  }
 
-    if (request.headers.authorization !== `Bearer ${BGG_STAND_IN_CONFIG.token}`) {
-      return sendText(response, 401, 'Unauthorized.');
-    }
-    if (pathname === '/xmlapi2/search') {
-      const isExact = searchParams.get('exact') === '1';
-      return sendXml(response, 200, renderSearchXml(searchParams.get('query') ?? '', isExact));
-    }
+  function sendThings({ query, socket }, response) {
+    const bggIds = parseBggIds(query);
     if (bggIds.length > MAX_ID_COUNT) {
-      return sendText(response, 400, `Cannot load more than ${MAX_ID_COUNT} items`);
+      return response.status(400).type('text').send(`Cannot load more than ${MAX_ID_COUNT} items`);
     }
-    const coverOrigin = `http://${publicHost}:${request.socket.localPort}`;
-    return sendXml(response, 200, renderThingXml(bggIds, coverOrigin));
+    const coverOrigin = `http://${publicHost}:${socket.localPort}`;
+    return response.type('text/xml').send(renderThingXml(bggIds, coverOrigin));
   }
 
-  function handleRequest(request, response) {
-    const url = new URL(request.url, 'http://localhost');
-    if (url.pathname.startsWith('/covers/')) return sendCover(response, url.pathname);
-    if (request.method === 'POST' && url.pathname === '/mode') {
-      return handleModeRequest(response, url.searchParams);
-    }
-    if (['/xmlapi2/search', '/xmlapi2/thing'].includes(url.pathname)) {
-      return handleApiRequest(request, response, url);
-    }
-    return sendText(response, 404, `no route for ${url.pathname}`);
-  }
-
-  const server = createServer(handleRequest).listen(port, host);
-  await once(server, 'listening');
-  return server;
+  const app = express()
+    .get('/covers/:bggId.svg', allowAnyOrigin, sendCover)
+    .get('/xmlapi2/search', applyMode, requireToken, sendSearchResults)
+    .get('/xmlapi2/thing', applyMode, requireToken, sendThings)
+    .post('/mode', setMode);
+  return startHttpServer(app, { host, port });
 }

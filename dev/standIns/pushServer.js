@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { json } from 'node:stream/consumers';
+import express from 'express';
 import { LOOPBACK_HOST, PORTS } from '../environment.js';
+import { allowAnyOrigin, startHttpServer } from './httpServer.js';
 import { PUSH_STAND_IN_CONFIG } from './pushConfig.js';
 
 const MAX_ENTRY_COUNT = 100;
@@ -15,15 +14,6 @@ function toDelivery(entry) {
     : { id: data.tag, title: data.title, body: data.message, data: data.body };
 }
 
-function sendJson(response, status, body) {
-  response.writeHead(status, {
-    'Content-Type': 'application/json',
-    // The browser preview polls from another origin.
-    'Access-Control-Allow-Origin': '*',
-  });
-  response.end(JSON.stringify(body));
-}
-
 /**
  * Starts a push gateway that speaks gorush's format and records each push instead of sending it.
  * `GET /deliveries/{deviceToken}` lists a device's pushes, oldest first.
@@ -31,7 +21,7 @@ function sendJson(response, status, body) {
  * @param options.onEntries Receives the entries of each accepted request.
  * @param options.getDeliveryError Returns the provider's error for a device token, if it has one.
  */
-export async function startPushServer({
+export function startPushServer({
   host = LOOPBACK_HOST,
   port = PORTS.push,
   onEntries,
@@ -47,35 +37,29 @@ export async function startPushServer({
     return [];
   }
 
-  async function handlePush(request, response) {
-    if (request.headers.authorization !== `Bearer ${PUSH_STAND_IN_CONFIG.token}`) {
-      return sendJson(response, 401, { message: 'bearer token is invalid' });
+  function handlePush(request, response) {
+    if (request.get('Authorization') !== `Bearer ${PUSH_STAND_IN_CONFIG.token}`) {
+      return response.status(401).json({ message: 'bearer token is invalid' });
     }
-    const { notifications: entries } = await json(request);
+    const entries = request.body?.notifications ?? [];
     if (entries.length === 0 || entries.length > MAX_ENTRY_COUNT) {
       const message = `notifications must have 1 to ${MAX_ENTRY_COUNT} entries`;
-      return sendJson(response, 400, { message });
+      return response.status(400).json({ message });
     }
     onEntries?.(entries);
     const logs = entries.flatMap((entry) =>
       entry.tokens.flatMap((token) => deliverEntry(entry, token)),
     );
     const counts = entries.flatMap(({ tokens }) => tokens).length;
-    return sendJson(response, 200, { success: 'ok', counts, logs });
+    return response.json({ success: 'ok', counts, logs });
   }
 
-  async function handleRequest(request, response) {
-    if (request.method === 'POST' && request.url === '/api/push') {
-      return handlePush(request, response);
-    }
-    const [, token] = request.url.match(/^\/deliveries\/(.+)$/) ?? [];
-    if (token) return sendJson(response, 200, deliveriesByToken.get(token) ?? []);
-    return sendJson(response, 404, { message: `no route for ${request.method} ${request.url}` });
+  function sendDeliveries({ params }, response) {
+    response.json(deliveriesByToken.get(params.token) ?? []);
   }
 
-  const server = createServer((request, response) =>
-    handleRequest(request, response).catch(({ message }) => sendJson(response, 400, { message })),
-  );
-  await once(server.listen(port, host), 'listening');
-  return server;
+  const app = express()
+    .post('/api/push', express.json({ limit: '10mb' }), handlePush)
+    .get('/deliveries/:token', allowAnyOrigin, sendDeliveries);
+  return startHttpServer(app, { host, port });
 }

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { setBggMode } from '../support/bgg';
+import { setBggMode } from '../support/bggMode';
 import { pressButton } from '../support/buttons';
 import { selectOption } from '../support/fields';
 import { backEnd, openApp } from '../support/phone';

@@ -1,12 +1,6 @@
-import { BGG_STAND_IN_CONFIG, BGG_STAND_IN_ORIGIN } from '../../dev/standIns/bggConfig.js';
+import { BGG_STAND_IN_CONFIG } from '../../dev/standIns/bggConfig.js';
 import { startBggServer } from '../../dev/standIns/bggServer.js';
-
-/** Switches the stand-in at `origin` to `mode`, only for the game `bggId` if that is given. */
-export async function setBggMode(mode, { bggId, origin = BGG_STAND_IN_ORIGIN } = {}) {
-  const params = new URLSearchParams({ name: mode, ...(bggId && { id: bggId }) });
-  const response = await fetch(`${origin}/mode?${params}`, { method: 'POST' });
-  if (!response.ok) throw new Error(await response.text());
-}
+import { setBggMode } from './bggMode.js';
 
 /** Starts a stand-in that no other test uses. `requestUrls` records its API requests. */
 export async function startPrivateBggServer() {

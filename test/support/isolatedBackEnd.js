@@ -1,8 +1,8 @@
 import express from 'express';
 import { decodeJwt } from 'jose';
-import { once } from 'node:events';
 import { runCallable } from '../../dev/backEnd/runCallable.js';
 import { LOOPBACK_HOST, PROJECT_ID } from '../../dev/environment.js';
+import { startHttpServer } from '../../dev/standIns/httpServer.js';
 import { createBackEnd, createProjectId } from './createBackEnd.js';
 
 /**
@@ -22,8 +22,7 @@ export async function startIsolatedBackEnd() {
     const { status, json } = await runCallable(callable, userId, request.body.data);
     response.status(status).json(json);
   });
-  const server = app.listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
+  const server = await startHttpServer(app, { host: LOOPBACK_HOST, port: 0 });
 
   return {
     ...backEnd,

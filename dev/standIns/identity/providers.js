@@ -1,19 +1,26 @@
 import { createHash, randomUUID } from 'node:crypto';
+import express from 'express';
+import { UnsecuredJWT } from 'jose';
 import { buildUrl } from '../../../functions/signIn/urls.js';
 import { renderConsentPage, renderFormPostPage } from './pages.js';
 
 // The Auth emulator accepts an unsigned JWT as a provider's ID token.
 function createIdToken({ client_id: clientId, email, nonce }) {
   const sub = createHash('sha1').update(`${clientId} ${email}`).digest('hex');
-  const claims = { sub, aud: clientId, email, email_verified: true, nonce };
-  const parts = [{ alg: 'none' }, claims].map((part) =>
-    Buffer.from(JSON.stringify(part)).toString('base64url'),
-  );
-  return `${parts.join('.')}.`;
+  return new UnsecuredJWT({ sub, aud: clientId, email, email_verified: true, nonce }).encode();
 }
 
-/** Creates the OAuth endpoints of Google and Apple, keyed by method and path. */
-export function createProviderRoutes() {
+function createConsentHandler(providerName) {
+  return ({ query }, response) => response.send(String(renderConsentPage(providerName, query)));
+}
+
+function requireClientSecret({ body }, response, next) {
+  if (body.client_secret) next();
+  else response.status(400).json({ error: 'invalid_client' });
+}
+
+/** Creates the OAuth endpoints of Google and Apple. */
+export function createProviderRouter() {
   const grantsByCode = new Map();
   const revokedTokens = [];
 
@@ -26,46 +33,39 @@ export function createProviderRoutes() {
     return { state, code };
   }
 
-  function authorizeGoogle(params) {
-    return {
-      redirectUrl: buildUrl(params.redirect_uri, createCallbackFields(params, 'access_denied')),
-    };
+  function authorizeGoogle({ body }, response) {
+    const fields = createCallbackFields(body, 'access_denied');
+    response.redirect(303, buildUrl(body.redirect_uri, fields));
   }
 
-  function authorizeApple(params) {
-    const fields = createCallbackFields(params, 'user_cancelled_authorize');
-    if (fields.code) fields.id_token = createIdToken(params);
-    return { page: renderFormPostPage(params.redirect_uri, fields) };
+  function authorizeApple({ body }, response) {
+    const fields = createCallbackFields(body, 'user_cancelled_authorize');
+    if (fields.code) fields.id_token = createIdToken(body);
+    response.send(String(renderFormPostPage(body.redirect_uri, fields)));
   }
 
-  function exchangeCode(params) {
-    const grant = grantsByCode.get(params.code);
-    grantsByCode.delete(params.code);
-    if (!params.client_secret) return { status: 400, json: { error: 'invalid_client' } };
-    if (
-      !grant ||
-      grant.client_id !== params.client_id ||
-      grant.redirect_uri !== params.redirect_uri
-    ) {
-      return { status: 400, json: { error: 'invalid_grant' } };
+  function exchangeCode({ body }, response) {
+    const grant = grantsByCode.get(body.code);
+    grantsByCode.delete(body.code);
+    if (!grant || grant.client_id !== body.client_id || grant.redirect_uri !== body.redirect_uri) {
+      return response.status(400).json({ error: 'invalid_grant' });
     }
-    return { json: { id_token: createIdToken(grant), refresh_token: `refresh-${params.code}` } };
+    return response.json({ id_token: createIdToken(grant), refresh_token: `refresh-${body.code}` });
   }
 
-  function revokeToken({ client_secret: clientSecret, token }) {
-    if (!clientSecret) return { status: 400, json: { error: 'invalid_client' } };
-    revokedTokens.push(token);
-    return { page: '' };
+  function revokeToken({ body }, response) {
+    revokedTokens.push(body.token);
+    response.end();
   }
 
-  return {
-    'GET /google/authorize': (params) => ({ page: renderConsentPage('Google', params) }),
-    'POST /google/authorize': authorizeGoogle,
-    'POST /google/token': exchangeCode,
-    'GET /apple/authorize': (params) => ({ page: renderConsentPage('Apple', params) }),
-    'POST /apple/authorize': authorizeApple,
-    'POST /apple/token': exchangeCode,
-    'POST /apple/revoke': revokeToken,
-    'GET /apple/revoked': () => ({ json: revokedTokens }),
-  };
+  return express
+    .Router()
+    .use(express.urlencoded())
+    .get('/google/authorize', createConsentHandler('Google'))
+    .post('/google/authorize', authorizeGoogle)
+    .get('/apple/authorize', createConsentHandler('Apple'))
+    .post('/apple/authorize', authorizeApple)
+    .post(['/google/token', '/apple/token'], requireClientSecret, exchangeCode)
+    .post('/apple/revoke', requireClientSecret, revokeToken)
+    .get('/apple/revoked', (request, response) => response.json(revokedTokens));
 }
