@@ -5,6 +5,7 @@ import { PROJECT_ID } from './environment';
 import { BACK_END_HOST, createDevServices } from './phone/devServices';
 import { LoginSwitcher } from './phone/LoginSwitcher';
 import { signInAsUser } from './phone/signInAsUser';
+import { simulateFontScale } from './screenshots/simulateFontScale';
 import { getPushGatewayUrl } from './standIns/pushConfig';
 
 function startDevApp() {
@@ -24,6 +25,7 @@ async function startScreenshotApp({ projectId, userId, pushOptions }) {
   const services = createDevServices(projectId, pushOptions);
   // A scene's steps reach the fake PushService through this.
   globalThis.services = services;
+  globalThis.setFontScale = simulateFontScale();
   if (userId) await signInAsUser(services.auth, userId);
   registerRootComponent(() => <App services={services} />);
 }

@@ -13,6 +13,7 @@ export async function launchChromium(addCleanup) {
     args: [
       '--disable-gpu',
       '--disable-quic',
+      '--use-fake-device-for-media-stream',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
     // runCommand handles the signals, and has other cleanups to run.

@@ -16,12 +16,14 @@ import { exportWebBundle, serveWebBundle } from '../screenshots/webBundle.js';
 
 const SCHEMES = ['light', 'dark'];
 const WIDTHS = Object.keys(PHONES_BY_WIDTH).reverse();
+const FONT_SCALES = ['1', '2'];
 const AFTERNOON_HOUR = 13;
 const PROBLEM_LINE_COUNT = 4;
 
 const OPTIONS = {
   scheme: { type: 'string', multiple: true, default: SCHEMES },
   width: { type: 'string', multiple: true, default: WIDTHS },
+  'font-scale': { type: 'string', multiple: true, default: FONT_SCALES },
   scale: { type: 'string', default: '2' },
   output: { type: 'string', default: path.join(ROOT_DIRECTORY, 'screenshots') },
   bundle: { type: 'string', default: path.join(DEV_DIRECTORY, 'dist') },
@@ -41,6 +43,15 @@ function findAfternoonTimezone(now) {
   return listTimezones().find(
     (timezone) =>
       supportedTimezones.has(timezone) && toZonedMoment(now, timezone).hours() === AFTERNOON_HOUR,
+  );
+}
+
+// The scheme does not change the layout, so large text is captured in the first scheme only.
+function listVariants(fontScales, widths, schemes) {
+  return fontScales.flatMap((fontScale) =>
+    widths.flatMap((width) =>
+      (fontScale === 1 ? schemes : [schemes[0]]).map((scheme) => ({ fontScale, width, scheme })),
+    ),
   );
 }
 
@@ -70,6 +81,7 @@ await runCommand(async (addCleanup) => {
   const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
   assertChoices('scheme', values.scheme, SCHEMES);
   assertChoices('width', values.width, WIDTHS);
+  assertChoices('font-scale', values['font-scale'], FONT_SCALES);
   assertChoices('scale', [values.scale], ['1', '2', '3']);
   const bundleDirectory = path.resolve(values.bundle);
   if (values['bundle-only']) return exportWebBundle(addCleanup, bundleDirectory);
@@ -87,8 +99,10 @@ await runCommand(async (addCleanup) => {
     timezone: findAfternoonTimezone(Date.now()),
     scale: Number(values.scale),
     outputDirectory: path.resolve(values.output),
-    variants: values.width.flatMap((width) =>
-      values.scheme.map((scheme) => ({ width: Number(width), scheme })),
+    variants: listVariants(
+      values['font-scale'].map(Number),
+      values.width.map(Number),
+      values.scheme,
     ),
   };
   const capturedCount = await captureScenes(scenes, options);

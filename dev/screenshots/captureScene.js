@@ -1,9 +1,13 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import groupBy from 'lodash/groupBy.js';
+import uniq from 'lodash/uniq.js';
 import { createDemoRecords } from '../seed/demoRecords.js';
 import { createSeedContext } from '../seed/seedContext.js';
 import { writeRecords } from '../seed/writeRecords.js';
 import { TEST_LOGINS } from '../testLogins.js';
+import { auditAccessibility } from './auditAccessibility.js';
+import { auditLayout } from './auditLayout.js';
 import { DATA_VARIANTS } from './dataVariants.js';
 import { routeRequests } from './routeRequests.js';
 import { createSceneProject } from './sceneProject.js';
@@ -22,11 +26,24 @@ const LOAD_QUIET_MS = 900;
 const PARTIAL_LOAD_QUIET_MS = 2500;
 const LAYOUT_QUIET_MS = 300;
 
-async function applyVariant(page, devTools, scene, { width, scheme }) {
+async function applyVariant(page, devTools, scene, { width, scheme, fontScale }) {
   const { height, insets } = PHONES_BY_WIDTH[width];
   await page.setViewportSize({ width, height: scene.height ?? height });
   await page.emulateMedia({ colorScheme: scheme });
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // The hosted sign-in pages are not the app, and lack this function.
+  await page.evaluate((scale) => globalThis.setFontScale?.(scale), fontScale);
+}
+
+function getVariantName({ scheme, width, fontScale }) {
+  return `${scheme}.${width}${fontScale > 1 ? '.large-text' : ''}`;
+}
+
+async function auditPage(page, scene, { fontScale }) {
+  return [
+    ...(fontScale === 1 ? await auditAccessibility(page) : []),
+    ...(await auditLayout(page, { allowsSplitWords: scene.data === 'longText' })),
+  ];
 }
 
 async function openPage(browserContext, scene, { projectId, callFunction, ids }, reportProblem) {
@@ -48,6 +65,7 @@ async function openPage(browserContext, scene, { projectId, callFunction, ids },
   return page;
 }
 
+/** Captures each variant, and returns the `{ message, variantName }` of each fault in it. */
 async function capturePage(page, scene, sceneContext, { variants, outputDirectory }) {
   const devTools = await page.context().newCDPSession(page);
   const waitForIdle = createIdleWaiter(page, scene.loading);
@@ -63,15 +81,25 @@ async function capturePage(page, scene, sceneContext, { variants, outputDirector
     await page.mouse.move(0, 0);
     await waitForIdle(LOAD_QUIET_MS);
   }
+  const faults = [];
   for (const variant of variants) {
     await applyVariant(page, devTools, scene, variant);
     await waitForIdle(LAYOUT_QUIET_MS);
-    const fileName = `${scene.name}.${variant.scheme}.${variant.width}.png`;
+    const variantName = getVariantName(variant);
     await page.screenshot({
-      path: path.join(outputDirectory, scene.feature, fileName),
+      path: path.join(outputDirectory, scene.feature, `${scene.name}.${variantName}.png`),
       style: PHONE_STYLE,
     });
+    const messages = uniq(await auditPage(page, scene, variant));
+    faults.push(...messages.map((message) => ({ message, variantName })));
   }
+  return faults;
+}
+
+function formatFaults(faults) {
+  return Object.entries(groupBy(faults, 'message')).map(
+    ([message, group]) => `${message} (${group.map(({ variantName }) => variantName).join(', ')})`,
+  );
 }
 
 /** Captures each variant of `scene` in a project of its own, and returns the problems that it met. */
@@ -85,6 +113,7 @@ export async function captureScene(scene, options) {
   const conventionPath = `/conventions/${ids.conventionId}`;
   const sceneContext = { ...seedContext, ...ids, conventionPath, records, firestore };
   const problems = new Set();
+  const reportProblem = (problem) => problems.add(problem);
   const failureImagePath = path.join(outputDirectory, scene.feature, `${scene.name}.failed.png`);
   await rm(failureImagePath, { force: true });
 
@@ -95,15 +124,13 @@ export async function captureScene(scene, options) {
     timezoneId: timezone,
     reducedMotion: 'reduce',
   });
-  const page = await openPage(browserContext, scene, { ...project, ids }, (problem) =>
-    problems.add(problem),
-  );
+  const page = await openPage(browserContext, scene, { ...project, ids }, reportProblem);
   try {
     await scene.editRecords?.(records, sceneContext);
     await writeRecords(firestore, records);
-    await capturePage(page, scene, sceneContext, options);
+    formatFaults(await capturePage(page, scene, sceneContext, options)).forEach(reportProblem);
   } catch (error) {
-    problems.add(error.message);
+    reportProblem(error.message);
     await page.screenshot({ path: failureImagePath });
   } finally {
     await browserContext.close();
