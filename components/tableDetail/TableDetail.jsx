@@ -3,8 +3,8 @@ import { canManageTable } from '../../domain/tableAccess';
 import { isTableActive } from '../../domain/tableState';
 import { useNow } from '../../hooks/useNow';
 import { GameSection } from '../games/GameSection';
+import { MaskedText } from '../moderation/MaskedText';
 import { useShareTable } from '../sharing/useShareTable';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -45,7 +45,7 @@ export function TableDetail({ table }) {
         <TableFacts table={table} />
         {table.note && (
           <Card>
-            <AppText selectable>{`“${table.note}”`}</AppText>
+            <MaskedText selectable text={`“${table.note}”`} authorId={table.hostId} />
           </Card>
         )}
         <PlayerSections
@@ -57,10 +57,8 @@ export function TableDetail({ table }) {
         <Card padded={false}>
           <ListRow
             icon="chatbubbles-outline"
-            title="Table chat"
-            subtitle={
-              isHost ? 'Send word to your players' : 'Questions and updates about this game'
-            }
+            title="Table thread"
+            subtitle={isHost ? 'Message your players' : 'Questions and updates about this game'}
             onPress={openThread}
           />
         </Card>

@@ -1,5 +1,7 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { countActiveCriteria } from '../../domain/tableFilter';
 import { formatCount } from '../../domain/text';
+import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -12,12 +14,18 @@ export function NoTablesState({
   onCreateTable,
   children,
 }) {
+  const { tw } = useTheme();
+  // The search field's keyboard would cover the actions of centred content.
+  const isKeyboardVisible = useKeyboardState((keyboardState) => keyboardState.isVisible);
   const isNarrowed = filter.searchText.trim() !== '' || countActiveCriteria(filter) > 0;
-  const content = isNarrowed
+  const { action: defaultAction, ...content } = isNarrowed
     ? {
         icon: 'search-outline',
         title: 'No tables match',
-        message: 'Try another game or fewer filters.',
+        message:
+          otherDayCount > 0
+            ? 'Try another day or fewer filters.'
+            : 'Try another game or fewer filters.',
         action: { label: 'Clear filters', onPress: onReset },
       }
     : {
@@ -26,16 +34,18 @@ export function NoTablesState({
         message: 'Open a table and others can join you.',
         action: { label: 'Open a table', onPress: onCreateTable },
       };
+  const otherDaysAction = otherDayCount > 0 && {
+    label: `Show ${formatCount(otherDayCount, 'table')} on other days`,
+    onPress: () => onChange({ day: null }),
+  };
 
   return (
-    <EmptyState {...content}>
-      {otherDayCount > 0 && (
-        <Button
-          variant="text"
-          label={`Show ${formatCount(otherDayCount, 'table')} on other days`}
-          onPress={() => onChange({ day: null })}
-        />
-      )}
+    <EmptyState
+      {...content}
+      action={otherDaysAction || defaultAction}
+      contentStyle={isKeyboardVisible && tw`justify-start`}
+    >
+      {otherDaysAction && <Button variant="text" {...defaultAction} />}
       {children}
     </EmptyState>
   );
