@@ -1,9 +1,9 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { GameSearchSheet } from '../../components/games/GameSearchSheet';
-import { ServicesContext } from '../../context/ServicesContext';
 import { CallError, callFunction } from '../../firebase/callFunction';
 import { pressButton } from '../support/buttons';
+import { createTableProviders } from '../support/tableProviders';
 
 jest.mock('../../firebase/callFunction', () => ({
   ...jest.requireActual('../../firebase/callFunction'),
@@ -21,14 +21,9 @@ afterEach(() => jest.useRealTimers());
 
 function renderSheet(config = {}) {
   const onSelect = jest.fn();
-  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
-  render(
-    <ServicesContext value={{ config }}>
-      <QueryClientProvider client={queryClient}>
-        <GameSearchSheet visible initialText="" onSelect={onSelect} onClose={jest.fn()} />
-      </QueryClientProvider>
-    </ServicesContext>,
-  );
+  render(<GameSearchSheet visible initialText="" onSelect={onSelect} onClose={jest.fn()} />, {
+    wrapper: createTableProviders({ config }),
+  });
   return onSelect;
 }
 
@@ -67,11 +62,27 @@ test('answers a repeated search from the phone’s cache', async () => {
   expect(listQueries()).toEqual(['catan', 'azul']);
 });
 
+test('announces the number of results', async () => {
+  renderSheet();
+
+  await typeQuery('Catan');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 game found');
+});
+
+test('gives the reason when the search fails', async () => {
+  callFunction.mockRejectedValue(new CallError('searchGames failed', 'game-data-unavailable'));
+  renderSheet();
+
+  await typeQuery('Catan');
+
+  expect(screen.getByText('BoardGameGeek isn’t answering right now.')).toBeOnTheScreen();
+});
+
 test('offers the typed title when the search fails', async () => {
   callFunction.mockRejectedValue(new CallError('searchGames failed', 'game-data-unavailable'));
   const onSelect = renderSheet();
   await typeQuery(' Catan ');
-  expect(screen.getByText('BoardGameGeek isn’t answering right now.')).toBeOnTheScreen();
 
   await pressButton('Use “Catan” as the title');
 

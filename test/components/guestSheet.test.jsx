@@ -1,11 +1,10 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { GuestSheet } from '../../components/tableDetail/GuestSheet';
 import { useSheetSequence } from '../../components/tableDetail/useSheetSequence';
 import { Button } from '../../components/ui/Button';
-import { ServicesContext } from '../../context/ServicesContext';
 import { CallError, callFunction } from '../../firebase/callFunction';
 import { pressButton } from '../support/buttons';
+import { createTableProviders } from '../support/tableProviders';
 
 jest.mock('../../firebase/callFunction', () => ({
   ...jest.requireActual('../../firebase/callFunction'),
@@ -31,13 +30,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 function renderLauncher() {
-  render(
-    <ServicesContext value={{}}>
-      <QueryClientProvider client={new QueryClient()}>
-        <GuestSheetLauncher />
-      </QueryClientProvider>
-    </ServicesContext>,
-  );
+  render(<GuestSheetLauncher />, { wrapper: createTableProviders() });
 }
 
 async function submitGuest(guestName) {

@@ -1,15 +1,13 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, render, screen, waitFor, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
 import { SeatAction } from '../../components/tableDetail/SeatAction';
-import { ConventionContext } from '../../context/ConventionContext';
-import { ServicesContext } from '../../context/ServicesContext';
 import { CallError, callFunction } from '../../firebase/callFunction';
 import { useConnection } from '../../hooks/useConnection';
 import { useSchedule } from '../../hooks/useSchedule';
 import { pressButton } from '../support/buttons';
-import { buildEntry, buildTable, CONVENTION, getInstant, ROOMS } from '../support/tableRows';
-import { createTestClock } from '../support/testClock';
+import { createTableProviders } from '../support/tableProviders';
+import { buildEntry, buildTable, getInstant } from '../support/tableRows';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -26,34 +24,28 @@ jest.mock('../../hooks/usePushPermission', () => ({
 }));
 
 const TABLE = buildTable('Catan', { removedUserIds: [] });
-const CONVENTION_CONTEXT = {
-  convention: { ...CONVENTION, signupOpensAt: 0, signupClosesAt: getInstant('23:00') },
-  rooms: ROOMS,
-  membership: { userId: 'sam' },
-};
+const SEATED_ENTRY = { table: TABLE, role: 'seated' };
+const RESERVE_ENTRY = { table: TABLE, role: 'reserve', position: 2 };
+const retry = jest.fn();
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
 
 afterEach(() => jest.useRealTimers());
 
 /** Returns `setEntries(entries)`, which stands in for an update of the live schedule. */
-function renderSeatAction({ table = TABLE, entries = [], time = '13:00' } = {}) {
-  const services = { clock: createTestClock(getInstant(time)) };
-  const queryClient = new QueryClient();
-  const Providers = ({ children }) => (
-    <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
-        <ConventionContext value={CONVENTION_CONTEXT}>{children}</ConventionContext>
-      </QueryClientProvider>
-    </ServicesContext>
-  );
+function renderSeatAction({ table = TABLE, entries = [], time = '13:00', status = 'ready' } = {}) {
   useConnection.mockReturnValue({ isOffline: false });
-  useSchedule.mockReturnValue({ entries, status: 'ready' });
-  render(<SeatAction table={table} />, { wrapper: Providers });
+  useSchedule.mockReturnValue({ entries, status, retry });
+  render(<SeatAction table={table} />, {
+    wrapper: createTableProviders({ now: getInstant(time) }),
+  });
 
   return (newEntries) => {
     useSchedule.mockReturnValue({ entries: newEntries, status: 'ready' });
-    screen.rerender(<SeatAction table={table} />);
+    screen.rerender(<SeatAction table={{ ...table }} />);
   };
 }
 
@@ -68,13 +60,57 @@ async function signUp() {
   await waitFor(() => expect(screen.queryByText('Take the seat')).not.toBeOnTheScreen());
 }
 
-test('vibrates when the user gets a seat', async () => {
-  callFunction.mockResolvedValue({ kind: 'seated', position: null });
+test.each([
+  [{ kind: 'seated', position: null }, 'success'],
+  [{ kind: 'reserve', position: 1 }, 'warning'],
+])('gives the reply %j the haptic feedback "%s"', async (reply, expectedFeedback) => {
+  callFunction.mockResolvedValue(reply);
   renderSeatAction();
 
   await signUp();
 
-  expect(notificationAsync).toHaveBeenLastCalledWith('success');
+  expect(notificationAsync.mock.calls).toEqual([[expectedFeedback]]);
+});
+
+test.each([
+  ['a sign-up', [], [SEATED_ENTRY], 'You have a seat.'],
+  ['a promotion', [RESERVE_ENTRY], [SEATED_ENTRY], 'You have a seat.'],
+  ['a move to the reserve', [SEATED_ENTRY], [RESERVE_ENTRY], 'You’re #2 in reserve.'],
+  ['leaving', [SEATED_ENTRY], [], 'You’re no longer signed up.'],
+])('announces %s', (_, entries, newEntries, expectedMessage) => {
+  const setEntries = renderSeatAction({ entries });
+
+  setEntries(newEntries);
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[expectedMessage]]);
+});
+
+test('announces a refusal', async () => {
+  callFunction.mockRejectedValue(new CallError('signUpForTable failed', 'signup-closed'));
+  renderSeatAction();
+
+  await pressButton('Sign up');
+  await pressButton('Take the seat');
+  await screen.findByText('Sign-up has closed.');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Sign-up has closed.']]);
+});
+
+test('offers a retry when the user’s signups cannot be loaded', async () => {
+  renderSeatAction({ status: 'error' });
+
+  await pressButton('Try again');
+
+  expect(retry).toHaveBeenCalledTimes(1);
+});
+
+test('gives the calendar date of a later game that starts after midnight', async () => {
+  renderSeatAction({ table: { ...TABLE, startAt: getInstant('00:30', '2027-03-13') } });
+
+  await pressButton('Sign up');
+
+  expect(screen.getByText('Sun 14 March, 00:30–01:30 · Main Hall')).toBeOnTheScreen();
 });
 
 test('shows progress between the reply and the schedule’s update', async () => {
@@ -91,7 +127,7 @@ test('tells a user who loses the last seat their reserve position', async () => 
   const setEntries = renderSeatAction();
   await signUp();
 
-  setEntries([{ table: TABLE, role: 'reserve', position: 2 }]);
+  setEntries([RESERVE_ENTRY]);
 
   expect(screen.getByText('Someone took the last seat first')).toBeOnTheScreen();
   expect(screen.getByText('You’re #2 in reserve.')).toBeOnTheScreen();
@@ -156,10 +192,19 @@ test.each([
 });
 
 test('disables Leave with the reason from the start of the game', () => {
-  renderSeatAction({ entries: [{ table: TABLE, role: 'seated' }], time: '14:00' });
+  renderSeatAction({ entries: [SEATED_ENTRY], time: '14:00' });
 
   expect(screen.getByRole('button', { name: 'Leave' })).toBeDisabled();
   expect(screen.getByText('This game has already started.')).toBeOnTheScreen();
+});
+
+test('disables Leave with the reason once sign-up has closed', () => {
+  const table = { ...TABLE, startAt: getInstant('23:30') };
+
+  renderSeatAction({ table, entries: [{ table, role: 'seated' }], time: '23:00' });
+
+  expect(screen.getByRole('button', { name: 'Leave' })).toBeDisabled();
+  expect(screen.getByText('Sign-up has closed.')).toBeOnTheScreen();
 });
 
 test('disables Sign up with the reason for a removed player', () => {

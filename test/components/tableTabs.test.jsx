@@ -1,25 +1,18 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ScheduleList } from '../../components/schedule/ScheduleList';
 import { TableBrowser } from '../../components/tables/TableBrowser';
-import { ConventionContext } from '../../context/ConventionContext';
-import { ServicesContext } from '../../context/ServicesContext';
+import { TAB_BAR_HEIGHT } from '../../components/ui/useBottomInset';
 import { useConnection } from '../../hooks/useConnection';
 import { useSchedule } from '../../hooks/useSchedule';
 import { useTables } from '../../hooks/useTables';
 import { pressButton } from '../support/buttons';
-import { selectOption } from '../support/fields';
-import {
-  buildEntry,
-  buildTable,
-  CONVENTION,
-  getInstant,
-  mapTablesById,
-  ROOMS,
-} from '../support/tableRows';
-import { createTestClock } from '../support/testClock';
+import { selectOption, selectTime } from '../support/fields';
+import { createTableProviders } from '../support/tableProviders';
+import { buildEntry, buildTable, getInstant, mapTablesById } from '../support/tableRows';
 
 jest.mock('../../components/conventions/ConventionTabScreen', () => ({
   ConventionTabScreen: jest.requireActual('../../components/ui/Screen').Screen,
@@ -34,22 +27,23 @@ const retry = jest.fn();
 
 beforeEach(() => jest.clearAllMocks());
 
-async function renderTab(content, { isPartial = false, isOffline = false, error = null } = {}) {
-  const tablesById = mapTablesById(TABLES);
+async function renderTab(
+  content,
+  {
+    tables = TABLES,
+    now,
+    isPartial = false,
+    isOffline = false,
+    error = null,
+    isKeyboardVisible = false,
+  } = {},
+) {
+  useKeyboardState.mockImplementation((select) => select({ isVisible: isKeyboardVisible }));
+  const tablesById = mapTablesById(tables);
   useTables.mockReturnValue({ tablesById, isPartial, status: 'ready', error, retry });
   useSchedule.mockReturnValue({ entries: [] });
   useConnection.mockReturnValue({ isOffline, lastUpdatedAt: null });
-  const services = { clock: createTestClock(getInstant('09:00')) };
-  const conventionContext = { convention: CONVENTION, rooms: ROOMS };
-  const queryClient = new QueryClient();
-  const Providers = ({ children }) => (
-    <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
-        <ConventionContext value={conventionContext}>{children}</ConventionContext>
-      </QueryClientProvider>
-    </ServicesContext>
-  );
-  renderRouter({ index: () => content }, { wrapper: Providers });
+  renderRouter({ index: () => content }, { wrapper: createTableProviders({ now }) });
   await runTimers();
 }
 
@@ -61,7 +55,113 @@ function searchGames(searchText) {
   fireEvent.changeText(screen.getByLabelText('Search games'), searchText);
 }
 
+function listRowTitles() {
+  return screen
+    .getAllByTestId('table-row')
+    .map((row) => row.props.accessibilityLabel.split(',')[0]);
+}
+
+function wrapInTabScreen(content) {
+  return <BottomTabBarHeightContext value={TAB_BAR_HEIGHT}>{content}</BottomTabBarHeightContext>;
+}
+
+function getContentStyle() {
+  const list = screen.UNSAFE_getAllByType(ScrollView).find(({ props }) => !props.horizontal);
+  return StyleSheet.flatten(list.props.contentContainerStyle);
+}
+
+describe('the filter sheet', () => {
+  const tables = [
+    buildTable('Azul', { time: '11:00', weight: 1.8, seatedCount: 3 }),
+    buildTable('Root', { time: '16:00', weight: 3.8 }),
+    buildTable('Dune', { day: '2027-03-13' }),
+  ];
+
+  test.each([
+    ['day', () => selectOption('Day', 'Sat 13 March'), 'Dune'],
+    ['earliest start', () => selectTime('Starts from', 12 * 60), 'Root'],
+    ['latest start', () => selectTime('Starts by', 12 * 60), 'Azul'],
+    ['minimum weight', () => selectOption('Weight from', '3 · Medium'), 'Root'],
+    ['maximum weight', () => selectOption('Weight to', '3 · Medium'), 'Azul'],
+    ['free seats', () => pressButton('2+'), 'Root'],
+  ])('narrows the list by %s', async (_, setCriterion, expectedTitle) => {
+    await renderTab(<TableBrowser />, { tables });
+    await pressButton('Filters');
+
+    await setCriterion();
+    await pressButton('Show 1 table');
+
+    expect(listRowTitles()).toEqual([expectedTitle]);
+  });
+
+  test('dismisses the search field’s keyboard when it opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderTab(<TableBrowser />);
+
+    await pressButton('Filters');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  test('gives no count for tables that are not downloaded', async () => {
+    await renderTab(<TableBrowser />, { tables: [], isPartial: true, isOffline: true });
+
+    await pressButton('Filters');
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  });
+});
+
 describe('the Tables tab', () => {
+  test('groups the tables by room at first', async () => {
+    const tables = [buildTable('Azul', { roomId: 'library' }), buildTable('Root')];
+
+    await renderTab(<TableBrowser />, { tables });
+
+    const headerTexts = screen.getAllByRole('header').map((header) => header.props.children);
+    expect(headerTexts).toEqual(['Harbor Con', 'Main Hall', 'Library']);
+  });
+
+  test('shows a table’s reserve count', async () => {
+    const tables = [buildTable('Azul', { seatedCount: 4, reserveCount: 2, status: 'full' })];
+
+    await renderTab(<TableBrowser />, { tables });
+
+    expect(screen.getByTestId('table-row')).toHaveTextContent(/2 in reserve/);
+  });
+
+  test('shows a placeholder cover for a table without a linked game', async () => {
+    await renderTab(<TableBrowser />, { tables: [buildTable('Lighthouse')] });
+
+    const row = within(screen.getByTestId('table-row'));
+    expect(row.getByTestId('cover-placeholder', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('scrolls its last row clear of the "+" button', async () => {
+    await renderTab(wrapInTabScreen(<TableBrowser />));
+
+    const button = screen.getByRole('button', { name: 'New table' });
+    const { bottom, height } = StyleSheet.flatten(button.props.style);
+    expect(getContentStyle().paddingBottom).toBeGreaterThan(bottom + height);
+  });
+
+  test('shows "No tables match" at the top while the keyboard is open', async () => {
+    await renderTab(<TableBrowser />, { isKeyboardVisible: true });
+
+    searchGames('Catan');
+
+    expect(getContentStyle().justifyContent).toBe('flex-start');
+  });
+
+  test('has no "+" button once the convention has ended', async () => {
+    await renderTab(<TableBrowser />, {
+      tables: [buildTable('Azul', { day: '2027-03-14' })],
+      now: getInstant('09:00', '2027-03-15'),
+    });
+
+    expect(screen.queryByRole('button', { name: 'New table' })).not.toBeOnTheScreen();
+  });
+
   test('announces the result count once, when typing pauses', async () => {
     await renderTab(<TableBrowser />);
 
@@ -132,4 +232,10 @@ test('My Schedule tells a screen reader the weekday of a game after midnight', a
   await renderTab(<ScheduleList entries={[buildEntry('Dune', { time: '00:30' })]} />);
 
   expect(screen.getByLabelText('Dune, Sat 00:30–01:30, Main Hall, Seated')).toBeOnTheScreen();
+});
+
+test('My Schedule scrolls its last row clear of the tab bar', async () => {
+  await renderTab(wrapInTabScreen(<ScheduleList entries={[buildEntry('Dune')]} />));
+
+  expect(getContentStyle().paddingBottom).toBeGreaterThan(TAB_BAR_HEIGHT + 12);
 });

@@ -1,14 +1,14 @@
 import { buildSchedule } from '../../domain/schedule.js';
-import { HOUR_MS } from '../../domain/time.js';
+import { buildTable, mapTablesById } from '../support/tableRows.js';
 
-function createTable(id, startHour, fields) {
-  return { id, startAt: startHour * HOUR_MS, durationMin: 120, status: 'open', ...fields };
+function buildTwoHourTable(id, startHour, fields) {
+  return buildTable(id, { time: `${startHour}:00`, durationMin: 120, ...fields });
 }
 
 /** `kindByTableId` holds the user's signups. */
 function getSchedule(tables, kindByTableId) {
   const signups = Object.entries(kindByTableId).map(([tableId, kind]) => ({ tableId, kind }));
-  return buildSchedule('sam', signups, new Map(tables.map((table) => [table.id, table])));
+  return buildSchedule('sam', signups, mapTablesById(tables));
 }
 
 function getOverlapFlags(...parameters) {
@@ -17,10 +17,10 @@ function getOverlapFlags(...parameters) {
 
 test('lists seated, reserve and hosted tables in time order', () => {
   const tables = [
-    createTable('a', 18),
-    createTable('b', 10, { hostId: 'sam' }),
-    createTable('c', 14),
-    createTable('d', 12),
+    buildTwoHourTable('a', 18),
+    buildTwoHourTable('b', 10, { hostId: 'sam' }),
+    buildTwoHourTable('c', 14),
+    buildTwoHourTable('d', 12),
   ];
 
   const entries = getSchedule(tables, { a: 'seated', c: 'reserve' });
@@ -29,25 +29,25 @@ test('lists seated, reserve and hosted tables in time order', () => {
 });
 
 test('counts a hosted table for overlaps', () => {
-  const tables = [createTable('a', 14, { hostId: 'sam' }), createTable('b', 15)];
+  const tables = [buildTwoHourTable('a', 14, { hostId: 'sam' }), buildTwoHourTable('b', 15)];
 
   expect(getOverlapFlags(tables, { b: 'seated' })).toEqual([true, true]);
 });
 
 test('finds no overlap between back-to-back games', () => {
-  const tables = [createTable('a', 14), createTable('b', 16)];
+  const tables = [buildTwoHourTable('a', 14), buildTwoHourTable('b', 16)];
 
   expect(getOverlapFlags(tables, { a: 'seated', b: 'seated' })).toEqual([false, false]);
 });
 
-test('finds no overlap with a reserve place', () => {
-  const tables = [createTable('a', 14), createTable('b', 15)];
+test('finds no overlap with a reserve entry', () => {
+  const tables = [buildTwoHourTable('a', 14), buildTwoHourTable('b', 15)];
 
   expect(getOverlapFlags(tables, { a: 'seated', b: 'reserve' })).toEqual([false, false]);
 });
 
 test('keeps a cancelled table, without an overlap', () => {
-  const tables = [createTable('a', 14), createTable('b', 15, { status: 'cancelled' })];
+  const tables = [buildTwoHourTable('a', 14), buildTwoHourTable('b', 15, { status: 'cancelled' })];
 
   expect(getOverlapFlags(tables, { a: 'seated', b: 'seated' })).toEqual([false, false]);
 });

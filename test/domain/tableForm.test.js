@@ -25,8 +25,11 @@ describe('getNewTableValues', () => {
     expect(getValues({ day }).startAt).toBe(getInstant('13:45'));
   });
 
-  test('chooses the room only when there is no other', () => {
+  test('leaves the room empty when there are several', () => {
     expect(getValues().roomId).toBeNull();
+  });
+
+  test('chooses the only room', () => {
     expect(getValues({ rooms: [ROOMS[1]] }).roomId).toBe('library');
   });
 

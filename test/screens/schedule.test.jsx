@@ -46,6 +46,18 @@ test('counts down to the next game', async () => {
   expect(screen.getByText('Catan · Room A')).toBeOnTheScreen();
 });
 
+test('stays readable after a restart without a connection', async () => {
+  const schedule = await createSchedule();
+  const phone = await openSchedule(schedule);
+  await screen.findByRole('button', { name: /^Root/ });
+  await phone.closeApp();
+  phone.setNetworkMode('offline');
+
+  await phone.openApp({ path: `/conventions/${schedule.convention.id}/schedule` });
+
+  expect(await screen.findByRole('button', { name: /^Root.*Seated$/ })).toBeOnTheScreen();
+});
+
 test('keeps games that have ended one tap away', async () => {
   await openSchedule(await createSchedule(), '16:00');
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { floorToMinute, MINUTE_MS } from '../../domain/time';
 import { pressButton } from '../support/buttons';
 import { selectOption, selectTime } from '../support/fields';
-import { backEnd } from '../support/phone';
+import { backEnd, openApp } from '../support/phone';
 import {
   expectPlayers,
   openNewTableForm,
@@ -126,7 +126,7 @@ test('Host again opens a second table with the first one’s values', async () =
   expect(await listTables()).toMatchObject([fields, fields]);
 });
 
-test('a table opened from a post takes its values and closes it', async () => {
+async function saveTableFromPost() {
   const { postId } = await host.callFunction('createLfgPost', {
     postId: backEnd.createId(),
     conventionId: convention.id,
@@ -137,12 +137,21 @@ test('a table opened from a post takes its values and closes it', async () => {
   });
   await openNewTableForm(host, convention, `?postId=${postId}`);
   await selectOption('Room', 'Library');
-
   await saveNewTable();
+  return postId;
+}
+
+test('a table opened from a post takes its values', async () => {
+  await saveTableFromPost();
 
   expect(await listTables()).toMatchObject([
     { gameTitle: 'Root', seats: 3, startAt: convention.getInstant('16:00') },
   ]);
+});
+
+test('a table opened from a post closes the post', async () => {
+  const postId = await saveTableFromPost();
+
   expect(await backEnd.getRecord(`lfgPosts/${postId}`)).toMatchObject({ status: 'closed' });
 });
 
@@ -173,4 +182,13 @@ test('an edit keeps another person’s change to a different field', async () =>
   await waitFor(async () =>
     expect(await listTables()).toMatchObject([{ note: 'Bring snacks', seats: 6 }]),
   );
+});
+
+test('the edit form of a missing table leads to the list', async () => {
+  const path = `/conventions/${convention.id}/table/${backEnd.createId()}/edit`;
+  await openApp({ user: host, path });
+
+  await pressButton('Browse tables');
+
+  expect(await screen.findByText('No tables yet')).toBeOnTheScreen();
 });

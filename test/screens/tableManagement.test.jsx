@@ -16,7 +16,7 @@ async function seatGuest(guestName) {
   await pressButton('Seat this guest');
 }
 
-test('a seated player reads the host’s contact note and cannot manage the table', async () => {
+async function openAsSeatedPlayer() {
   const host = await backEnd.createMember(convention, {
     displayName: 'Maya',
     contactNote: 'Red hat',
@@ -24,14 +24,32 @@ test('a seated player reads the host’s contact note and cannot manage the tabl
   const players = await backEnd.createMembers(convention, 2);
   await openTableDetail(players[0], await backEnd.createTable(convention, { host, players }));
   await expectPlayers('seated-players', ['Maya', 'Player 1', 'Player 2']);
-  expect(screen.queryByRole('button', { name: /Player 2|Cancel table/ })).not.toBeOnTheScreen();
+}
+
+test('a seated player cannot cancel the table', async () => {
+  await openAsSeatedPlayer();
+
+  expect(screen.queryByRole('button', { name: /Cancel table/ })).not.toBeOnTheScreen();
+});
+
+test('a seated player can neither contact nor manage another player', async () => {
+  await openAsSeatedPlayer();
+
+  await pressButton(/Player 2/);
+
+  await screen.findByRole('button', { name: 'Report' });
+  expect(screen.queryByText(/^(Contact note|Remove from|Make them)/)).not.toBeOnTheScreen();
+});
+
+test('a seated player reads the host’s contact note', async () => {
+  await openAsSeatedPlayer();
 
   await pressButton(/Maya/);
 
   expect(await screen.findByText('Red hat')).toBeOnTheScreen();
 });
 
-test('the host removes a player and allows them back', async () => {
+async function removeSeatedPlayer() {
   const players = await backEnd.createMembers(convention, 2);
   const table = await backEnd.createTable(convention, { seats: 1, players });
   await openTableDetail(table.host, table);
@@ -39,7 +57,17 @@ test('the host removes a player and allows them back', async () => {
   await pressButton(/Player 1/);
   await pressButton('Remove from this table');
   await pressButton('Remove');
+}
+
+test('removing a player gives their seat to the first reserve', async () => {
+  await removeSeatedPlayer();
+
   await expectPlayers('seated-players', ['Maya', 'Player 2']);
+});
+
+test('the host allows a removed player back', async () => {
+  await removeSeatedPlayer();
+
   await pressButton('Allow Player 1 to sign up again');
 
   await waitFor(() => expect(screen.queryByText('Removed')).not.toBeOnTheScreen());
@@ -94,15 +122,30 @@ test('an organizer gives a table without a host to a member', async () => {
   expect(await screen.findByText('Hosted by Maya')).toBeOnTheScreen();
 });
 
-test('a cancelled table keeps its players and offers to host again', async () => {
+test.each(['Edit table', 'Cancel table'])('offers "%s" to an organizer', async (name) => {
+  await openTableDetail(convention.organizer, await backEnd.createTable(convention));
+
+  expect(await screen.findByRole('button', { name })).toBeEnabled();
+});
+
+async function cancelTableAsHost() {
   const players = await backEnd.createMembers(convention, 1);
   const table = await backEnd.createTable(convention, { players });
   await openTableDetail(table.host, table);
 
   await pressButton('Cancel table');
   await pressButton('Cancel the table');
+  await screen.findByText('Cancelled');
+}
 
-  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+test('a cancelled table keeps its players', async () => {
+  await cancelTableAsHost();
+
   await expectPlayers('seated-players', ['Maya', 'Player 1']);
+});
+
+test('a cancelled table offers to host again', async () => {
+  await cancelTableAsHost();
+
   expect(screen.getByRole('button', { name: 'Host again' })).toBeOnTheScreen();
 });

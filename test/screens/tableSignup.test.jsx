@@ -14,13 +14,22 @@ beforeEach(async () => {
   user = await backEnd.createMember(convention);
 });
 
-test('a sign-up seats the user and asks for push permission', async () => {
+async function signUpForNewTable() {
   const phone = await openTableDetail(user, await backEnd.createTable(convention));
-
   await pressEnabledButton('Sign up');
   await pressButton('Take the seat');
+  return phone;
+}
+
+test('a sign-up seats the user', async () => {
+  await signUpForNewTable();
 
   expect(await screen.findByText('You have a seat.')).toBeOnTheScreen();
+});
+
+test('a sign-up asks for push permission', async () => {
+  const phone = await signUpForNewTable();
+
   await waitFor(() => expect(phone.services.pushService.state.permissionRequestCount).toBe(1));
 });
 
@@ -65,17 +74,25 @@ test('Sign up enables itself when the window opens', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Sign up' })).toBeEnabled());
 });
 
-test('a cached table is readable without a connection, and Sign up is disabled', async () => {
+async function reopenTableOffline() {
   const table = await backEnd.createTable(convention);
   const phone = await openTableDetail(user, table);
   await expectPlayers('seated-players', ['Maya']);
   await phone.closeApp();
   phone.setNetworkMode('offline');
-
   await phone.openApp({ path: getTablePath(convention.id, table.id) });
+}
+
+test('Sign up is disabled without a connection', async () => {
+  await reopenTableOffline();
 
   expect(await screen.findByText('Connect to sign up.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign up' })).toBeDisabled();
+});
+
+test('a cached table’s players are readable without a connection', async () => {
+  await reopenTableOffline();
+
   await expectPlayers('seated-players', ['Maya']);
 });
 
