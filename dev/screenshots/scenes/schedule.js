@@ -1,4 +1,5 @@
 import { restartWithPartialCache } from '../partialCache.js';
+import { pressButtons } from '../steps.js';
 
 function getPath({ conventionPath }) {
   return `${conventionPath}/schedule`;
@@ -7,10 +8,14 @@ function getPath({ conventionPath }) {
 export default [
   { name: 'content', path: getPath },
   { name: 'content-tall', path: getPath, height: 1500 },
+  { name: 'earlier-shown', path: getPath, steps: pressButtons('earlier game') },
+  // A browser has no file system, so the export fails.
+  { name: 'export-failed', path: getPath, height: 1700, steps: pressButtons('Export to calendar') },
   { name: 'long-text', path: getPath, data: 'longText' },
   { name: 'loading', path: getPath, loading: ['signups'] },
   { name: 'error', path: getPath, failing: ['signups'] },
   { name: 'offline', path: getPath, isOffline: true },
+  { name: 'not-downloaded', path: getPath, loading: ['signups'], isOffline: true },
   { name: 'partial-cache', path: getPath, height: 1000, steps: restartWithPartialCache },
   { name: 'empty', path: getPath, data: 'empty' },
   {

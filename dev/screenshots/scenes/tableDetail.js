@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { pressButtons } from '../steps.js';
 
 function getPath(tableKey) {
@@ -6,6 +7,8 @@ function getPath(tableKey) {
 
 const hostScene = { login: 'host', path: getPath('hostedFull') };
 const walkInScene = { login: 'host', path: getPath('hosted') };
+const sectionScene = { path: getPath('open'), height: 1150 };
+const SECTION_COLLECTIONS = ['signups', 'games'];
 const contactNoteResults = { getContactNote: { contactNote: 'priya on the con Discord' } };
 
 // The table fills after the sheet has offered a seat, and before the server handles the sign-up.
@@ -20,6 +23,13 @@ async function loseLastSeat(page, { firestore, getTableId }) {
   await page.getByText('Someone took the last seat first').waitFor();
 }
 
+async function withdrawTable(page, { firestore, getTableId }) {
+  await firestore
+    .doc(`tables/${getTableId('noHost')}`)
+    .update({ withdrawn: true, updatedAt: FieldValue.serverTimestamp() });
+  await page.getByText('This table isn’t here').waitFor();
+}
+
 export default [
   { name: 'view-open', path: getPath('hosted') },
   { name: 'view-seated', path: getPath('seated'), height: 1300 },
@@ -29,7 +39,15 @@ export default [
   { name: 'view-no-cover', path: getPath('noCover') },
   { name: 'view-cancelled', path: getPath('cancelled') },
   { name: 'view-finished', login: 'host', path: getPath('finished') },
-  { name: 'view-long-text', path: getPath('seated'), data: 'longText' },
+  { name: 'view-started', path: getPath('started') },
+  {
+    name: 'view-other-timezone',
+    path: getPath('pastMidnight'),
+    editRecords(records) {
+      records.conventions[0].timezone = 'Asia/Kathmandu';
+    },
+  },
+  { name: 'view-long-text', path: getPath('seated'), data: 'longText', height: 1900 },
   {
     name: 'view-scrolled',
     path: getPath('large'),
@@ -54,6 +72,17 @@ export default [
   { name: 'state-loading', path: getPath('open'), loading: ['tables'] },
   { name: 'state-error', path: getPath('open'), failing: ['tables'] },
   { name: 'state-missing', path: ({ conventionPath }) => `${conventionPath}/table/unknown` },
+  { name: 'state-withdrawn', path: getPath('noHost'), steps: withdrawTable },
+  { name: 'state-not-downloaded', path: getPath('open'), loading: ['tables'], isOffline: true },
+  { name: 'state-removed', login: 'finn', path: getPath('hostedFull') },
+  { name: 'state-sections-loading', ...sectionScene, loading: SECTION_COLLECTIONS },
+  { name: 'state-sections-error', ...sectionScene, failing: SECTION_COLLECTIONS },
+  {
+    name: 'state-sections-offline',
+    ...sectionScene,
+    loading: SECTION_COLLECTIONS,
+    isOffline: true,
+  },
   { name: 'sheet-sign-up', path: getPath('tomorrowDixit'), steps: pressButtons('Sign up') },
   { name: 'sheet-overlap', path: getPath('wouldOverlap'), steps: pressButtons('Sign up') },
   {
@@ -69,6 +98,9 @@ export default [
     steps: pressButtons('Join reserve', 'Join the reserve'),
   },
   { name: 'sheet-leave', path: getPath('seated'), steps: pressButtons('Leave') },
+  { name: 'sheet-leave-reserve', path: getPath('reserve'), steps: pressButtons('Leave reserve') },
+  { name: 'sheet-player', path: getPath('hosted'), steps: pressButtons('Tomasz') },
+  { name: 'sheet-player-block', path: getPath('hosted'), steps: pressButtons('Tomasz', 'Block') },
   { name: 'sheet-report', path: getPath('open'), steps: pressButtons('Report this table') },
   {
     name: 'sheet-report-sent',
@@ -82,6 +114,14 @@ export default [
     steps: pressButtons('Priya'),
   },
   {
+    name: 'manage-player-loading',
+    ...hostScene,
+    loading: ['getContactNote'],
+    steps: pressButtons('Priya'),
+  },
+  { name: 'manage-player-offline', ...hostScene, isOffline: true, steps: pressButtons('Priya') },
+  { name: 'manage-player-long-text', ...hostScene, data: 'longText', steps: pressButtons('Priya') },
+  {
     name: 'manage-remove',
     ...hostScene,
     results: contactNoteResults,
@@ -94,6 +134,18 @@ export default [
     steps: pressButtons('Priya', 'Make them the host'),
   },
   { name: 'manage-change-host', ...hostScene, steps: pressButtons('Change host') },
+  {
+    name: 'manage-change-host-empty',
+    login: 'diego',
+    path: getPath('noCover'),
+    steps: pressButtons('Change host'),
+  },
+  {
+    name: 'manage-choose-host',
+    login: 'organizer',
+    path: getPath('noHost'),
+    steps: pressButtons('Choose a host'),
+  },
   { name: 'manage-cancel', ...hostScene, steps: pressButtons('Cancel table') },
   { name: 'manage-walk-in', ...walkInScene, steps: pressButtons('Seat a walk-in') },
   { name: 'manage-seat-member', ...walkInScene, steps: pressButtons('Seat a walk-in', 'Amara') },

@@ -1,8 +1,10 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { LIMITS } from '../../../domain/limits.js';
 import { BGG_CATALOGUE } from '../../standIns/bggCatalogue.js';
 import { pressButton, pressButtons } from '../steps.js';
 
 const CATAN_GAMES = BGG_CATALOGUE.filter(({ title }) => title.includes('Catan'));
+const LONG_TITLE = 'Catan'.padEnd(LIMITS.nameLength, ' and the Anniversary Edition');
 const newTableScene = { path: ({ conventionPath }) => `${conventionPath}/table/new` };
 
 function getCopyPath({ conventionPath, getTableId }) {
@@ -39,6 +41,16 @@ export default [
   { name: 'discard', ...newTableScene, steps: pressButtons('Decrease Seats', 'Close') },
   { name: 'long-text', login: 'host', path: getEditPath('hosted'), data: 'longText' },
   { name: 'loading', path: getCopyPath, loading: ['tables'] },
+  { name: 'error', path: getCopyPath, failing: ['tables'] },
+  { name: 'offline', path: getCopyPath, isOffline: true, steps: pressButtons('Open table') },
+  {
+    name: 'convention-ended',
+    ...newTableScene,
+    editRecords({ conventions: [convention] }) {
+      convention.endDate = convention.startDate;
+    },
+  },
+  { name: 'edit-missing', login: 'host', path: getEditPath('deleted') },
   { name: 'edit-refused', login: 'host', path: getEditPath('finished') },
   {
     name: 'edit-seat-moves',
@@ -74,6 +86,13 @@ export default [
     results: { searchGames: { games: CATAN_GAMES } },
     steps: searchFor('Catan'),
   },
+  {
+    name: 'search-long-text',
+    ...newTableScene,
+    results: { searchGames: { games: [{ ...CATAN_GAMES[0], title: LONG_TITLE }] } },
+    steps: searchFor(LONG_TITLE),
+  },
+  { name: 'search-offline', ...newTableScene, isOffline: true, steps: searchFor('Catan') },
   {
     name: 'search-no-results',
     ...newTableScene,

@@ -1,8 +1,12 @@
 import { restartWithPartialCache } from '../partialCache.js';
-import { pressButtons } from '../steps.js';
+import { pressButton, pressButtons } from '../steps.js';
 
 function getPath({ conventionPath }) {
   return `${conventionPath}/tables`;
+}
+
+function searchMonopoly(page) {
+  return page.getByPlaceholder('Search games').fill('Monopoly');
 }
 
 export default [
@@ -20,14 +24,39 @@ export default [
   { name: 'not-downloaded', path: getPath, loading: ['tables'], isOffline: true },
   { name: 'partial-cache', path: getPath, steps: restartWithPartialCache },
   { name: 'empty', path: getPath, data: 'empty' },
-  {
-    name: 'no-results',
-    path: getPath,
-    steps: (page) => page.getByPlaceholder('Search games').fill('Monopoly'),
-  },
+  { name: 'no-results', path: getPath, steps: searchMonopoly },
   {
     name: 'filter-sheet',
     path: getPath,
     steps: pressButtons('Filters', '1+'),
+  },
+  {
+    name: 'filter-sheet-no-results',
+    path: getPath,
+    async steps(page) {
+      await searchMonopoly(page);
+      await pressButton(page, 'Filters');
+    },
+  },
+  {
+    name: 'other-days',
+    path: getPath,
+    steps: (page) => page.getByPlaceholder('Search games').fill('Dixit'),
+  },
+  {
+    name: 'nothing-coming-up',
+    path: getPath,
+    editRecords(records, { getTableId }) {
+      const tableIds = ['finished', 'tomorrow'].map(getTableId);
+      records.tables = records.tables.filter(({ id }) => tableIds.includes(id));
+    },
+  },
+  {
+    name: 'finished-shown',
+    path: getPath,
+    async steps(page) {
+      await page.getByPlaceholder('Search games').fill('Ticket');
+      await pressButton(page, 'finished or cancelled');
+    },
   },
 ];
