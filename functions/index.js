@@ -71,6 +71,7 @@ export const {
   sendDueDigests,
   sendNotification,
   sendReminderRefresh,
+  sendRequestedReminderRefresh,
   setMemberRole,
   setPostingPaused,
   signInPage,

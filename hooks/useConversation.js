@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useConvention } from '../context/ConventionContext';
 import { useSession } from '../context/SessionContext';
 import { appendUnsentMessages, buildMessageRows } from '../domain/messages';
+import { isPending } from '../services/outbox';
 import { useBlockedUsers } from './useBlockedUsers';
 import { useMessageHistory } from './useMessageHistory';
 import { useOutbox } from './useOutbox';
@@ -28,5 +29,6 @@ export function useConversation(threadId) {
     timezone: convention.timezone,
     hasOlderMessages: history.hasOlderMessages,
   });
-  return { rows, history, isScrolledUp, setIsScrolledUp };
+  const pendingMessage = messages.findLast(isPending);
+  return { rows, history, pendingMessage, isScrolledUp, setIsScrolledUp };
 }

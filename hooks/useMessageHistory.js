@@ -43,7 +43,8 @@ export function useMessageHistory(threadId, { isScrolledUp, isFocused }) {
   useEffect(() => {
     if (changedAfter === undefined) return undefined;
     return subscribeToMessageChanges(firestore, { conventionId, threadId }, changedAfter, {
-      onChange: (changedMessages) => setHistory((held) => held && { ...held, changedMessages }),
+      onChange: (changedMessages) =>
+        setHistory((previous) => previous && { ...previous, changedMessages }),
       // The newest page's listener receives the same refusal and reports it.
       onError: noop,
     });
@@ -58,19 +59,19 @@ export function useMessageHistory(threadId, { isScrolledUp, isFocused }) {
     mutationFn: (beforeMessageId) =>
       fetchOlderMessages(firestore, { conventionId, threadId }, beforeMessageId),
     onSuccess: (page, beforeMessageId) =>
-      setHistory((held) => {
-        // A page that does not continue the held pages would leave a gap or a repeat.
-        if (held?.pageMessages.at(-1).id !== beforeMessageId) return held;
-        const pageMessages = [...held.pageMessages, ...page];
-        return { ...held, pageMessages, hasOlderMessages: page.length === MESSAGE_PAGE_SIZE };
+      setHistory((previous) => {
+        // A page that does not continue the loaded pages would leave a gap or a repeat.
+        if (previous?.pageMessages.at(-1).id !== beforeMessageId) return previous;
+        const pageMessages = [...previous.pageMessages, ...page];
+        return { ...previous, pageMessages, hasOlderMessages: page.length === MESSAGE_PAGE_SIZE };
       }),
   });
 
   function loadOlderMessages() {
     if (!hasOlderMessages || olderPage.isPending) return;
-    const heldHistory = history ?? createHistory(newestMessages);
-    setHistory((held) => held ?? heldHistory);
-    olderPage.mutate(heldHistory.pageMessages.at(-1).id);
+    const currentHistory = history ?? createHistory(newestMessages);
+    setHistory((previous) => previous ?? currentHistory);
+    olderPage.mutate(currentHistory.pageMessages.at(-1).id);
   }
 
   return {

@@ -4,6 +4,9 @@ import { useCallFunction } from './useCallable';
 import { useConnection } from './useConnection';
 import { getMissingDataStatus } from './useResource';
 
+// Phones cannot listen to `reports`, which name their reporters.
+const REFETCH_INTERVAL_MS = 30_000;
+
 /** Returns the result of `listReports` as `{ data, status, retry }`. */
 export function useReports() {
   const conventionId = useConvention().convention.id;
@@ -14,6 +17,7 @@ export function useReports() {
     queryFn: () => callFunction('listReports', { conventionId }),
     enabled: !isOffline,
     gcTime: 0,
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
 
   return { data, status: data ? 'ready' : getMissingDataStatus(error, isOffline), retry: refetch };

@@ -9,9 +9,14 @@ export function listOutboxItems(itemsById) {
   return sortBy(Object.values(itemsById), 'sequenceNumber');
 }
 
+/** Returns whether `content`, a message or a post, is in the outbox and has not been refused. */
+export function isPending({ outboxItem }) {
+  return Boolean(outboxItem) && !outboxItem.refusalReason;
+}
+
 /**
  * Creates the queue of unsent items, `{ id, action, payload, createdAt, sequenceNumber,
- * refusalReason }`. It sends one at a time, oldest first, and passes over refused items.
+ * refusalReason }`. It sends one at a time, oldest first, and skips refused items.
  *
  * @param storedItems The stored map that holds the items by id.
  * @param sendItem Resolves to null when the item is delivered, or to the reason for its refusal.

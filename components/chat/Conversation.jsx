@@ -12,6 +12,7 @@ import { QueryState } from '../ui/QueryState';
 import { Composer } from './Composer';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { KeyboardInsetView } from './KeyboardInsetView';
+import { MessageAnnouncer } from './MessageAnnouncer';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
 
@@ -19,7 +20,8 @@ import { MessageMenu } from './MessageMenu';
 export function Conversation({ threadId, hostId, header, emptyMessage, placeholder }) {
   const { tw } = useTheme();
   const listRef = useRef(null);
-  const { rows, history, isScrolledUp, setIsScrolledUp } = useConversation(threadId);
+  const { rows, history, pendingMessage, isScrolledUp, setIsScrolledUp } =
+    useConversation(threadId);
   const { discardItem } = useOutbox('sendMessage');
   const { appendText } = useDraftActions(threadId);
   const { requestPermission } = usePushPermission();
@@ -80,6 +82,9 @@ export function Conversation({ threadId, hostId, header, emptyMessage, placehold
         hint={threadId && 'All convention members can read this thread.'}
         onSend={handleSend}
       />
+      {history.status !== 'loading' && (
+        <MessageAnnouncer newestMessage={history.messages.at(-1)} pendingMessage={pendingMessage} />
+      )}
       {menu.target && (
         <MessageMenu message={menu.target} visible={menu.visible} onClose={menu.closeMenu} />
       )}

@@ -20,7 +20,7 @@ function getAppearance(message, isOwn) {
 }
 
 /** `byline` names the author and time for screen readers, since grouped bubbles show neither. */
-export function MessageBubble({ message, isOwn, byline, onPress }) {
+export function MessageBubble({ message, isOwn, byline, onOpenMenu }) {
   const { tw } = useTheme();
 
   if (message.deleted) {
@@ -38,8 +38,8 @@ export function MessageBubble({ message, isOwn, byline, onPress }) {
     <Touchable
       accessibilityLabel={`${byline}: ${message.text}`}
       accessibilityHint="Opens the message’s options"
-      onPress={onPress}
-      onLongPress={onPress}
+      onPress={() => onOpenMenu(message)}
+      onLongPress={() => onOpenMenu(message)}
       style={tw.style(BUBBLE_CLASSES, 'max-w-full', classes)}
     >
       {message.isAnnouncement && (

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '../../constants/theme';
 import { useConnection } from '../../hooks/useConnection';
@@ -17,6 +18,14 @@ const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
 };
+
+// FlashList opens at the top of its last item, which hides the end of a message that is taller than
+// the list. This empty last item makes it open at the end.
+const END_MARKER = { key: 'end' };
+
+function getItemKey(item) {
+  return item === END_MARKER ? item.key : item.message.id;
+}
 
 // FlashList calls `onStartReached` once per approach, so a failed page needs this button.
 function OlderMessagesControl({ history }) {
@@ -56,6 +65,18 @@ export function MessageList({
   ...rowProps
 }) {
   const { tw } = useTheme();
+  const heightRef = useRef(0);
+
+  // A scroll view keeps its offset when the keyboard, a banner or a longer draft shrinks it.
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.height < heightRef.current && !isScrolledUp)
+      listRef.current.scrollToEnd({ animated: false });
+    heightRef.current = layout.height;
+  }
+
+  function renderItem({ item }) {
+    return item === END_MARKER ? <View style={tw`h-1`} /> : <MessageRow row={item} {...rowProps} />;
+  }
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
@@ -64,13 +85,13 @@ export function MessageList({
   }
 
   return (
-    <View style={tw`flex-1`}>
+    <View testID="message-list-frame" style={tw`flex-1`} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         testID="message-list"
-        data={rows}
-        keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => <MessageRow row={item} {...rowProps} />}
+        data={[...rows, END_MARKER]}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={START_THRESHOLD}
@@ -78,7 +99,7 @@ export function MessageList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<OlderMessagesControl history={history} />}
-        contentContainerStyle={tw`py-1`}
+        contentContainerStyle={tw`pt-1`}
       />
       {isScrolledUp && (
         <IconButton

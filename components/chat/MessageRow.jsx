@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useAuthorName } from '../../hooks/useAuthorName';
+import { useMaskedContent } from '../../hooks/useMaskedContent';
 import { useMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { isPending } from '../../services/outbox';
+import { RevealButton } from '../moderation/RevealButton';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
@@ -25,21 +28,20 @@ function DaySeparator({ sentAt }) {
   );
 }
 
-function OwnMessage({ row: { message, isGroupEnd }, time, onPress, onEditRefused }) {
+function OwnMessage({ row: { message, isGroupEnd }, time, onOpenMenu, onEditRefused }) {
   const { tw } = useTheme();
   const { outboxItem } = message;
-  const isPending = Boolean(outboxItem) && !outboxItem.refusalReason;
   return (
     <View style={tw`items-end gap-1 pl-10`}>
-      <MessageBubble message={message} isOwn byline={`You, ${time}`} onPress={onPress} />
+      <MessageBubble message={message} isOwn byline={`You, ${time}`} onOpenMenu={onOpenMenu} />
       {outboxItem?.refusalReason ? (
         <RefusedItemNotice item={outboxItem} onEdit={onEditRefused} style={tw`self-stretch`} />
       ) : (
         isGroupEnd && (
           <View style={tw`flex-row items-center gap-1 px-1`}>
-            {isPending && <Icon name="time-outline" size={13} tone="muted" />}
+            {isPending(message) && <Icon name="time-outline" size={13} tone="muted" />}
             <AppText variant="small" tone="muted">
-              {isPending ? 'Pending' : time}
+              {isPending(message) ? 'Pending' : time}
             </AppText>
           </View>
         )
@@ -48,31 +50,42 @@ function OwnMessage({ row: { message, isGroupEnd }, time, onPress, onEditRefused
   );
 }
 
-function OtherMessage({ row: { message, isGroupStart, isGroupEnd }, time, hostId, onPress }) {
+function OtherMessage({ row, time, hostId, onOpenMenu }) {
   const { tw } = useTheme();
+  const { isGroupStart, isGroupEnd } = row;
+  const [message, revealMessage] = useMaskedContent(row.message);
   const author = useMember(message.userId);
   const authorName = useAuthorName(message.userId);
   return (
-    <View style={tw`flex-row items-end gap-2 pr-6`}>
-      <View style={{ width: AVATAR_SIZE }}>
-        {isGroupEnd && <Avatar name={author?.displayName} size={AVATAR_SIZE} />}
+    <>
+      <View style={tw`flex-row items-end gap-2 pr-6`}>
+        <View style={{ width: AVATAR_SIZE }}>
+          {isGroupEnd && <Avatar name={author?.displayName} size={AVATAR_SIZE} />}
+        </View>
+        <View style={tw`flex-1 items-start gap-1`}>
+          {isGroupStart && (
+            <View style={tw`min-h-6 max-w-full flex-row flex-wrap items-center gap-x-1.5 px-1`}>
+              <AppText variant="smallStrong" tone="muted" numberOfLines={1} style={tw`max-w-full`}>
+                {authorName}
+              </AppText>
+              {author?.role === 'organizer' && <Badge label="Organizer" tone="info" />}
+              {Boolean(hostId) && message.userId === hostId && (
+                <Badge label="Host" tone="success" />
+              )}
+              <AppText variant="small" tone="muted">
+                {time}
+              </AppText>
+            </View>
+          )}
+          <MessageBubble
+            message={message}
+            byline={`${authorName}, ${time}`}
+            onOpenMenu={onOpenMenu}
+          />
+        </View>
       </View>
-      <View style={tw`flex-1 items-start gap-1`}>
-        {isGroupStart && (
-          <View style={tw`min-h-6 max-w-full flex-row flex-wrap items-center gap-x-1.5 px-1`}>
-            <AppText variant="smallStrong" tone="muted" numberOfLines={1} style={tw`max-w-full`}>
-              {authorName}
-            </AppText>
-            {author?.role === 'organizer' && <Badge label="Organizer" tone="info" />}
-            {Boolean(hostId) && message.userId === hostId && <Badge label="Host" tone="success" />}
-            <AppText variant="small" tone="muted">
-              {time}
-            </AppText>
-          </View>
-        )}
-        <MessageBubble message={message} byline={`${authorName}, ${time}`} onPress={onPress} />
-      </View>
-    </View>
+      <RevealButton onReveal={revealMessage} style={tw`-mb-2 ml-11`} />
+    </>
   );
 }
 
@@ -82,11 +95,7 @@ export function MessageRow({ row, hostId, onOpenMenu, onEditRefused }) {
   const { userId } = useSession();
   const { formatTime } = useTimeFormatter();
   const { message, isDayStart, isGroupStart } = row;
-  const messageProps = {
-    row,
-    time: formatTime(message.sentAt),
-    onPress: () => onOpenMenu(message),
-  };
+  const messageProps = { row, time: formatTime(message.sentAt), onOpenMenu };
 
   return (
     <View style={tw.style('px-4', isGroupStart ? 'pt-2.5' : 'pt-1')}>

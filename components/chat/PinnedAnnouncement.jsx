@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
+import { maskProfanity } from '../../domain/profanity';
 import { useAuthorName } from '../../hooks/useAuthorName';
 import { useCallable } from '../../hooks/useCallable';
 import { usePinnedMessage } from '../../hooks/usePinnedMessage';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { MaskedText } from '../moderation/MaskedText';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -42,7 +44,7 @@ function AnnouncementSheet({ message, visible, onClose }) {
         </>
       }
     >
-      <AppText selectable>{message.text}</AppText>
+      <MaskedText selectable text={message.text} authorId={message.userId} />
     </BottomSheet>
   );
 }
@@ -53,10 +55,11 @@ export function PinnedAnnouncement({ style }) {
   const [openMessageId, setOpenMessageId] = useState(null);
   if (!message) return null;
 
+  const text = maskProfanity(message.text);
   return (
     <>
       <Touchable
-        accessibilityLabel={`Pinned announcement: ${message.text}`}
+        accessibilityLabel={`Pinned announcement: ${text}`}
         onPress={() => setOpenMessageId(message.id)}
         style={[tw`flex-row items-center gap-3 rounded-card bg-info-fill px-3.5 py-2.5`, style]}
       >
@@ -66,7 +69,7 @@ export function PinnedAnnouncement({ style }) {
             Pinned announcement
           </AppText>
           <AppText variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {message.text}
+            {text}
           </AppText>
         </View>
         <Icon name="chevron-forward" size={18} tone="info" />

@@ -7,14 +7,14 @@ import { Conversation } from './Conversation';
 
 export function TableThread({ table }) {
   const router = useRouter();
-  const { formatDay, formatTime } = useTimeFormatter();
+  const { formatStartDay, formatTime } = useTimeFormatter();
   const now = useNow();
-  const startText = `${formatDay(table.startAt, now)} ${formatTime(table.startAt)}`;
+  const startText = `${formatStartDay(table.startAt, now)} ${formatTime(table.startAt)}`;
 
   return (
     <Screen
       title={table.gameTitle}
-      subtitle={`Table chat · ${table.status === 'cancelled' ? 'Cancelled' : startText}`}
+      subtitle={`Table thread · ${table.status === 'cancelled' ? 'Cancelled' : startText}`}
       actions={
         <IconButton
           icon="dice-outline"

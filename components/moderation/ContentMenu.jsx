@@ -4,7 +4,7 @@ import { useSession } from '../../context/SessionContext';
 import { useAuthorName } from '../../hooks/useAuthorName';
 import { ActionSheet } from '../ui/ActionSheet';
 import { BlockSheet } from './BlockSheet';
-import { RemoveContentSheet } from './RemoveContentSheet';
+import { RemovalSheet } from './RemovalSheet';
 import { ReportSheet } from './ReportSheet';
 
 const REMOVE_ACTIONS = {
@@ -22,16 +22,29 @@ export function ContentMenu({ targetKind, target, actions, ...sheetProps }) {
   const authorName = useAuthorName(target.userId);
   const [openSheet, setOpenSheet] = useState(null);
   const isOwn = target.userId === userId;
-  const sheetTarget = { targetKind, targetId: target.id, onClose: () => setOpenSheet(null) };
+  const hasOtherAuthor = !isOwn && target.userId !== null;
+  const sheetTarget = { targetKind, targetId: target.id };
+
+  function getSheetProps(name) {
+    return { visible: openSheet === name, onClose: () => setOpenSheet(null) };
+  }
 
   const moderationActions = [
-    !isOwn && { label: 'Report', icon: 'flag-outline', onPress: () => setOpenSheet('report') },
-    !isOwn &&
-      target.userId && {
-        label: `Block ${authorName}`,
-        icon: 'ban-outline',
-        onPress: () => setOpenSheet('block'),
-      },
+    !isOwn && {
+      label: `Report ${targetKind}`,
+      icon: 'flag-outline',
+      onPress: () => setOpenSheet('report'),
+    },
+    hasOtherAuthor && {
+      label: `Report ${authorName}`,
+      icon: 'person-outline',
+      onPress: () => setOpenSheet('report-author'),
+    },
+    hasOtherAuthor && {
+      label: `Block ${authorName}`,
+      icon: 'ban-outline',
+      onPress: () => setOpenSheet('block'),
+    },
     (isOwn || isOrganizer) && {
       ...REMOVE_ACTIONS[targetKind],
       destructive: true,
@@ -45,13 +58,14 @@ export function ContentMenu({ targetKind, target, actions, ...sheetProps }) {
         actions={target.outboxItem ? actions : [...actions, ...moderationActions]}
         {...sheetProps}
       />
-      <ReportSheet visible={openSheet === 'report'} {...sheetTarget} />
-      <RemoveContentSheet visible={openSheet === 'remove'} {...sheetTarget} />
-      <BlockSheet
-        visible={openSheet === 'block'}
-        onClose={sheetTarget.onClose}
-        userId={target.userId}
+      <ReportSheet {...sheetTarget} {...getSheetProps('report')} />
+      <ReportSheet
+        targetKind="member"
+        targetId={target.userId}
+        {...getSheetProps('report-author')}
       />
+      <BlockSheet userId={target.userId} {...getSheetProps('block')} />
+      <RemovalSheet {...sheetTarget} {...getSheetProps('remove')} />
     </>
   );
 }

@@ -14,17 +14,21 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
-import { RemoveContentSheet } from './RemoveContentSheet';
+import { RemovalSheet } from './RemovalSheet';
 
-const REMOVE_LABELS = { message: 'Delete message', post: 'Close post' };
+const REMOVE_LABELS = { message: 'Delete message', post: 'Close post', member: 'Remove member' };
 
-function ReportedContent({ target }) {
+function ReportedContent({ target, isMember }) {
   const { tw } = useTheme();
   return (
     <View style={tw`gap-0.5 rounded-cover bg-subtle p-3`}>
       {Boolean(target?.title) && <AppText variant="bodyStrong">{target.title}</AppText>}
       {Boolean(target?.text) && <AppText>{target.text}</AppText>}
-      {!target && <AppText tone="muted">Members can no longer see this.</AppText>}
+      {!target && (
+        <AppText tone="muted">
+          {isMember ? 'They’re no longer in this convention.' : 'Members can no longer see this.'}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -63,6 +67,7 @@ export function ReportCard({ reportGroup, onDismissed }) {
   const dismissal = useCallable('dismissReports');
   const [isConfirming, setIsConfirming] = useState(false);
   const isTable = targetKind === 'table';
+  const isMember = targetKind === 'member';
 
   function dismissReports() {
     dismissal.mutate({ conventionId, targetId }, { onSuccess: () => onDismissed() });
@@ -71,15 +76,15 @@ export function ReportCard({ reportGroup, onDismissed }) {
   return (
     <Card style={tw`gap-2.5`}>
       <View>
-        <AppText variant="heading">
+        <AppText accessibilityRole="header" variant="heading">
           {capitalize(targetKind)}
-          {target?.authorId ? ` by ${authorName}` : ''}
+          {target?.authorId && !isMember ? ` by ${authorName}` : ''}
         </AppText>
         <AppText variant="caption" tone="muted">
           Reported {formatDateTime(createdAt)}
         </AppText>
       </View>
-      <ReportedContent target={target} />
+      <ReportedContent target={target} isMember={isMember} />
       <ReportReasons reports={reports} />
       <Notice message={dismissal.errorMessage} />
       <View style={tw`flex-row flex-wrap gap-2`}>
@@ -110,7 +115,7 @@ export function ReportCard({ reportGroup, onDismissed }) {
         )}
       </View>
       {!isTable && (
-        <RemoveContentSheet
+        <RemovalSheet
           visible={isConfirming}
           onClose={() => setIsConfirming(false)}
           onRemoved={dismissReports}

@@ -1,20 +1,27 @@
+import { formatCount } from '../../domain/text';
 import { useReports } from '../../hooks/useReports';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { SkeletonList } from '../ui/Skeleton';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 import { ReportCard } from './ReportCard';
 
 export function ReportList() {
   const reports = useReports();
+  const groupCount = reports.data?.reportGroups.length;
+  useChangeAnnouncement(
+    groupCount,
+    reports.data && `${formatCount(groupCount, 'report')} to review`,
+  );
 
-  if (reports.data?.reportGroups.length === 0) {
+  if (groupCount === 0) {
     return (
       <EmptyState
         inline
         icon="shield-checkmark-outline"
         title="No reports"
-        message="Messages, posts and tables that members report will appear here."
+        message="You’ll get a notification when someone reports a message, post, table or member."
       />
     );
   }

@@ -87,7 +87,7 @@ function TargetReportSheet({ visible, onClose, targetKind, targetId }) {
   );
 }
 
-/** `targetKind` is "message", "post" or "table". What was typed is kept until the target changes. */
+/** `targetKind` is "message", "post", "table" or "member". The input is kept until `targetId` changes. */
 export function ReportSheet(props) {
   return <TargetReportSheet key={props.targetId} {...props} />;
 }

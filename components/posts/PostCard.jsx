@@ -4,8 +4,11 @@ import { useSession } from '../../context/SessionContext';
 import { getPostTitle } from '../../domain/posts';
 import { formatCount } from '../../domain/text';
 import { useDraftActions } from '../../hooks/useDraft';
+import { useMaskedContent } from '../../hooks/useMaskedContent';
 import { useTheme } from '../../hooks/useTheme';
+import { isPending } from '../../services/outbox';
 import { RefusedItemNotice } from '../chat/RefusedItemNotice';
+import { RevealButton } from '../moderation/RevealButton';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -57,9 +60,10 @@ function PostActions({ post }) {
   );
 }
 
-export function PostCard({ post, onOpenMenu }) {
+export function PostCard({ post: originalPost, onOpenMenu }) {
   const { tw } = useTheme();
   const router = useRouter();
+  const [post, revealPost] = useMaskedContent(originalPost);
   const { outboxItem } = post;
 
   return (
@@ -80,12 +84,11 @@ export function PostCard({ post, onOpenMenu }) {
         }
       />
       {Boolean(post.note) && <AppText>{post.note}</AppText>}
+      <RevealButton onReveal={revealPost} style={tw`-my-2`} />
       <View style={tw`flex-row flex-wrap items-center gap-1`}>
         <Badge tone="success" label={`${formatCount(post.playersWanted, 'player')} wanted`} />
         {!outboxItem && <PostActions post={post} />}
-        {outboxItem && !outboxItem.refusalReason && (
-          <Badge label="Pending" icon="time-outline" style={tw`ml-auto`} />
-        )}
+        {isPending(post) && <Badge label="Pending" icon="time-outline" style={tw`ml-auto`} />}
       </View>
       {Boolean(outboxItem?.refusalReason) && (
         <RefusedItemNotice

@@ -13,7 +13,7 @@ function formatPostWindow({ fromAt, toAt }, formatter, now) {
   if (fromAt <= now && now < toAt) {
     return `Now until ${formatter.formatTime(toAt)} ${formatter.formatDateOffset(now, toAt)}`.trim();
   }
-  return `${formatter.formatDay(fromAt, now)} ${formatter.formatTimeRange(fromAt, toAt)}`;
+  return `${formatter.formatStartDay(fromAt, now)} ${formatter.formatTimeRange(fromAt, toAt)}`;
 }
 
 /** Shows the game, author and time window of `post`, followed by `trailing`. */

@@ -2,10 +2,12 @@ import { useRouter } from 'expo-router';
 import { useSession } from '../../context/SessionContext';
 import { getPostTitle, isPostActive } from '../../domain/posts';
 import { formatCount } from '../../domain/text';
+import { useMaskedContent } from '../../hooks/useMaskedContent';
 import { useMenuTarget } from '../../hooks/useMenuTarget';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { Conversation } from '../chat/Conversation';
+import { RevealButton } from '../moderation/RevealButton';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -15,7 +17,7 @@ import { Screen } from '../ui/Screen';
 import { PostMenu } from './PostMenu';
 import { PostSummary } from './PostSummary';
 
-function PostHeader({ post, isActive }) {
+function PostHeader({ post, isActive, onReveal }) {
   const { tw } = useTheme();
   const router = useRouter();
   const { userId } = useSession();
@@ -37,6 +39,7 @@ function PostHeader({ post, isActive }) {
     <Card style={[tw`gap-2`, style]}>
       <PostSummary post={post} titleLineCount={1} />
       {Boolean(post.note) && <AppText numberOfLines={2}>{post.note}</AppText>}
+      <RevealButton onReveal={onReveal} style={tw`-my-2`} />
       {post.userId === userId && (
         <Button
           label="Open a table"
@@ -48,7 +51,8 @@ function PostHeader({ post, isActive }) {
   );
 }
 
-export function PostThread({ post }) {
+export function PostThread({ post: originalPost }) {
+  const [post, revealPost] = useMaskedContent(originalPost);
   const isActive = isPostActive(post, useNow());
   const menu = useMenuTarget();
 
@@ -70,7 +74,7 @@ export function PostThread({ post }) {
     >
       <Conversation
         threadId={post.id}
-        header={<PostHeader post={post} isActive={isActive} />}
+        header={<PostHeader post={post} isActive={isActive} onReveal={revealPost} />}
         placeholder="Reply"
         emptyMessage={isActive ? 'Agree on a time and a place here.' : 'You can still write here.'}
       />

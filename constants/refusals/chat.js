@@ -9,7 +9,7 @@ export const REFUSAL_MESSAGES = {
   'post-not-found': 'This post is no longer available.',
   'post-inactive': 'This post has closed, so it can’t be changed.',
   'post-window-passed': 'That time has already passed. Choose a later one.',
-  'post-limit-reached': `You can have up to ${LIMITS.activePostCount} active posts. Close one to post another.`,
+  'post-limit-reached': `You can have up to ${LIMITS.activePostCount} open posts. Close one to post another.`,
   'report-target-not-found': 'This has already been removed.',
   'report-limit-reached': 'You’ve sent a lot of reports. Try again in a few minutes.',
 };

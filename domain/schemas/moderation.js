@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { booleanSchema, clientIdSchema, noteSchema } from './fields.js';
+import { booleanSchema, clientIdSchema, noteSchema, serverIdSchema } from './fields.js';
 
 function createEnumSchema(values) {
   return z.enum(values, { error: `must be one of ${values.join(', ')}` });
@@ -12,8 +12,9 @@ export const reportFieldsSchema = z.object({
 
 export const createReportSchema = reportFieldsSchema.extend({
   conventionId: clientIdSchema,
-  targetKind: createEnumSchema(['message', 'post', 'table']),
-  targetId: clientIdSchema,
+  targetKind: createEnumSchema(['message', 'post', 'table', 'member']),
+  // A member's `targetId` is their uid.
+  targetId: serverIdSchema,
 });
 
 export const dismissReportsSchema = createReportSchema.pick({ conventionId: true, targetId: true });

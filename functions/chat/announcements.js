@@ -4,6 +4,18 @@ import { readRecord, requireOrganizer } from '../shared/access.js';
 import { createRefusal } from '../shared/refusal.js';
 import { runTransaction } from '../shared/transaction.js';
 
+function assertRepeat(message, { userId, conventionId }) {
+  const isRepeat =
+    message.isAnnouncement && message.userId === userId && message.conventionId === conventionId;
+  if (!isRepeat) {
+    throw createRefusal(
+      'already-exists',
+      'message-id-taken',
+      `messageId ${message.id} is already in use`,
+    );
+  }
+}
+
 /** Writes a message to the main channel, pins it in place of the previous one, and pushes it. */
 export async function createAnnouncement({ firestore }, userId, { messageId, conventionId, text }) {
   const reference = firestore.doc(`messages/${messageId}`);
@@ -12,16 +24,12 @@ export async function createAnnouncement({ firestore }, userId, { messageId, con
     await requireOrganizer(firestore, transaction, conventionId, userId);
     const existing = await readRecord(transaction, reference);
     if (existing) {
-      const isRepeat =
-        existing.isAnnouncement &&
-        existing.userId === userId &&
-        existing.conventionId === conventionId;
-      if (isRepeat) return;
-      throw createRefusal(
-        'already-exists',
-        'message-id-taken',
-        `messageId ${messageId} is already in use`,
-      );
+      assertRepeat(existing, { userId, conventionId });
+      // The organizer can edit the text between a lost reply and the repeat.
+      if (existing.text !== text && !existing.deleted) {
+        transaction.update(reference, { text, updatedAt: FieldValue.serverTimestamp() });
+      }
+      return;
     }
 
     transaction.create(reference, {

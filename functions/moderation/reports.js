@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import { MINUTE_MS } from '../../domain/time.js';
+import { addNotification } from '../notifications/addNotification.js';
 import { readRecord, requireMember, requireOrganizer } from '../shared/access.js';
 import { readRateLimit } from '../shared/rateLimit.js';
 import { toDocument, toRecord, toRecords } from '../shared/records.js';
@@ -15,14 +16,36 @@ function getReportsQuery(firestore, conventionId) {
   return firestore.collection('reports').where('conventionId', '==', conventionId);
 }
 
+function getTargetReportsQuery(firestore, { conventionId, targetId }) {
+  return getReportsQuery(firestore, conventionId).where('targetId', '==', targetId);
+}
+
+/** Notifies the organizers other than `reporterId`, unless the target already has an open report. */
+async function notifyOrganizers(firestore, transaction, report, reporterId) {
+  const { conventionId, targetKind } = report;
+  const openReports = await transaction.get(getTargetReportsQuery(firestore, report).limit(1));
+  if (!openReports.empty) return;
+
+  const convention = await readRecord(transaction, firestore.doc(`conventions/${conventionId}`));
+  for (const userId of convention.organizerIds.filter((id) => id !== reporterId)) {
+    addNotification(firestore, transaction, {
+      userId,
+      conventionId,
+      type: 'report-received',
+      params: { conventionName: convention.name, targetKind },
+    });
+  }
+}
+
 /** A report stores no copy of its target, so that deleting a message erases its text everywhere. */
 export async function createReport({ firestore, getNow }, userId, report) {
   const { conventionId, targetKind, targetId } = report;
-  const reference = firestore.doc(`reports/${targetId}_${userId}`);
+  const targetReference = getTargetReference(firestore, report);
+  const reference = firestore.doc(`reports/${targetReference.id}_${userId}`);
 
   await runTransaction(firestore, async (transaction) => {
     await requireMember(firestore, transaction, conventionId, userId);
-    const target = await readRecord(transaction, getTargetReference(firestore, report));
+    const target = await readRecord(transaction, targetReference);
     if (target?.conventionId !== conventionId) {
       throw createRefusal(
         'not-found',
@@ -48,6 +71,7 @@ export async function createReport({ firestore, getNow }, userId, report) {
       );
     }
 
+    await notifyOrganizers(firestore, transaction, report, userId);
     rateLimit.recordAttempt();
     transaction.create(reference, toDocument({ ...report, userId, createdAt: now }));
   });
@@ -83,7 +107,7 @@ export async function listReports({ firestore, getNow }, userId, { conventionId 
 export async function dismissReports({ firestore }, userId, { conventionId, targetId }) {
   await runTransaction(firestore, async (transaction) => {
     await requireOrganizer(firestore, transaction, conventionId, userId);
-    const query = getReportsQuery(firestore, conventionId).where('targetId', '==', targetId);
+    const query = getTargetReportsQuery(firestore, { conventionId, targetId });
     const { docs } = await transaction.get(query);
     for (const { ref } of docs) transaction.delete(ref);
   });

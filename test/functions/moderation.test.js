@@ -42,8 +42,8 @@ describe('deleteMessage', () => {
 });
 
 describe('announcements', () => {
-  async function createAnnouncement(announcementId = backEnd.createId()) {
-    const data = { messageId: announcementId, conventionId: convention.id, text: 'Doors at 9' };
+  async function createAnnouncement(announcementId = backEnd.createId(), text = 'Doors at 9') {
+    const data = { messageId: announcementId, conventionId: convention.id, text };
     return (await organizer.callFunction('createAnnouncement', data)).messageId;
   }
 
@@ -65,6 +65,23 @@ describe('announcements', () => {
     expect(await backEnd.listRecords('broadcasts', { conventionId: convention.id })).toMatchObject([
       { type: 'announcement', params: { messageId: announcementId } },
     ]);
+  });
+
+  test('stores the edited text of a repeat', async () => {
+    const announcementId = await createAnnouncement();
+
+    await createAnnouncement(announcementId, 'Doors at 10');
+
+    expect((await backEnd.getRecord(`messages/${announcementId}`)).text).toBe('Doors at 10');
+  });
+
+  test('does not restore a deleted announcement on a repeat', async () => {
+    const announcementId = await createAnnouncement();
+    await organizer.callFunction('deleteMessage', { messageId: announcementId });
+
+    await createAnnouncement(announcementId);
+
+    expect((await backEnd.getRecord(`messages/${announcementId}`)).text).toBe('');
   });
 
   test('refuses the id of another message', async () => {
@@ -170,5 +187,93 @@ describe('reports', () => {
     await organizer.callFunction('dismissReports', data);
 
     expect(await listReportGroups()).toMatchObject([{ targetId: otherMessageId }]);
+  });
+
+  describe('of a member', () => {
+    function reportAuthor(fields) {
+      return createReport(reporter, { targetKind: 'member', targetId: author.userId, ...fields });
+    }
+
+    test('lists the member with their display name', async () => {
+      const { userId } = await backEnd.createMember(convention, { displayName: 'Finn' });
+
+      await createReport(reporter, { targetKind: 'member', targetId: userId });
+
+      expect(await listReportGroups()).toMatchObject([
+        { targetKind: 'member', targetId: userId, target: { title: 'Finn' } },
+      ]);
+    });
+
+    test('has no target once the member is removed', async () => {
+      await reportAuthor();
+
+      await organizer.callFunction('removeMember', {
+        conventionId: convention.id,
+        userId: author.userId,
+      });
+
+      expect(await listReportGroups()).toMatchObject([{ target: null }]);
+    });
+
+    test('refuses a user who never joined the convention', async () => {
+      const { userId } = await backEnd.createUser();
+
+      await expectRefusal(reportAuthor({ targetId: userId }), 'report-target-not-found');
+    });
+
+    test('stores a report of the same member in each convention', async () => {
+      const { id: conventionId, joinCode } = await backEnd.createConvention();
+      for (const user of [author, reporter])
+        await user.callFunction('joinConvention', { joinCode });
+      await reportAuthor({ conventionId });
+
+      await reportAuthor();
+
+      expect(await listReportGroups()).toHaveLength(1);
+    });
+  });
+
+  describe('notifications', () => {
+    function listNotifications() {
+      const filters = { conventionId: convention.id, type: 'report-received' };
+      return backEnd.listRecords('notifications', filters);
+    }
+
+    test('name neither the reporter nor the content', async () => {
+      await createReport(reporter);
+
+      const [{ params }] = await listNotifications();
+      expect(params).toEqual({ conventionName: convention.name, targetKind: 'message' });
+    });
+
+    test('reach an organizer once for all reports of one target', async () => {
+      const otherReporter = await backEnd.createMember(convention);
+
+      await Promise.all([createReport(reporter), createReport(otherReporter)]);
+
+      expect(await listNotifications()).toMatchObject([{ userId: organizer.userId }]);
+    });
+
+    test('skip the organizer who reports', async () => {
+      await organizer.callFunction('setMemberRole', {
+        conventionId: convention.id,
+        userId: reporter.userId,
+        role: 'organizer',
+      });
+
+      await createReport(organizer);
+
+      expect(await listNotifications()).toMatchObject([{ userId: reporter.userId }]);
+    });
+
+    test('are sent again for a report that follows a dismissal', async () => {
+      await createReport(reporter);
+      const data = { conventionId: convention.id, targetId: messageId };
+      await organizer.callFunction('dismissReports', data);
+
+      await createReport(reporter);
+
+      expect(await listNotifications()).toHaveLength(2);
+    });
   });
 });

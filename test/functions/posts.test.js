@@ -92,6 +92,18 @@ describe('createLfgPost', () => {
     await expectRefusal(backEnd.createPost(convention, author, { postId }), 'post-id-taken');
   });
 
+  test.each([1, 10])('accepts a playersWanted of %i', async (playersWanted) => {
+    const post = await backEnd.createPost(convention, author, { playersWanted });
+
+    expect(post.playersWanted).toBe(playersWanted);
+  });
+
+  test.each([0, 11])('refuses a playersWanted of %i', async (playersWanted) => {
+    const call = backEnd.createPost(convention, author, { playersWanted });
+
+    await expectRefusal(call, 'invalid-field', { field: 'playersWanted' });
+  });
+
   test('refuses a toAt that is not after fromAt', async () => {
     const call = backEnd.createPost(convention, author, { toAt: convention.getInstant('14:00') });
 

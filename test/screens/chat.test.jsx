@@ -2,8 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import range from 'lodash/range';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton } from '../support/buttons';
-import { createChatConvention, waitUntilAbsent } from '../support/chatScreens';
+import {
+  createChatConvention,
+  disconnectPhone,
+  expectAnnouncement,
+  scrollMessageList,
+  sendMessage,
+  waitUntilAbsent,
+} from '../support/chatScreens';
 import { backEnd, openApp } from '../support/phone';
 
 let convention;
@@ -19,7 +27,8 @@ beforeEach(async () => {
 function expectListedTexts(expectedTexts) {
   return waitFor(() => {
     const { data } = screen.UNSAFE_getByType(FlashList).props;
-    expect(data.map(({ message }) => message.text)).toEqual(expectedTexts);
+    const rows = data.filter(({ message }) => message);
+    expect(rows.map(({ message }) => message.text)).toEqual(expectedTexts);
   });
 }
 
@@ -47,6 +56,16 @@ test('pages back without a gap or repeat while messages arrive and are deleted',
   await convention.organizer.callFunction('deleteMessage', { messageId: messageIds[0] });
   await expectListedTexts(['', ...listTexts(2, 180)]);
   expect(screen.queryByText('Show earlier messages')).toBeNull();
+});
+
+test('loads the previous page when the list is scrolled to its start', async () => {
+  await backEnd.createMessages(convention, otherUser, 60);
+  await openApp({ user, path: getPath('chat') });
+  await expectListedTexts(listTexts(11, 60));
+
+  scrollMessageList(0);
+
+  await expectListedTexts(listTexts(1, 60));
 });
 
 test('names an organizer and a deleted account', async () => {
@@ -90,6 +109,64 @@ test('disables sending a message of 1001 characters', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+describe('profanity', () => {
+  async function openChatWithMessage(author) {
+    await backEnd.createMessage(convention, author, { text: 'Shit dice' });
+    await openApp({ user, path: getPath('chat') });
+  }
+
+  test('is masked in another member’s message', async () => {
+    await openChatWithMessage(otherUser);
+
+    expect(await screen.findByRole('button', { name: /^Priya, .*S••• dice$/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Shit dice')).toBeNull();
+  });
+
+  test('is shown on request', async () => {
+    await openChatWithMessage(otherUser);
+
+    await pressButton('Show hidden words');
+
+    expect(await screen.findByText('Shit dice')).toBeOnTheScreen();
+  });
+
+  test('is not masked in the user’s own message', async () => {
+    await openChatWithMessage(user);
+
+    expect(await screen.findByText('Shit dice')).toBeOnTheScreen();
+  });
+});
+
+describe('the screen reader', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await openApp({ user, path: getPath('chat') });
+    await screen.findByText('No messages yet');
+    AccessibilityInfo.announceForAccessibility.mockClear();
+  });
+
+  test('announces a new message, masked', async () => {
+    await backEnd.createMessage(convention, otherUser, { text: 'Shit dice' });
+
+    await expectAnnouncement('Priya: S••• dice');
+  });
+
+  test('announces a pending message', async () => {
+    await disconnectPhone(phone);
+
+    await sendMessage('Hello');
+
+    await expectAnnouncement('Message pending');
+  });
+
+  test('announces a delivered message', async () => {
+    await sendMessage('Hello');
+
+    await expectAnnouncement('Message sent');
+  });
+});
+
 describe('a message’s menu', () => {
   async function selectAction(author, action) {
     await backEnd.createMessage(convention, author, { text: 'Cheap dice' });
@@ -123,7 +200,7 @@ describe('a message’s menu', () => {
   });
 
   test('reports the message', async () => {
-    await selectAction(otherUser, 'Report');
+    await selectAction(otherUser, 'Report message');
 
     await pressButton('Spam');
     await pressButton('Send report');
@@ -133,17 +210,50 @@ describe('a message’s menu', () => {
       { targetKind: 'message', category: 'spam' },
     ]);
   });
+
+  test('reports the author', async () => {
+    await selectAction(otherUser, 'Report Priya');
+
+    await pressButton('Harassment');
+    await pressButton('Send report');
+
+    await screen.findByText('Report sent');
+    expect(await backEnd.listRecords('reports', { userId: user.userId })).toMatchObject([
+      { targetKind: 'member', targetId: otherUser.userId },
+    ]);
+  });
 });
 
 describe('an organizer', () => {
+  function createReport(targetKind, targetId) {
+    const data = { conventionId: convention.id, targetKind, targetId, category: 'spam' };
+    return user.callFunction('createReport', data);
+  }
+
+  test('opens the reports from the notification of a new one', async () => {
+    await createReport('member', otherUser.userId);
+    await openApp({ user: convention.organizer, path: '/inbox' });
+
+    await pressButton(/A member was reported/);
+
+    expect(await screen.findByText('Spam · 1')).toBeOnTheScreen();
+  });
+
+  test('removes a reported member from the list of reports', async () => {
+    await createReport('member', otherUser.userId);
+    await openApp({ user: convention.organizer, path: getPath('admin/reports') });
+
+    await pressButton('Remove member');
+    await pressButton('Remove from convention');
+
+    expect(await screen.findByText('No reports')).toBeOnTheScreen();
+    const membership = await backEnd.getRecord(`memberships/${convention.id}_${otherUser.userId}`);
+    expect(membership.status).toBe('removed');
+  });
+
   test('deletes a reported message from the list of reports', async () => {
     const targetId = await backEnd.createMessage(convention, otherUser);
-    await user.callFunction('createReport', {
-      conventionId: convention.id,
-      targetKind: 'message',
-      targetId,
-      category: 'spam',
-    });
+    await createReport('message', targetId);
     await openApp({ user: convention.organizer, path: getPath('admin/reports') });
 
     await pressButton('Delete message');

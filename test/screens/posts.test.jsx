@@ -1,7 +1,12 @@
 /** @uses-functions-emulator */
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../support/buttons';
-import { createChatConvention, submitNewPost } from '../support/chatScreens';
+import {
+  createChatConvention,
+  disconnectPhone,
+  expectAnnouncement,
+  submitNewPost,
+} from '../support/chatScreens';
 import { selectTime } from '../support/fields';
 import { backEnd, openApp } from '../support/phone';
 import { waitUntil } from '../support/waitUntil';
@@ -26,6 +31,62 @@ test('creates a post with the default window', async () => {
 
   expect(await screen.findByText('1 open post')).toBeOnTheScreen();
   expect(screen.getByText('Tomorrow 10:00–12:00')).toBeOnTheScreen();
+});
+
+test('shows a post’s game, author, window, players wanted and note', async () => {
+  await backEnd.createPost(convention, otherUser, { note: 'I can teach.' });
+
+  await openPosts();
+
+  for (const text of [
+    'Azul',
+    'Priya',
+    'Tomorrow 14:00–16:00',
+    '2 players wanted',
+    'I can teach.',
+  ]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('masks profanity in the game and note of another member’s post', async () => {
+  await backEnd.createPost(convention, otherUser, {
+    gameTitle: 'Shit Happens',
+    note: 'No bullshit',
+  });
+
+  await openPosts();
+
+  expect(await screen.findByText('S••• Happens')).toBeOnTheScreen();
+  expect(screen.getByText('No b••••••')).toBeOnTheScreen();
+});
+
+test('shows a post’s masked words on request', async () => {
+  await backEnd.createPost(convention, otherUser, { gameTitle: 'Shit Happens' });
+  await openPosts();
+
+  await pressButton('Show hidden words');
+
+  expect(await screen.findByText('Shit Happens')).toBeOnTheScreen();
+});
+
+test('announces a pending post', async () => {
+  const phone = await openPosts();
+  await screen.findByText('No open posts');
+  await disconnectPhone(phone);
+
+  await submitNewPost('Azul');
+
+  await expectAnnouncement('Post pending');
+});
+
+test('announces a delivered post', async () => {
+  await openPosts();
+  await screen.findByText('No open posts');
+
+  await submitNewPost('Azul');
+
+  await expectAnnouncement('You have 1 open post');
 });
 
 test('refuses an end before the start, beside the field', async () => {

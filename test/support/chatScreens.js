@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sortBy from 'lodash/sortBy';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton } from './buttons';
 import { backEnd, openApp } from './phone';
 
@@ -30,6 +31,23 @@ export async function sendMessage(text) {
   await screen.findByDisplayValue(text);
   await pressButton('Send');
   await screen.findByText(text);
+}
+
+/** Scrolls to the offset `y` in a list that is taller than its window. */
+export function scrollMessageList(y) {
+  fireEvent.scroll(screen.getByTestId('message-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { width: 390, height: 4000 },
+      layoutMeasurement: { width: 390, height: 2000 },
+    },
+  });
+}
+
+export function expectAnnouncement(text) {
+  return waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(text),
+  );
 }
 
 export async function submitNewPost(gameTitle) {

@@ -23,9 +23,35 @@ function addOlderMessages({ messages }, { now }) {
   });
 }
 
+function addProfanity({ messages }, { getMessageId }) {
+  const message = messages.find(({ id }) => id === getMessageId('latest'));
+  message.text = 'Yes, but the queue is bullshit.';
+}
+
+function pausePosting({ conventions }) {
+  for (const convention of conventions) convention.postingPaused = true;
+}
+
+const MESSAGE_MENU_SCENES = [
+  ['message-menu', []],
+  ['message-report', ['Report message']],
+  ['message-report-invalid', ['Report message', 'Send report']],
+  ['message-report-sent', ['Report message', 'Spam', 'Send report']],
+  ['message-report-author', ['Report Priya']],
+  ['message-block', ['Block']],
+  ['message-delete', ['Delete']],
+].map(([name, buttonNames]) => ({
+  name,
+  login: 'organizer',
+  path: getChatPath,
+  steps: pressButtons(/demo tables/, ...buttonNames),
+}));
+
 export default [
   { name: 'channel', path: getChatPath },
   { name: 'channel-long-text', path: getChatPath, data: 'longText' },
+  { name: 'channel-masked', path: getChatPath, editRecords: addProfanity },
+  { name: 'channel-paused', path: getChatPath, editRecords: pausePosting },
   { name: 'channel-empty', path: getChatPath, data: 'empty' },
   { name: 'channel-loading', path: getChatPath, loading: ['messages'] },
   { name: 'channel-error', path: getChatPath, failing: ['messages'] },
@@ -77,26 +103,43 @@ export default [
       await page.getByText('Not sent').waitFor();
     },
   },
+  ...MESSAGE_MENU_SCENES,
   {
-    name: 'message-menu',
-    login: 'organizer',
+    name: 'message-menu-long-text',
     path: getChatPath,
+    data: 'longText',
     steps: pressButtons(/demo tables/),
   },
-  ...['Report', 'Block', 'Delete'].map((action) => ({
-    name: `message-${action.toLowerCase()}`,
-    login: 'organizer',
+  {
+    name: 'message-report-error',
     path: getChatPath,
-    steps: pressButtons(/demo tables/, action),
-  })),
+    refusals: { createReport: { reason: 'report-limit-reached' } },
+    steps: pressButtons(/demo tables/, 'Report message', 'Spam', 'Send report'),
+  },
   {
     name: 'announcement-sheet',
     login: 'organizer',
     path: getChatPath,
     steps: pressButtons(/^Pinned announcement/),
   },
+  {
+    name: 'announcement-sheet-long-text',
+    path: getChatPath,
+    data: 'longText',
+    steps: pressButtons(/^Pinned announcement/),
+  },
   { name: 'announcement-form', login: 'organizer', path: getAnnouncementPath },
+  {
+    name: 'announcement-form-invalid',
+    login: 'organizer',
+    path: getAnnouncementPath,
+    steps: pressButtons('Send to everyone'),
+  },
   { name: 'thread', path: getTableThreadPath },
+  { name: 'thread-long-text', path: getTableThreadPath, data: 'longText' },
+  { name: 'thread-loading', path: getTableThreadPath, loading: ['messages'] },
+  { name: 'thread-error', path: getTableThreadPath, failing: ['messages'] },
+  { name: 'thread-offline', path: getTableThreadPath, isOffline: true },
   {
     name: 'thread-empty',
     path: ({ conventionPath, getTableId }) => `${conventionPath}/thread/${getTableId('open')}`,

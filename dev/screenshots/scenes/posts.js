@@ -17,9 +17,20 @@ function reachPostLimit({ lfgPosts }, { getUserId }) {
   for (const post of lfgPosts) post.userId = getUserId('sam');
 }
 
+function addProfanity({ lfgPosts }, { getPostId }) {
+  const post = lfgPosts.find(({ id }) => id === getPostId('anyGame'));
+  post.note = 'Something light, with no bullshit.';
+}
+
+function linkTable({ lfgPosts }, { getPostId, getTableId }) {
+  const post = lfgPosts.find(({ id }) => id === getPostId('answered'));
+  Object.assign(post, { status: 'closed', tableId: getTableId('open') });
+}
+
 export default [
   { name: 'list', path: getListPath },
   { name: 'list-long-text', path: getListPath, data: 'longText' },
+  { name: 'list-masked', path: getListPath, editRecords: addProfanity },
   { name: 'list-empty', path: getListPath, data: 'empty' },
   { name: 'list-loading', path: getListPath, loading: ['lfgPosts'] },
   { name: 'list-error', path: getListPath, failing: ['lfgPosts'] },
@@ -36,6 +47,7 @@ export default [
     path: getListPath,
     steps: pressButtons('Options for Spirit Island'),
   },
+  { name: 'menu-other-author', path: getListPath, steps: pressButtons('Options for Any game') },
   {
     name: 'close-confirm',
     path: getListPath,
@@ -48,6 +60,7 @@ export default [
     data: 'longText',
     path: ({ conventionPath, getPostId }) => `${conventionPath}/post/${getPostId('own')}`,
   },
+  { name: 'form-not-found', path: ({ conventionPath }) => `${conventionPath}/post/unknown` },
   {
     name: 'thread-answering',
     path: getListPath,
@@ -55,5 +68,6 @@ export default [
   },
   { name: 'thread-own', path: createThreadPath('own') },
   { name: 'thread-long-text', path: createThreadPath('own'), data: 'longText' },
+  { name: 'thread-table-opened', path: createThreadPath('answered'), editRecords: linkTable },
   { name: 'thread-closed', path: createThreadPath('expired') },
 ];

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { ConventionTabScreen } from '../../../../../components/conventions/ConventionTabScreen';
+import { PostAnnouncer } from '../../../../../components/posts/PostAnnouncer';
 import { PostList } from '../../../../../components/posts/PostList';
 import { PostMenu } from '../../../../../components/posts/PostMenu';
 import { EmptyState } from '../../../../../components/ui/EmptyState';
@@ -49,6 +50,7 @@ export default function LookingScreen() {
           onPress={() => router.push(`/conventions/${convention.id}/post/new`)}
         />
       )}
+      {status !== 'loading' && <PostAnnouncer posts={posts} />}
       {menu.target && (
         <PostMenu post={menu.target} visible={menu.visible} onClose={menu.closeMenu} />
       )}
