@@ -34,9 +34,14 @@ export function DetailsScreen() {
     router.dismissTo(`/conventions/${convention.id}/admin`);
   }
 
-  // Sending only the changes keeps what another organizer has saved meanwhile.
+  // Sending only the changes keeps what another organizer has saved meanwhile. The fields of a
+  // failed attempt count as changed, because a call without a reply may have committed.
   function handleSave(values) {
-    const changes = pickBy(values, (value, name) => value !== initialValues[name]);
+    const previousAttempt = updateConvention.variables ?? {};
+    const changes = pickBy(
+      values,
+      (value, name) => value !== initialValues[name] || name in previousAttempt,
+    );
     updateConvention.mutate(
       { ...changes, conventionId: convention.id },
       { onSuccess: handleSaved },
@@ -52,7 +57,7 @@ export function DetailsScreen() {
         <ConventionFormFooter
           form={form}
           label="Save changes"
-          call={updateConvention}
+          mutation={updateConvention}
           onSubmit={handleSave}
         />
       }

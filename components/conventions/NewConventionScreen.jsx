@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { useForm, useFormState } from 'react-hook-form';
 import { newConventionSchema } from '../../domain/schemas/convention';
 import { addDays, getCalendarDate, getConventionInterval } from '../../domain/time';
-import { useCallable } from '../../hooks/useCallable';
 import { useClientId } from '../../hooks/useClientId';
+import { useCreateConvention } from '../../hooks/useCreateConvention';
 import { useNow } from '../../hooks/useNow';
 import { usePhoneTimeSettings } from '../../hooks/useTimeFormatter';
 import { createFormResolver } from '../../utils/formResolver';
@@ -41,7 +41,7 @@ export function NewConventionScreen() {
   const now = useNow();
   const { timezone } = usePhoneTimeSettings();
   const conventionId = useClientId();
-  const createConvention = useCallable('createConvention');
+  const createConvention = useCreateConvention(conventionId);
   const form = useForm({ resolver: resolveForm, defaultValues: getDefaultValues(now, timezone) });
   const { isDirty } = useFormState({ control: form.control });
   const discardGuard = useDiscardGuard(isDirty);
@@ -52,7 +52,7 @@ export function NewConventionScreen() {
   }
 
   function handleCreate(values) {
-    createConvention.mutate({ ...values, conventionId }, { onSuccess: handleCreated });
+    createConvention.mutate(values, { onSuccess: handleCreated });
   }
 
   return (
@@ -64,14 +64,19 @@ export function NewConventionScreen() {
         <ConventionFormFooter
           form={form}
           label="Create convention"
-          call={createConvention}
+          mutation={createConvention}
           onSubmit={handleCreate}
         />
       }
     >
       <ConventionFields form={form} minDate={addDays(getCalendarDate(now, timezone), -1)} />
-      <SectionHeader title="Rooms" detail="You can add more later" />
-      <FormField as={RoomNamesField} control={form.control} name="roomNames" />
+      <SectionHeader title="Rooms" detail="You can change them later" />
+      <FormField
+        as={RoomNamesField}
+        control={form.control}
+        name="roomNames"
+        disabled={createConvention.mayExist}
+      />
     </FormScreen>
   );
 }

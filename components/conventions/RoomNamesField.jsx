@@ -6,7 +6,7 @@ import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 
-export function RoomNamesField({ error, value: roomNames, onChange }) {
+export function RoomNamesField({ error, value: roomNames, disabled, onChange }) {
   const { tw } = useTheme();
 
   function handleRename(roomIndex, newName) {
@@ -14,13 +14,17 @@ export function RoomNamesField({ error, value: roomNames, onChange }) {
   }
 
   return (
-    <Field error={error}>
+    <Field
+      error={error}
+      hint={disabled && 'These may be saved already. Change them in Convention admin.'}
+    >
       {roomNames.map((name, roomIndex) => (
         <View key={roomIndex} style={tw`flex-row items-center gap-1`}>
           <TextField
             accessibilityLabel={`Room ${roomIndex + 1}`}
             placeholder="Room name"
             value={name}
+            disabled={disabled}
             maxLength={LIMITS.nameLength}
             autoCapitalize="words"
             autoFocus={name === ''}
@@ -33,6 +37,7 @@ export function RoomNamesField({ error, value: roomNames, onChange }) {
               icon="trash-outline"
               label={`Remove room ${roomIndex + 1}`}
               variant="plain"
+              disabled={disabled}
               onPress={() => onChange(roomNames.filter((_, index) => index !== roomIndex))}
             />
           )}
@@ -43,6 +48,7 @@ export function RoomNamesField({ error, value: roomNames, onChange }) {
           label="Add a room"
           icon="add"
           variant="text"
+          disabled={disabled}
           onPress={() => onChange([...roomNames, ''])}
           style={tw`self-start`}
         />

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { selectDate, selectDateRange, selectTime } from '../support/fields';
 import { backEnd, openApp } from '../support/phone';
 import { pressButton } from '../support/buttons';
+import { waitUntil } from '../support/waitUntil';
 
 test('keeps a wrong code and says that no convention has it', async () => {
   await openApp({ user: await backEnd.createUser() });
@@ -30,17 +31,22 @@ test('returns to the empty list after the user leaves their convention', async (
 describe('new convention', () => {
   const NOW = Date.parse('2030-03-12T13:20+02:00');
   let user;
+  let phone;
 
   beforeEach(async () => {
     user = await backEnd.createUser();
-    await openApp({ user, path: '/conventions/new', now: NOW });
+    phone = await openApp({ user, path: '/conventions/new', now: NOW });
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Harbor Con');
   });
+
+  function listConventions() {
+    return backEnd.listRecords('conventions', { creatorId: user.userId });
+  }
 
   async function submitForm() {
     await pressButton('Create convention');
     await screen.findByRole('button', { name: 'Convention menu' });
-    const [convention] = await backEnd.listRecords('conventions', { creatorId: user.userId });
+    const [convention] = await listConventions();
     return convention;
   }
 
@@ -84,6 +90,26 @@ describe('new convention', () => {
     await selectDateRange('Dates', '2030-03-12', '2030-03-26');
 
     expect(await screen.findByText('A convention can last up to 14 days.')).toBeOnTheScreen();
+  });
+
+  describe('after a lost reply', () => {
+    beforeEach(async () => {
+      phone.proxies.functions.setMode('replies-lost');
+      await pressButton('Create convention');
+      await waitUntil(async () => (await listConventions()).length > 0);
+      phone.proxies.functions.setMode('online');
+      await screen.findByText(/We couldn’t reach the server/);
+    });
+
+    test('saves the values of the next attempt', async () => {
+      fireEvent.changeText(screen.getByLabelText('Name'), 'Lake Con');
+
+      expect(await submitForm()).toMatchObject({ name: 'Lake Con' });
+    });
+
+    test('disables the rooms, which the next attempt cannot change', () => {
+      expect(screen.getByLabelText('Room 1')).toBeDisabled();
+    });
   });
 
   test('asks before discarding what was typed', async () => {
