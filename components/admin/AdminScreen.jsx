@@ -11,16 +11,100 @@ import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { DeleteConventionSheet } from './DeleteConventionSheet';
 
-function AdminLink({ path, ...rowProps }) {
+/** A link's `path` is relative to the convention's route. */
+function listSections(convention, rooms) {
+  return [
+    {
+      title: 'Programme',
+      links: [
+        {
+          path: 'admin/overview',
+          icon: 'stats-chart-outline',
+          title: 'Overview',
+          subtitle: 'Seats filled, demand and busy hours',
+        },
+        {
+          path: 'admin/details',
+          icon: 'calendar-outline',
+          title: 'Details and sign-up',
+          subtitle: formatDateRange(convention.startDate, convention.endDate),
+        },
+        {
+          path: 'admin/rooms',
+          icon: 'location-outline',
+          title: 'Rooms',
+          subtitle: formatCount(rooms.length, 'room'),
+        },
+        {
+          path: 'admin/import',
+          icon: 'document-text-outline',
+          title: 'Import a programme',
+          subtitle: 'Add tables from a spreadsheet',
+        },
+        {
+          path: 'admin/print',
+          icon: 'print-outline',
+          title: 'Print',
+          subtitle: 'Invitation poster and room sheets',
+        },
+      ],
+    },
+    {
+      title: 'People',
+      links: [
+        {
+          path: 'invite',
+          icon: 'person-add-outline',
+          title: 'Invite people',
+          subtitle: `Join code ${convention.joinCode}`,
+        },
+        {
+          path: 'admin/members',
+          icon: 'people-outline',
+          title: 'Members',
+          subtitle: 'Choose organizers or remove someone',
+        },
+      ],
+    },
+    {
+      title: 'Chat',
+      links: [
+        {
+          path: 'admin/announcement',
+          icon: 'megaphone-outline',
+          title: 'Announcement',
+          subtitle: 'Pin a message and notify everyone',
+        },
+        {
+          path: 'admin/reports',
+          icon: 'flag-outline',
+          title: 'Reports',
+          subtitle: 'Review what members have reported',
+        },
+      ],
+    },
+  ];
+}
+
+function LinkSection({ title, links }) {
   const router = useRouter();
   const { convention } = useConvention();
   return (
-    <ListRow
-      accessibilityLabel={rowProps.title}
-      accessibilityHint={rowProps.subtitle}
-      onPress={() => router.push(`/conventions/${convention.id}/${path}`)}
-      {...rowProps}
-    />
+    <>
+      <SectionHeader title={title} />
+      <Card padded={false}>
+        {links.map(({ path, ...rowProps }, linkIndex) => (
+          <ListRow
+            key={path}
+            accessibilityLabel={rowProps.title}
+            accessibilityHint={rowProps.subtitle}
+            divider={linkIndex > 0}
+            onPress={() => router.push(`/conventions/${convention.id}/${path}`)}
+            {...rowProps}
+          />
+        ))}
+      </Card>
+    </>
   );
 }
 
@@ -31,79 +115,9 @@ export function AdminScreen() {
 
   return (
     <Screen scroll title="Convention admin" subtitle={convention.name}>
-      <Card padded={false}>
-        <AdminLink
-          path="admin/overview"
-          icon="stats-chart-outline"
-          title="Overview"
-          subtitle="Seats filled, demand and busy hours"
-        />
-      </Card>
-
-      <SectionHeader title="Programme" />
-      <Card padded={false}>
-        <AdminLink
-          path="admin/details"
-          icon="calendar-outline"
-          title="Details and sign-up"
-          subtitle={formatDateRange(convention.startDate, convention.endDate)}
-        />
-        <AdminLink
-          divider
-          path="admin/rooms"
-          icon="location-outline"
-          title="Rooms"
-          subtitle={formatCount(rooms.length, 'room')}
-        />
-        <AdminLink
-          divider
-          path="admin/import"
-          icon="document-text-outline"
-          title="Import a programme"
-          subtitle="Add tables from a spreadsheet"
-        />
-        <AdminLink
-          divider
-          path="admin/print"
-          icon="print-outline"
-          title="Print"
-          subtitle="Invitation poster and room sheets"
-        />
-      </Card>
-
-      <SectionHeader title="People" />
-      <Card padded={false}>
-        <AdminLink
-          path="invite"
-          icon="person-add-outline"
-          title="Invite people"
-          subtitle={`Join code ${convention.joinCode}`}
-        />
-        <AdminLink
-          divider
-          path="admin/members"
-          icon="people-outline"
-          title="Members"
-          subtitle="Choose organizers or remove someone"
-        />
-      </Card>
-
-      <SectionHeader title="Chat" />
-      <Card padded={false}>
-        <AdminLink
-          path="admin/announcement"
-          icon="megaphone-outline"
-          title="Announcement"
-          subtitle="Pin a message and notify everyone"
-        />
-        <AdminLink
-          divider
-          path="admin/reports"
-          icon="flag-outline"
-          title="Reports"
-          subtitle="Review what members have reported"
-        />
-      </Card>
+      {listSections(convention, rooms).map((section) => (
+        <LinkSection key={section.title} {...section} />
+      ))}
       <PostingPauseSwitch />
 
       <Card padded={false} style={tw`mt-3`}>

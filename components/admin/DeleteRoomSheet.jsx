@@ -1,28 +1,19 @@
 import { useConvention } from '../../context/ConventionContext';
-import { useCallable } from '../../hooks/useCallable';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { CallableConfirmSheet } from '../ui/CallableConfirmSheet';
 
 export function DeleteRoomSheet({ visible, room, onClose }) {
   const { convention } = useConvention();
-  const deleteRoom = useCallable('deleteRoom');
-
-  function handleConfirm() {
-    deleteRoom.mutate({ conventionId: convention.id, roomId: room?.id }, { onSuccess: onClose });
-  }
-
   return (
-    <ConfirmSheet
+    <CallableConfirmSheet
       visible={visible}
       title="Delete this room?"
       subtitle={room?.name}
       message="Hosts will no longer be able to open tables in it."
       confirmLabel="Delete room"
       destructive
-      pending={deleteRoom.isPending}
-      error={deleteRoom.errorMessage}
-      onConfirm={handleConfirm}
+      callableName="deleteRoom"
+      data={{ conventionId: convention.id, roomId: room?.id }}
       onClose={onClose}
-      onClosed={deleteRoom.reset}
     />
   );
 }

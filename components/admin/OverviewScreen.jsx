@@ -65,7 +65,7 @@ function ReserveSection({ tables }) {
     <>
       <SectionHeader title="Longest reserve lists" />
       <Card padded={games.length === 0}>
-        {games.length === 0 && <AppText tone="muted">Nobody is waiting for a seat.</AppText>}
+        {games.length === 0 && <AppText tone="muted">Nobody is in reserve.</AppText>}
         {games.map((game, gameIndex) => (
           <ListRow
             key={game.key}

@@ -1,62 +1,33 @@
 import countBy from 'lodash/countBy';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
 import { listUncancelledTables } from '../../domain/overview';
 import { formatCount } from '../../domain/text';
 import { useRoomOrder } from '../../hooks/useRoomOrder';
 import { useTables } from '../../hooks/useTables';
-import { useTheme } from '../../hooks/useTheme';
 import { ActionSheet } from '../ui/ActionSheet';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FormScreen } from '../ui/FormScreen';
-import { IconButton } from '../ui/IconButton';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { DeleteRoomSheet } from './DeleteRoomSheet';
 import { RoomNameSheet } from './RoomNameSheet';
-
-function RoomRow({ room, subtitle, isFirst, isLast, onMove, onEdit }) {
-  const { tw } = useTheme();
-  return (
-    <View style={tw.style('flex-row items-center pr-1', !isFirst && 'border-t border-border')}>
-      <ListRow title={room.name} subtitle={subtitle} style={tw`flex-1 pr-0`} />
-      <IconButton
-        icon="arrow-up"
-        label={`Move ${room.name} up`}
-        variant="plain"
-        size={20}
-        disabled={isFirst}
-        onPress={() => onMove(-1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        label={`Move ${room.name} down`}
-        variant="plain"
-        size={20}
-        disabled={isLast}
-        onPress={() => onMove(1)}
-      />
-      <IconButton
-        icon="create-outline"
-        label={`Edit ${room.name}`}
-        variant="plain"
-        tone="primary"
-        onPress={onEdit}
-      />
-    </View>
-  );
-}
+import { RoomRow } from './RoomRow';
 
 function OrderFooter({ order }) {
   return (
     <>
       <Notice message={order.errorMessage} />
       <Button label="Save order" pending={order.isSaving} onPress={order.saveOrder} />
-      <Button label="Undo" variant="text" disabled={order.isSaving} onPress={order.discardOrder} />
+      <Button
+        label="Discard changes"
+        variant="text"
+        disabled={order.isSaving}
+        onPress={order.discardOrder}
+      />
     </>
   );
 }
@@ -81,14 +52,20 @@ export function RoomsScreen() {
     setOpenSheet(null);
   }
 
-  const selectedRoomId = selectedRoom?.id;
-  const isFirstRoomSelected = selectedRoomId === order.rooms[0]?.id;
+  function handleMove(room, index) {
+    order.moveRoom(room.id, index);
+    AccessibilityInfo.announceForAccessibility(
+      `${room.name} is now number ${index + 1} of ${order.rooms.length}`,
+    );
+  }
+
+  const isFirstRoomSelected = selectedRoom?.id === order.rooms[0]?.id;
   const actions = [
     { label: 'Rename', icon: 'create-outline', onPress: () => setOpenSheet('name') },
     !isFirstRoomSelected && {
       label: 'Move to the top',
       icon: 'arrow-up',
-      onPress: () => order.moveRoom(selectedRoomId, 0),
+      onPress: () => handleMove(selectedRoom, 0),
     },
     {
       label: 'Delete',
@@ -113,7 +90,7 @@ export function RoomsScreen() {
       }
     >
       <AppText variant="caption" tone="muted">
-        Attendees see the rooms in this order.
+        Everyone sees the rooms in this order.
       </AppText>
       <Card padded={false}>
         {order.rooms.map((room, roomIndex) => (
@@ -123,7 +100,7 @@ export function RoomsScreen() {
             subtitle={hasTableCounts && formatCount(tableCounts[room.id] ?? 0, 'table')}
             isFirst={roomIndex === 0}
             isLast={roomIndex === order.rooms.length - 1}
-            onMove={(offset) => order.moveRoom(room.id, roomIndex + offset)}
+            onMove={(offset) => handleMove(room, roomIndex + offset)}
             onEdit={() => showSheet('actions', room)}
           />
         ))}

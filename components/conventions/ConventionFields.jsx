@@ -78,7 +78,7 @@ export function ConventionFields({ form, minDate }) {
         hint={
           closesWithConvention
             ? 'That’s when the last day ends, early the next morning.'
-            : 'After this, players can’t take or leave a seat.'
+            : 'After this, nobody can sign up for a table or leave one.'
         }
         timezone={timezone}
       />

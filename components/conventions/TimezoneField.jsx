@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { formatCount } from '../../domain/text';
 import { formatTimezoneDetail, getTimezoneCity, searchTimezones } from '../../domain/timezones';
 import { useTheme } from '../../hooks/useTheme';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -9,12 +10,15 @@ import { FieldButton } from '../ui/FieldButton';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 
 function TimezoneSearch({ value, instant, onSelect }) {
   const { tw } = useTheme();
   const [searchText, setSearchText] = useState('');
   const matches = searchTimezones(searchText);
   const timezones = searchText ? matches : [value, ...matches.filter((name) => name !== value)];
+  useChangeAnnouncement(searchText, formatCount(timezones.length, 'city', 'cities'));
+
   return (
     <>
       <SearchField value={searchText} onChange={setSearchText} placeholder="Search cities" />

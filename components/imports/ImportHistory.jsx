@@ -14,7 +14,7 @@ import { UndoImportSheet } from './UndoImportSheet';
 
 function describeUndo({ withdrawnCount, keptCount }) {
   const withdrawn = `${formatCount(withdrawnCount, 'table')} withdrawn.`;
-  return keptCount > 0 ? `${withdrawn} ${keptCount} kept for the people who joined.` : withdrawn;
+  return keptCount > 0 ? `${withdrawn} ${keptCount} with players or a host kept.` : withdrawn;
 }
 
 /** Lists the imports that still have tables, each with its undo action. */
@@ -25,9 +25,10 @@ export function ImportHistory() {
   const [selectedImport, setSelectedImport] = useState(null);
   const [undoResult, setUndoResult] = useState(null);
 
-  const tablesByImportId = groupBy([...tablesById.values()], 'importId');
+  const importedTables = [...tablesById.values()].filter((table) => table.importId);
+  const tablesByImportId = groupBy(importedTables, 'importId');
   const imports = (history.data ?? []).filter(({ importId }) => importId in tablesByImportId);
-  const hasImportedTables = Object.values(tablesByImportId).some(([table]) => table.importId);
+  const hasImportedTables = importedTables.length > 0;
 
   function handleUndone(result) {
     setUndoResult(result);
@@ -55,6 +56,7 @@ export function ImportHistory() {
           />
           <Button
             label="Undo import"
+            accessibilityHint={item.fileName}
             variant="dangerText"
             onPress={() => setSelectedImport(item)}
           />

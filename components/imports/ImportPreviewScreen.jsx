@@ -1,4 +1,6 @@
-import { getErrorMessage } from '../../constants/refusals';
+import { usePreventRemove } from '@react-navigation/native';
+import noop from 'lodash/noop';
+import { getErrorMessage, getRefusalMessage } from '../../constants/refusals';
 import { useConvention } from '../../context/ConventionContext';
 import { LIMITS } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
@@ -7,16 +9,17 @@ import { useTables } from '../../hooks/useTables';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { ImportRowList } from './ImportRowList';
 import { ImportSummary } from './ImportSummary';
 import { ProgressBar } from './ProgressBar';
 
 function getLimitMessage({ createdRows, newRoomNames }, tableCount, roomCount) {
   if (tableCount + createdRows.length > LIMITS.tableCount) {
-    return `A convention can have up to ${formatCount(LIMITS.tableCount, 'table')}.`;
+    return getRefusalMessage('table-limit-reached');
   }
   if (roomCount + newRoomNames.length > LIMITS.roomCount) {
-    return `A convention can have up to ${formatCount(LIMITS.roomCount, 'room')}.`;
+    return getRefusalMessage('room-limit');
   }
   return undefined;
 }
@@ -27,6 +30,9 @@ export function ImportPreviewScreen({ preview, importing, progress, onCancel }) 
   const { isOffline } = useConnection();
   const rowCount = preview.createdRows.length + preview.updatedRows.length;
   const importLabel = rowCount > 0 ? `Import ${formatCount(rowCount, 'table')}` : 'Import';
+  useAnnouncement(`Preview: ${formatCount(rowCount, 'table')} to import`);
+  // Android's back button or iOS's swipe would otherwise hide the failure of a running import.
+  usePreventRemove(importing.isPending, noop);
 
   function getDisabledReason() {
     if (importing.isPending) return undefined;

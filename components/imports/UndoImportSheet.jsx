@@ -23,10 +23,12 @@ export function UndoImportSheet({ selectedImport, tables, onUndone, onClose }) {
       visible={selectedImport !== null}
       title="Undo this import?"
       subtitle={selectedImport?.fileName}
-      message="Its tables that nobody has joined are withdrawn. Tables with players or a host stay, and so do the rooms."
+      message="Its empty tables are withdrawn. Tables with players or a host stay, and so do the rooms."
       confirmLabel={unusedCount > 0 ? `Withdraw ${formatCount(unusedCount, 'table')}` : 'Withdraw'}
       disabledReason={
-        unusedCount === 0 && !undoImport.isPending ? 'People have joined every table.' : undefined
+        unusedCount === 0 && !undoImport.isPending
+          ? 'Every table has players or a host.'
+          : undefined
       }
       pending={undoImport.isPending}
       error={undoImport.errorMessage}

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useCallable } from '../../hooks/useCallable';
 import { useMemberRefresh } from '../../hooks/useMemberSearch';
@@ -25,8 +26,13 @@ export function MemberActionSheets({ member, onClose }) {
       }),
   }));
 
+  function handleChanged() {
+    AccessibilityInfo.announceForAccessibility(`${displayName} ${change?.outcome}`);
+    setSelection(null);
+  }
+
   function handleConfirm() {
-    call.mutate(request, { onSuccess: () => setSelection(null), onSettled: refreshMembers });
+    call.mutate(request, { onSuccess: handleChanged, onSettled: refreshMembers });
   }
 
   return (

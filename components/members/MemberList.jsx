@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSession } from '../../context/SessionContext';
+import { formatCount } from '../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -8,6 +9,7 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { SkeletonList } from '../ui/Skeleton';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 import { RoleBadge } from './RoleBadge';
 
 const NO_RESULTS_STATE = {
@@ -50,9 +52,14 @@ function NextPageState({ search }) {
 
 /** `search` is the result of `useMemberSearch`; `emptyState` holds the props of an EmptyState. */
 export function MemberList({ search, excludedUserIds = [], emptyState, onSelect, contentStyle }) {
+  const members = search.members.filter((member) => !excludedUserIds.includes(member.userId));
+  const countText = `${search.hasNextPage ? 'At least ' : ''}${formatCount(members.length, 'member')}`;
+  const announcement = search.status === 'ready' ? countText : null;
+  useChangeAnnouncement(announcement, announcement);
+
   return (
     <FlashList
-      data={search.members.filter((member) => !excludedUserIds.includes(member.userId))}
+      data={members}
       keyExtractor={(member) => member.id}
       renderItem={({ item }) => <MemberRow member={item} onSelect={onSelect} />}
       onEndReached={search.loadNextPage}

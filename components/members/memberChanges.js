@@ -1,4 +1,4 @@
-// Each change holds its menu entry, its confirmation text and the call that performs it.
+// Each change holds its menu entry, its confirmation, its call and the announcement of its outcome.
 
 const MAKE_ORGANIZER = {
   label: 'Make organizer',
@@ -8,6 +8,7 @@ const MAKE_ORGANIZER = {
     'Organizers can change every table, moderate the chat, manage members and delete the convention.',
   callableName: 'setMemberRole',
   fields: { role: 'organizer' },
+  outcome: 'is now an organizer',
 };
 
 const MAKE_ATTENDEE = {
@@ -17,6 +18,7 @@ const MAKE_ATTENDEE = {
   message: 'They keep their seats and tables, but can no longer manage the convention.',
   callableName: 'setMemberRole',
   fields: { role: 'attendee' },
+  outcome: 'is now an attendee',
 };
 
 const STEP_DOWN = {
@@ -34,6 +36,7 @@ export const REMOVE_MEMBER = {
     'Their seats go to other players, the tables they host are cancelled, and their posts are closed. The join code will no longer let them in.',
   destructive: true,
   callableName: 'removeMember',
+  outcome: 'was removed',
 };
 
 const ALLOW_MEMBER = {
@@ -42,6 +45,7 @@ const ALLOW_MEMBER = {
   title: 'Allow them back?',
   message: 'They can join again with the code. Their earlier seats and tables aren’t restored.',
   callableName: 'allowMember',
+  outcome: 'can join again',
 };
 
 /** Returns the changes that the organizer `viewerId` can make to `member`. */

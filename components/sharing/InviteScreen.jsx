@@ -43,7 +43,7 @@ export function InviteScreen() {
 
   return (
     <Screen
-      title="Invite"
+      title="Invite people"
       subtitle={name}
       scroll
       footer={

@@ -45,7 +45,7 @@ export function ScanScreen() {
 
   return (
     <Screen
-      title="Scan a code"
+      title="Scan a QR code"
       subtitle="An invitation or a table"
       leading="close"
       footer={

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../domain/limits';
 
-const ROW_LIMIT = LIMITS.importRowCount.toLocaleString('en-US');
+const ROW_LIMIT = LIMITS.importRowCount.toLocaleString('en');
 
 const EXAMPLES_BY_COLUMN = {
   Date: 'a date like 2027-03-13',
@@ -30,6 +30,7 @@ function describeRange({ column, value }) {
 }
 
 export const REFUSAL_MESSAGES = {
+  'file-unavailable': 'We couldn’t open that file. Save it to your phone and choose it again.',
   'programme-too-large': `This file is larger than ${LIMITS.importByteCount / 1024 / 1024} MB. Split it and import each part.`,
   'programme-too-many-rows': `This file has more than ${ROW_LIMIT} rows, the most that a convention can hold.`,
   'programme-encoding':

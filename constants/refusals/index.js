@@ -4,12 +4,12 @@ import * as conventions from './conventions';
 import * as games from './games';
 import * as general from './general';
 import * as imports from './imports';
-import * as notifications from './notifications';
+import * as print from './print';
 import * as tables from './tables';
 
 // Each feature exports REFUSAL_MESSAGES, by reason, and FIELD_MESSAGES, by field name. A refusal
 // message is a string or a function of the refusal's details.
-const FEATURES = [general, account, chat, conventions, games, imports, notifications, tables];
+const FEATURES = [general, account, chat, conventions, games, imports, print, tables];
 const refusalMessages = Object.assign({}, ...FEATURES.map((feature) => feature.REFUSAL_MESSAGES));
 const fieldMessages = Object.assign({}, ...FEATURES.map((feature) => feature.FIELD_MESSAGES));
 

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { RoomNameSheet } from '../../components/admin/RoomNameSheet';
@@ -7,6 +7,7 @@ import { ConventionContext } from '../../context/ConventionContext';
 import { ServicesContext } from '../../context/ServicesContext';
 import { callFunction } from '../../firebase/callFunction';
 import { pressButton } from '../support/buttons';
+import { createTestQueryClient } from '../support/queryClient';
 
 jest.mock('../../firebase/callFunction', () => ({
   ...jest.requireActual('../../firebase/callFunction'),
@@ -32,7 +33,7 @@ beforeEach(() => {
   callFunction.mockReset().mockResolvedValue(null);
   render(
     <ServicesContext value={{}}>
-      <QueryClientProvider client={new QueryClient()}>
+      <QueryClientProvider client={createTestQueryClient()}>
         <ConventionContext value={{ convention: { id: 'convention' } }}>
           <RoomNameSheetLauncher />
         </ConventionContext>

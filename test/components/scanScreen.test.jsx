@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { ScanScreen } from '../../components/sharing/ScanScreen';
 import { pressButton } from '../support/buttons';
 
@@ -10,25 +11,34 @@ jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions
 jest.mock('expo-router', () => ({ useRouter: () => mockRouter }));
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
-  useIsFocused: () => true,
+  useIsFocused: jest.fn(),
 }));
 jest.mock('../../components/ui/OfflineBanner', () => ({ OfflineBanner: () => null }));
 
+beforeEach(() => useIsFocused.mockReturnValue(true));
+
 function renderScreen(permission) {
   const requestPermission = jest.fn();
+  const refreshPermission = jest.fn();
   mockRouter.replace.mockClear();
-  useCameraPermissions.mockReturnValue([permission, requestPermission, jest.fn()]);
+  useCameraPermissions.mockReturnValue([permission, requestPermission, refreshPermission]);
   render(<ScanScreen />);
-  return { requestPermission };
+  return { requestPermission, refreshPermission };
 }
 
 function scanCode(data) {
   fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data });
 }
 
-test('explains the camera’s purpose before asking for it', async () => {
+test('explains the camera’s purpose before asking for it', () => {
   const { requestPermission } = renderScreen({ granted: false, status: 'undetermined' });
+
+  expect(screen.getByText(/only to read the code/)).toBeOnTheScreen();
   expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test('asks for the camera when the user continues', async () => {
+  const { requestPermission } = renderScreen({ granted: false, status: 'undetermined' });
 
   await pressButton('Continue');
 
@@ -54,6 +64,23 @@ test('offers the system settings after a final refusal', async () => {
   await pressButton('Open system settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('reads the permission again when the user returns from the system settings', () => {
+  const { refreshPermission } = renderScreen({ granted: false, status: 'denied' });
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  handleAppStateChange('active');
+
+  expect(refreshPermission).toHaveBeenCalledTimes(1);
+});
+
+test('releases the camera while another screen covers the scanner', () => {
+  useIsFocused.mockReturnValue(false);
+
+  renderScreen({ granted: true });
+
+  expect(screen.queryByTestId('camera')).not.toBeOnTheScreen();
 });
 
 test('opens a code once, however often the camera reports it', () => {

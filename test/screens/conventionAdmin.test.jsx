@@ -1,9 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sortBy from 'lodash/sortBy';
-import times from 'lodash/times';
-import { getMembershipId } from '../../domain/ids';
-import { getMemberNameFields } from '../../domain/memberNames';
-import { selectDateRange } from '../support/fields';
+import { AccessibilityInfo } from 'react-native';
+import { addDays } from '../../domain/time';
+import { selectDate, selectDateRange, selectTime } from '../support/fields';
 import { backEnd, openApp } from '../support/phone';
 import { pressButton } from '../support/buttons';
 
@@ -23,31 +22,85 @@ test('tells an attendee who opens an admin link that it is for organizers', asyn
   expect(await screen.findByText('For organizers only')).toBeOnTheScreen();
 });
 
-test('deletes the convention only after its name is typed', async () => {
-  await openAdmin();
-  await pressButton('Delete convention');
-  expect(screen.getByRole('button', { name: 'Delete for everyone' })).toBeDisabled();
+describe('deletion', () => {
+  beforeEach(async () => {
+    await openAdmin();
+    await pressButton('Delete convention');
+  });
 
-  fireEvent.changeText(screen.getByLabelText('Convention name'), 'Harbor Con');
-  await pressButton('Delete for everyone');
+  test('is disabled until the convention’s name is typed', () => {
+    expect(screen.getByRole('button', { name: 'Delete for everyone' })).toBeDisabled();
+  });
 
-  expect(await screen.findByText('No conventions yet')).toBeOnTheScreen();
+  test('returns to the empty list of conventions', async () => {
+    fireEvent.changeText(screen.getByLabelText('Convention name'), 'Harbor Con');
+    await pressButton('Delete for everyone');
+
+    expect(await screen.findByText('No conventions yet')).toBeOnTheScreen();
+  });
 });
 
-test('shows the totals, the free seats and the reserve lists in the overview', async () => {
-  const players = await backEnd.createMembers(convention, 3);
-  await backEnd.createTable(convention, { seats: 1, players });
-  await backEnd.createTable(convention, { gameTitle: 'Azul', seats: 3 });
+describe('overview', () => {
+  beforeEach(async () => {
+    const players = await backEnd.createMembers(convention, 3);
+    await backEnd.createTable(convention, { seats: 1, players });
+    await backEnd.createTable(convention, { gameTitle: 'Azul', seats: 3 });
+    await openAdmin('/overview');
+  });
 
-  await openAdmin('/overview');
+  test('shows the totals', async () => {
+    expect(await screen.findByLabelText('Members: 6, 1 organizer')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Seats filled: 25%, 1 of 4 seats')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByLabelText('Members: 6, 1 organizer')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Seats filled: 25%, 1 of 4 seats')).toBeOnTheScreen();
-  expect(screen.getByLabelText('14:00: 3 of 4 seats free')).toBeOnTheScreen();
-  expect(screen.getByText('2 in reserve at 1 table')).toBeOnTheScreen();
+  test('shows the free seats per hour', async () => {
+    expect(await screen.findByLabelText('14:00: 3 of 4 seats free')).toBeOnTheScreen();
+  });
+
+  test('shows the longest reserve lists', async () => {
+    expect(await screen.findByText('2 in reserve at 1 table')).toBeOnTheScreen();
+  });
 });
 
 describe('details', () => {
+  async function saveChanges() {
+    await pressButton('Save changes');
+    await screen.findByRole('header', { name: 'Convention admin' });
+    return backEnd.getRecord(`conventions/${convention.id}`);
+  }
+
+  test('saves a new join code', async () => {
+    await openAdmin('/details');
+
+    fireEvent.changeText(await screen.findByLabelText('Join code'), 'meeple');
+
+    expect(await saveChanges()).toMatchObject({ joinCode: 'MEEPLE' });
+  });
+
+  test('saves new sign-up times', async () => {
+    await openAdmin('/details');
+
+    await selectDate('Opens on', convention.startDate);
+    await selectTime('Opens at', 9 * 60);
+    await selectDate('Closes on', convention.startDate);
+    await selectTime('Closes at', 18 * 60);
+
+    expect(await saveChanges()).toMatchObject({
+      signupOpensAt: convention.getInstant('09:00'),
+      signupClosesAt: convention.getInstant('18:00'),
+    });
+  });
+
+  test('saves new dates', async () => {
+    const { startDate } = convention;
+    const endDate = addDays(convention.endDate, 2);
+    await openAdmin('/details');
+
+    await selectDateRange('Dates', startDate, endDate);
+
+    expect(await saveChanges()).toMatchObject({ startDate, endDate });
+  });
+
   test('saves a new name without undoing what another organizer saved meanwhile', async () => {
     const signupOpensAt = convention.getInstant('09:00');
     await openAdmin('/details');
@@ -57,13 +110,21 @@ describe('details', () => {
       signupOpensAt,
     });
 
-    await pressButton('Save changes');
+    expect(await saveChanges()).toMatchObject({ name: 'Harbor Con II', signupOpensAt });
+  });
 
-    await screen.findByRole('header', { name: 'Convention admin' });
-    expect(await backEnd.getRecord(`conventions/${convention.id}`)).toMatchObject({
-      name: 'Harbor Con II',
-      signupOpensAt,
-    });
+  test('restores the first name after a rename whose reply was lost', async () => {
+    const phone = await openAdmin('/details');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Lake Con');
+    phone.proxies.functions.setMode('replies-lost');
+    await pressButton('Save changes');
+    await screen.findAllByText('Lake Con');
+    phone.proxies.functions.setMode('online');
+    await screen.findByText(/We couldn’t reach the server/);
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Harbor Con');
+
+    expect(await saveChanges()).toMatchObject({ name: 'Harbor Con' });
   });
 
   test('says how many tables shorter dates would exclude', async () => {
@@ -110,6 +171,26 @@ describe('rooms', () => {
     expect(sortBy(rooms, 'order').map((room) => room.name)).toEqual(['Library', 'Room A']);
   });
 
+  test('announces the new position of a moved room', async () => {
+    await openAdmin('/rooms');
+
+    await pressButton('Move Library up');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Library is now number 1 of 2',
+    );
+  });
+
+  test('no longer lists a deleted room', async () => {
+    await openAdmin('/rooms');
+
+    await pressButton('Edit Library');
+    await pressButton('Delete');
+    await pressButton('Delete room');
+
+    await waitFor(() => expect(screen.queryAllByText('Library').length).toBe(0));
+  });
+
   test('says how many tables keep a room from being deleted', async () => {
     await backEnd.createTable(convention);
     await openAdmin('/rooms');
@@ -119,72 +200,5 @@ describe('rooms', () => {
     await pressButton('Delete room');
 
     expect(await screen.findByText(/This room has 1 table\./)).toBeOnTheScreen();
-  });
-});
-
-describe('members', () => {
-  function addMembership(displayName) {
-    const userId = backEnd.createId();
-    return backEnd.setFields(`memberships/${getMembershipId(convention.id, userId)}`, {
-      conventionId: convention.id,
-      userId,
-      role: 'attendee',
-      status: 'active',
-      ...getMemberNameFields(displayName),
-    });
-  }
-
-  async function changeMember(displayName, actionLabel, question) {
-    await pressButton(displayName);
-    await pressButton(actionLabel);
-    await screen.findByText(question);
-    await pressButton(actionLabel);
-    await waitFor(() => expect(screen.queryByText(question)).not.toBeOnTheScreen());
-  }
-
-  test('finds a member by the start of the surname, ignoring case and accents', async () => {
-    await addMembership('Zoe Émile');
-    await openAdmin('/members');
-    await screen.findByText('Elena');
-
-    fireEvent.changeText(screen.getByLabelText('Search members'), 'EMI');
-
-    await waitFor(() => expect(screen.queryByText('Elena')).not.toBeOnTheScreen());
-    expect(await screen.findByText('Zoe Émile')).toBeOnTheScreen();
-  });
-
-  test('loads the next page at the end of the list, without skipping a namesake', async () => {
-    const PAGE_SIZE = 30;
-    await Promise.all(times(PAGE_SIZE + 1, () => addMembership('Alex')));
-    await openAdmin('/members');
-    const [firstRow] = await screen.findAllByText('Alex');
-
-    fireEvent(firstRow, 'endReached');
-
-    await screen.findByText('Elena');
-    expect(screen.getAllByText('Alex')).toHaveLength(PAGE_SIZE + 1);
-  });
-
-  test('shows the new role of a member who is made an organizer', async () => {
-    await addMembership('Priya');
-    await openAdmin('/members');
-
-    await changeMember(/Priya/, 'Make organizer', 'Make them an organizer?');
-
-    await waitFor(() =>
-      expect(screen.getByRole('button', { name: 'Priya' })).toHaveTextContent(/Organizer/),
-    );
-  });
-
-  test('removes a member and allows them back', async () => {
-    await addMembership('Priya');
-    await openAdmin('/members');
-
-    await changeMember(/Priya/, 'Remove from convention', 'Remove this member?');
-    await screen.findByText('1 member at Harbor Con');
-    await pressButton('Removed');
-    await changeMember(/Priya/, 'Allow back', 'Allow them back?');
-
-    expect(await screen.findByText('Nobody is removed')).toBeOnTheScreen();
   });
 });

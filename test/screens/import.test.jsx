@@ -1,15 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { pressButton } from '../support/buttons';
 import { backEnd, openApp } from '../support/phone';
 
 async function chooseFile(convention, lines, byteCount = 100) {
   const file = { name: 'programme.csv', byteCount, readText: async () => lines.join('\n') };
-  await openApp({
+  const phone = await openApp({
     user: convention.organizer,
     path: `/conventions/${convention.id}/admin/import`,
     services: { pickTextFile: async () => file },
   });
   await pressButton('Choose a CSV file');
+  return phone;
 }
 
 function listProgrammeLines({ startDate }) {
@@ -21,15 +23,35 @@ function listProgrammeLines({ startDate }) {
   ];
 }
 
-test('previews the new tables, the new room and each rejected row', async () => {
+test('previews the new tables and rooms', async () => {
   const convention = await backEnd.createConvention();
 
   await chooseFile(convention, listProgrammeLines(convention));
 
   expect(await screen.findByText('2 new tables')).toBeOnTheScreen();
   expect(screen.getByText('1 new room')).toBeOnTheScreen();
+});
+
+test('previews a rejected row with its line and cause', async () => {
+  const convention = await backEnd.createConvention();
+
+  await chooseFile(convention, listProgrammeLines(convention));
+
   expect(await screen.findByText('Line 4')).toBeOnTheScreen();
   expect(screen.getByText('It has 30 seats. A table can have 1 to 20.')).toBeOnTheScreen();
+});
+
+test('stays on a running import when the user goes back', async () => {
+  const convention = await backEnd.createConvention();
+  const phone = await chooseFile(convention, listProgrammeLines(convention));
+  await screen.findByText('2 new tables');
+  phone.setNetworkMode('stalled');
+  await pressButton('Import 2 tables');
+  await screen.findByRole('progressbar', { name: 'Importing' });
+
+  act(() => router.back());
+
+  expect(screen.getByRole('header', { name: 'Preview' })).toBeOnTheScreen();
 });
 
 test('undoes an import from the list of earlier imports', async () => {

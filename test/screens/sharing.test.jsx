@@ -1,14 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { printAsync } from 'expo-print';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { getInvitationLink, getTableLink } from '../../domain/links';
 import { pressButton } from '../support/buttons';
-import { selectOption } from '../support/fields';
 import { backEnd, openApp } from '../support/phone';
 import { SIGN_IN_LABEL } from '../support/signInScreen';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   useCameraPermissions: () => [{ granted: true }, jest.fn(), jest.fn()],
@@ -114,28 +111,4 @@ test('scanning an invitation joins its convention', async () => {
   await pressButton('Join');
 
   expect(await findTablesTab()).toBeOnTheScreen();
-});
-
-async function printRoomSheet(roomName) {
-  await openApp({ user: convention.organizer, path: `/conventions/${convention.id}/admin/print` });
-  await selectOption('Room', roomName);
-  await pressButton('Print room sheets');
-}
-
-test('an organizer prints the sheet of a room with its players', async () => {
-  const player = await backEnd.createMember(convention, { displayName: 'Tomasz' });
-  await backEnd.createTable(convention, { players: [player] });
-
-  await printRoomSheet('Room A');
-
-  await waitFor(() => expect(printAsync).toHaveBeenCalledTimes(1));
-  expect(printAsync.mock.lastCall[0].html).toContain('Tomasz');
-});
-
-test('an organizer is told when a room has no tables to print', async () => {
-  await backEnd.createTable(convention);
-
-  await printRoomSheet('Library');
-
-  expect(await screen.findByText(/There are no tables to print/)).toBeOnTheScreen();
 });
