@@ -8,6 +8,15 @@ import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+const INSTRUCTION_NOTICE = {
+  tone: 'neutral',
+  icon: 'qr-code-outline',
+  message: 'Point the camera at the code.',
+};
+const UNKNOWN_CODE_NOTICE = {
+  tone: 'warning',
+  message: 'That isn’t a Tablecall code. Try another.',
+};
 
 /** Calls `onScan(path)` once, for the first invitation or table code in view. */
 export function QrScanner({ onScan }) {
@@ -49,18 +58,11 @@ export function QrScanner({ onScan }) {
           onMountError={() => setHasMountError(true)}
         />
       )}
-      <View
-        accessible
-        accessibilityLabel="Point the camera at a Tablecall QR code"
-        style={tw`aspect-square w-2/3 max-w-72 rounded-sheet border-4 border-on-brand`}
+      <View style={tw`aspect-square w-2/3 max-w-72 rounded-sheet border-4 border-on-brand`} />
+      <Notice
+        {...(isCodeUnknown ? UNKNOWN_CODE_NOTICE : INSTRUCTION_NOTICE)}
+        style={tw`absolute inset-x-4 top-4`}
       />
-      {isCodeUnknown && (
-        <Notice
-          tone="warning"
-          message="That isn’t a Tablecall code. Scan an invitation or a table’s code."
-          style={tw`absolute inset-x-4 top-4`}
-        />
-      )}
     </View>
   );
 }

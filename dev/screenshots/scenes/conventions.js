@@ -27,6 +27,11 @@ function addPastAndFutureConventions(records, { conventionId, getUserId }) {
   }
 }
 
+async function createConvention(page) {
+  await page.getByLabel('Name', { exact: true }).fill('Lake Con');
+  await pressButton(page, 'Create convention');
+}
+
 const LIST = { path: '/conventions' };
 const EMPTY_LIST = { ...LIST, login: 'noConventions' };
 const FORM = { path: '/conventions/new' };
@@ -53,6 +58,8 @@ export default [
   { name: 'list-empty', ...EMPTY_LIST },
   { name: 'list-loading', ...LIST, loading: ['memberships'] },
   { name: 'list-error', ...LIST, failing: ['memberships'] },
+  { name: 'list-card-loading', ...LIST, loading: ['conventions'] },
+  { name: 'list-card-error', ...LIST, failing: ['conventions'] },
   { name: 'list-offline-long-text', ...LIST, data: 'longText', isOffline: true },
   {
     name: 'list-wrong-code',
@@ -65,7 +72,12 @@ export default [
   },
   { name: 'new', ...FORM, height: 1140 },
   { name: 'new-invalid', ...FORM, steps: pressButtons('Add a room', 'Create convention') },
+  { name: 'new-saving', ...FORM, loading: ['createConvention'], steps: createConvention },
+  { name: 'new-offline', ...FORM, isOffline: true, steps: createConvention },
+  { name: 'new-discard', ...FORM, steps: pressButtons('Add a room', /^Close$/) },
   { name: 'new-dates', ...FORM, steps: pressButtons('Dates') },
+  { name: 'new-dates-last-day', ...FORM, steps: pressButtons('Dates', 'Next month', / 12 /) },
+  { name: 'new-closing-date', ...FORM, steps: pressButtons('Closes on') },
   { name: 'new-time-zone', ...FORM, steps: pressButtons('Time zone') },
   {
     name: 'new-time-zone-no-results',
@@ -82,10 +94,27 @@ export default [
     data: 'longText',
     steps: pressButtons('Convention menu', 'Leave convention'),
   },
+  {
+    name: 'menu-leave-last-organizer',
+    ...TAB,
+    login: 'organizer',
+    editRecords({ conventions: [convention] }) {
+      convention.organizerIds = convention.organizerIds.slice(0, 1);
+    },
+    steps: pressButtons('Convention menu', 'Leave convention'),
+  },
   { name: 'admin', ...HUB, height: 1120 },
+  { name: 'admin-offline-long-text', ...HUB, data: 'longText', isOffline: true },
   { name: 'admin-attendee', ...HUB, login: 'attendee' },
   { name: 'admin-delete', ...HUB, data: 'longText', steps: pressButtons('Delete convention') },
   { name: 'details', ...DETAILS, height: 1220 },
+  {
+    name: 'details-offline-long-text',
+    ...DETAILS,
+    data: 'longText',
+    isOffline: true,
+    steps: pressButtons('Save changes'),
+  },
   {
     name: 'details-refused',
     ...DETAILS,
@@ -95,6 +124,19 @@ export default [
   { name: 'rooms', ...ROOMS },
   { name: 'rooms-long-text', ...ROOMS, data: 'longText' },
   { name: 'rooms-reordered', ...ROOMS, steps: pressButtons(/^Move .* up$/) },
+  {
+    name: 'rooms-offline',
+    ...ROOMS,
+    isOffline: true,
+    steps: pressButtons(/^Move .* up$/, 'Save order'),
+  },
+  { name: 'rooms-actions-long-text', ...ROOMS, data: 'longText', steps: pressButtons(/^Edit /) },
+  {
+    name: 'rooms-rename-refused',
+    ...ROOMS,
+    refusals: { renameRoom: { reason: 'room-name-taken' } },
+    steps: pressButtons(/^Edit /, 'Rename', 'Save room'),
+  },
   { name: 'rooms-add', ...ROOMS, steps: pressButtons('Add a room') },
   {
     name: 'rooms-discard',
@@ -132,6 +174,12 @@ export default [
   { name: 'members-offline', ...MEMBERS, isOffline: true, steps: pressButtons('Organizers') },
   { name: 'members-actions', ...MEMBERS, steps: pressButtons(/Hugo/) },
   { name: 'members-remove', ...MEMBERS, steps: pressButtons(/Hugo/, 'Remove from convention') },
+  {
+    name: 'members-step-down-refused',
+    ...MEMBERS,
+    refusals: { setMemberRole: { reason: 'last-organizer' } },
+    steps: pressButtons('Organizers', /You/, 'Step down as organizer', 'Step down as organizer'),
+  },
   { name: 'member-picker', ...PICKER },
   { name: 'member-picker-loading', ...PICKER, loading: [MEMBER_QUERY] },
   { name: 'member-picker-error', ...PICKER, failing: [MEMBER_QUERY] },

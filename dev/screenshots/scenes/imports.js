@@ -1,4 +1,8 @@
+import { pressButton, pressButtons } from '../steps.js';
+
 const IMPORT_ID = 'demoImport0000000001';
+
+const LONG_FILE_NAME = 'Harbor Con programme, final version with the Sunday changes (3).csv';
 
 const ORGANIZER_SCENE = {
   login: 'organizer',
@@ -21,7 +25,7 @@ function listProgrammeLines(date) {
     'Id,Game,Room,Date,Start,Duration,Seats,Publisher',
     `1,Catan,Main Hall,${date},18:00,90,4`,
     `2,${'Twilight Imperium '.repeat(6)},Attic,${date},22:00,480,6`,
-    `3,Azul,Library,${date},19:00,45,4`,
+    `3,Azul,Library,${date},7:00,45,4`,
     `4,Wingspan,Library,${date},20:00,60,5`,
     `5,Werewolf,Main Hall,${date},21:00,60,30`,
     `6,Codenames,Main Hall,${date},after dinner,30,8`,
@@ -30,19 +34,23 @@ function listProgrammeLines(date) {
 
 async function chooseFile(page, lines) {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a CSV file' }).click();
+  await pressButton(page, 'Choose a CSV file');
   const buffer = Buffer.from(lines.join('\n'));
   await (await fileChooser).setFiles({ name: 'programme.csv', mimeType: 'text/csv', buffer });
 }
 
-async function openPreview(page, { today }) {
-  await chooseFile(page, listProgrammeLines(today));
+function chooseProgramme(page, { today }) {
+  return chooseFile(page, listProgrammeLines(today));
+}
+
+async function openPreview(page, context) {
+  await chooseProgramme(page, context);
   await page.getByText('2 new tables').waitFor();
 }
 
 async function startImport(page, context) {
   await openPreview(page, context);
-  await page.getByRole('button', { name: 'Import 3 tables' }).click();
+  await pressButton(page, 'Import 3 tables');
 }
 
 const HISTORY_SCENE = {
@@ -57,8 +65,9 @@ const HISTORY_SCENE = {
   },
   results: {
     listImports: {
-      imports: [{ importId: IMPORT_ID, fileName: 'programme.csv', createdAt: Date.now() }],
+      imports: [{ importId: IMPORT_ID, fileName: LONG_FILE_NAME, createdAt: Date.now() }],
     },
+    undoImport: { withdrawnCount: 41, keptCount: 3 },
   },
 };
 
@@ -66,14 +75,36 @@ export default [
   { name: 'start' },
   { name: 'start-offline', isOffline: true },
   { name: 'file-error', steps: (page) => chooseFile(page, ['Game,Room', 'Catan,Main Hall']) },
+  { name: 'checking', loading: ['previewImport'], steps: chooseProgramme },
   { name: 'preview', steps: openPreview, height: 1400 },
+  {
+    name: 'preview-nothing-new',
+    results: {
+      ...RESULTS,
+      previewImport: { createdRowIndexes: [], updatedRowIndexes: [], newRoomNames: [] },
+    },
+    steps: chooseProgramme,
+  },
+  {
+    name: 'preview-offline',
+    async steps(page, context) {
+      await openPreview(page, context);
+      await page.context().setOffline(true);
+    },
+  },
+  {
+    name: 'preview-rooms',
+    async steps(page, context) {
+      await openPreview(page, context);
+      await pressButton(page, 'See all');
+    },
+  },
   { name: 'importing', loading: ['importTables'], steps: startImport },
   { name: 'interrupted', failing: ['importTables'], steps: startImport },
   { name: 'result', steps: startImport },
   { name: 'history', ...HISTORY_SCENE },
-  {
-    name: 'undo',
-    ...HISTORY_SCENE,
-    steps: (page) => page.getByRole('button', { name: 'Undo import' }).click(),
-  },
+  { name: 'history-loading', ...HISTORY_SCENE, loading: ['listImports'] },
+  { name: 'history-error', ...HISTORY_SCENE, failing: ['listImports'] },
+  { name: 'undo', ...HISTORY_SCENE, steps: pressButtons('Undo import') },
+  { name: 'undo-result', ...HISTORY_SCENE, steps: pressButtons('Undo import', /^Withdraw/) },
 ].map((scene) => ({ ...ORGANIZER_SCENE, results: RESULTS, ...scene }));
