@@ -8,50 +8,61 @@ import { createRefusal } from '../shared/refusal.js';
 import { runTransaction } from '../shared/transaction.js';
 import { assertRoomUnused } from './strandedTables.js';
 
+/** Returns the convention's rooms in order. */
+export async function readRooms(firestore, transaction, conventionId) {
+  const query = firestore.collection('rooms').where('conventionId', '==', conventionId);
+  return sortBy(toRecords(await transaction.get(query)), 'order');
+}
+
+export function assertWithinRoomLimit(roomCount) {
+  if (roomCount > LIMITS.roomCount) {
+    throw createRefusal(
+      'resource-exhausted',
+      'room-limit',
+      `convention would have ${roomCount} rooms, the limit is ${LIMITS.roomCount}`,
+    );
+  }
+}
+
 /** Runs `update(transaction, rooms)` for an organizer, with the convention's rooms in order. */
 async function runRoomTransaction(firestore, userId, conventionId, update) {
   await runTransaction(firestore, async (transaction) => {
     await requireOrganizer(firestore, transaction, conventionId, userId);
-    const query = firestore.collection('rooms').where('conventionId', '==', conventionId);
-    await update(transaction, sortBy(toRecords(await transaction.get(query)), 'order'));
+    await update(transaction, await readRooms(firestore, transaction, conventionId));
   });
 }
 
-function assertNameUnused(rooms, name) {
-  if (rooms.some((room) => foldText(room.name) === foldText(name))) {
+function assertNameUnused(rooms, roomId, name) {
+  if (rooms.some((room) => room.id !== roomId && foldText(room.name) === foldText(name))) {
     throw createRefusal('already-exists', 'room-name-taken', `another room has name "${name}"`);
   }
 }
 
+/** A repeat sets the name again, because the organizer can correct it before retrying. */
 export function createRoom({ firestore }, userId, { conventionId, roomId, name }) {
   return runRoomTransaction(firestore, userId, conventionId, async (transaction, rooms) => {
     const reference = firestore.doc(`rooms/${roomId}`);
     const existing = await readRecord(transaction, reference);
-    if (existing?.conventionId === conventionId) return;
-    if (existing) throw createRefusal('already-exists', 'id-taken', `roomId ${roomId} is taken`);
-    if (rooms.length >= LIMITS.roomCount) {
-      throw createRefusal(
-        'resource-exhausted',
-        'room-limit',
-        `convention ${conventionId} has the maximum of ${LIMITS.roomCount} rooms`,
-      );
+    if (existing && existing.conventionId !== conventionId) {
+      throw createRefusal('already-exists', 'id-taken', `roomId ${roomId} is taken`);
     }
-    assertNameUnused(rooms, name);
-    transaction.create(reference, { conventionId, name, order: rooms.at(-1).order + 1 });
+    if (!existing) assertWithinRoomLimit(rooms.length + 1);
+    assertNameUnused(rooms, roomId, name);
+    const order = existing?.order ?? rooms.at(-1).order + 1;
+    transaction.set(reference, { conventionId, name, order });
   });
 }
 
 export function renameRoom({ firestore }, userId, { conventionId, roomId, name }) {
   return runRoomTransaction(firestore, userId, conventionId, (transaction, rooms) => {
-    const otherRooms = rooms.filter((room) => room.id !== roomId);
-    if (otherRooms.length === rooms.length) {
+    if (!rooms.some((room) => room.id === roomId)) {
       throw createRefusal(
         'not-found',
         'room-not-found',
         `convention ${conventionId} has no room ${roomId}`,
       );
     }
-    assertNameUnused(otherRooms, name);
+    assertNameUnused(rooms, roomId, name);
     transaction.update(firestore.doc(`rooms/${roomId}`), { name });
   });
 }

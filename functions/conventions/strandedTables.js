@@ -1,19 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { getConventionInterval } from '../../domain/time.js';
+import { countDocuments } from '../shared/bulkReads.js';
 import { createRefusal } from '../shared/refusal.js';
+import { queryUncancelledTables } from '../tables/tableQueries.js';
 
 // A cancelled table can be neither moved nor deleted, so it never blocks a change.
-function queryUncancelledTables(firestore, conventionId) {
-  return firestore
-    .collection('tables')
-    .where('conventionId', '==', conventionId)
-    .where('status', 'in', ['open', 'full', 'finished']);
-}
-
-async function countTables(transaction, query) {
-  const snapshot = await transaction.get(query.count());
-  return snapshot.data().count;
-}
 
 function assertNoTables(tableCount, reason, change) {
   if (tableCount > 0) {
@@ -25,7 +16,7 @@ function assertNoTables(tableCount, reason, change) {
 
 export async function assertRoomUnused(firestore, transaction, room) {
   const query = queryUncancelledTables(firestore, room.conventionId).where('roomId', '==', room.id);
-  const tableCount = await countTables(transaction, query);
+  const tableCount = await countDocuments(query, transaction);
   assertNoTables(tableCount, 'room-has-tables', `deleting room ${room.id}`);
 }
 
@@ -33,14 +24,14 @@ export async function assertRoomUnused(firestore, transaction, room) {
 export async function assertTablesFit(firestore, transaction, current, updated) {
   const tables = queryUncancelledTables(firestore, current.id);
   if (updated.timezone !== current.timezone) {
-    const tableCount = await countTables(transaction, tables);
+    const tableCount = await countDocuments(tables, transaction);
     assertNoTables(tableCount, 'timezone-has-tables', `timezone ${updated.timezone}`);
   } else if (updated.startDate > current.startDate || updated.endDate < current.endDate) {
     const { startAt, endAt } = getConventionInterval(updated);
     // A table is shorter than a convention day, so none is in both counts.
     const [earlyCount, lateCount] = await Promise.all([
-      countTables(transaction, tables.where('startAt', '<', Timestamp.fromMillis(startAt))),
-      countTables(transaction, tables.where('endAt', '>', Timestamp.fromMillis(endAt))),
+      countDocuments(tables.where('startAt', '<', Timestamp.fromMillis(startAt)), transaction),
+      countDocuments(tables.where('endAt', '>', Timestamp.fromMillis(endAt)), transaction),
     ]);
     assertNoTables(
       earlyCount + lateCount,

@@ -1,13 +1,13 @@
 import groupBy from 'lodash/groupBy.js';
-import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { createHash } from 'node:crypto';
 import { getRowFingerprint, getRowIdentity } from '../../domain/programme/rowIdentity.js';
 import { isTableWithinInterval } from '../../domain/tableState.js';
 import { foldText } from '../../domain/text.js';
 import { getConventionInterval } from '../../domain/time.js';
+import { readRooms } from '../conventions/rooms.js';
 import { assertActiveMember, readRecord, requireOrganizer } from '../shared/access.js';
-import { toRecord, toRecords } from '../shared/records.js';
+import { toRecord } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
 
 /** Returns 20 hexadecimal digits, which is the form of a client id. */
@@ -62,8 +62,7 @@ export async function readImportPlan(firestore, transaction, userId, { conventio
   const items = rowItems.map((item, index) => ({ ...item, table: toRecord(snapshots[index]) }));
   const { create = [], update = [] } = groupBy(items, (item) => getAction(item, conventionId));
 
-  const roomsQuery = firestore.collection('rooms').where('conventionId', '==', conventionId);
-  const rooms = sortBy(toRecords(await transaction.get(roomsQuery)), 'order');
+  const rooms = await readRooms(firestore, transaction, conventionId);
   const roomKeys = new Set(rooms.map((room) => foldText(room.name)));
   const roomNames = [...create, ...update].map(({ row }) => row.roomName);
 

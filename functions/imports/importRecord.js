@@ -1,17 +1,14 @@
 import orderBy from 'lodash/orderBy.js';
 import { addBroadcast } from '../notifications/addBroadcast.js';
 import { readRecord, requireOrganizer } from '../shared/access.js';
+import { countDocuments } from '../shared/bulkReads.js';
 import { toRecords } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
 import { runTransaction } from '../shared/transaction.js';
-import { queryConventionTables } from '../tables/tableDocument.js';
+import { queryImportedTables } from '../tables/tableQueries.js';
 
 export function getImportReference(firestore, importId) {
   return firestore.doc(`imports/${importId}`);
-}
-
-export function queryImportedTables(firestore, { conventionId, importId }) {
-  return queryConventionTables(firestore, conventionId).where('importId', '==', importId);
 }
 
 /** Returns the record of `importId`, or null while that import has created no table. */
@@ -29,7 +26,7 @@ export function finishImport({ firestore }, userId, data) {
   return runTransaction(firestore, async (transaction) => {
     await requireOrganizer(firestore, transaction, conventionId, userId);
     const importRecord = await readImport(firestore, transaction, data);
-    const tableCount = (await queryImportedTables(firestore, data).count().get()).data().count;
+    const tableCount = await countDocuments(queryImportedTables(firestore, data));
 
     if (tableCount > 0 && !importRecord.isAnnounced) {
       transaction.update(getImportReference(firestore, importId), { isAnnounced: true });
@@ -37,7 +34,7 @@ export function finishImport({ firestore }, userId, data) {
         conventionId,
         type: 'new-tables',
         senderId: userId,
-        params: { tableCount },
+        params: { tableCount, importId },
       });
     }
     return { tableCount };

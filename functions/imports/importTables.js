@@ -3,29 +3,18 @@ import { HttpsError } from 'firebase-functions/https';
 import compact from 'lodash/compact.js';
 import pick from 'lodash/pick.js';
 import pLimit from 'p-limit';
-import { LIMITS } from '../../domain/limits.js';
 import { foldText } from '../../domain/text.js';
+import { assertWithinRoomLimit } from '../conventions/rooms.js';
 import { readTableGames } from '../games/gameRequests.js';
-import { createRefusal } from '../shared/refusal.js';
 import { runTransaction } from '../shared/transaction.js';
 import { buildTableDocument } from '../tables/tableDocument.js';
 import { updateTable } from '../tables/updateTable.js';
 import { readImportPlan } from './importPlan.js';
 import { getImportReference, readImport } from './importRecord.js';
-import { checkTableLimit } from './tableLimit.js';
+import { checkTableLimit } from './runningTableCount.js';
 
 const ROW_TABLE_FIELDS = ['gameTitle', 'gameBggId', 'startAt', 'durationMin', 'seats', 'note'];
 const UPDATE_CONCURRENCY = 10;
-
-function assertWithinRoomLimit({ rooms, newRoomNames }) {
-  if (rooms.length + newRoomNames.length > LIMITS.roomCount) {
-    throw createRefusal(
-      'resource-exhausted',
-      'room-limit',
-      `${newRoomNames.length} new rooms would exceed the limit of ${LIMITS.roomCount}`,
-    );
-  }
-}
 
 /** Adds the new rooms to `transaction` and returns the function that maps a row to table fields. */
 function addRooms(firestore, transaction, conventionId, { rooms, newRoomNames }) {
@@ -49,7 +38,7 @@ function createTables({ firestore, getNow }, userId, data) {
     const importRecord = await readImport(firestore, transaction, data);
     const bggIds = plan.creations.map(({ row }) => row.gameBggId);
     const games = await readTableGames(firestore, transaction, bggIds, getNow());
-    assertWithinRoomLimit(plan);
+    assertWithinRoomLimit(plan.rooms.length + plan.newRoomNames.length);
     const addTableCount = await checkTableLimit(firestore, transaction, {
       conventionId,
       newTableCount: plan.creations.length,
@@ -83,14 +72,14 @@ function createTables({ firestore, getNow }, userId, data) {
 }
 
 /** A row without a BoardGameGeek id keeps the table's linked game only under the same title. */
-function getChangedFields(table, fields) {
+function getUpdateFields(table, fields) {
   const isSameGame = foldText(fields.gameTitle) === foldText(table.gameTitle);
   return isSameGame ? fields : { gameBggId: null, ...fields };
 }
 
 /** Returns null, or `{ rowIndex, reason }` when the table refuses the change. */
 async function applyUpdate(dependencies, userId, { table, fields, importHash, rowIndex }) {
-  const data = { tableId: table.id, ...getChangedFields(table, fields), importHash };
+  const data = { tableId: table.id, ...getUpdateFields(table, fields), importHash };
   try {
     await updateTable(dependencies, userId, data);
     return null;

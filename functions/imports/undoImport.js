@@ -4,7 +4,7 @@ import { canWithdrawTable } from '../../domain/programme/withdrawal.js';
 import { IMPORT_CHUNK_ROW_COUNT } from '../../domain/schemas/import.js';
 import { requireOrganizer } from '../shared/access.js';
 import { runTransaction } from '../shared/transaction.js';
-import { queryImportedTables } from './importRecord.js';
+import { queryImportedTables } from '../tables/tableQueries.js';
 
 /** Returns the number withdrawn. The transaction keeps a table that someone joins meanwhile. */
 function withdrawTables(firestore, references) {

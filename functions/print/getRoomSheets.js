@@ -8,13 +8,11 @@ import { readRecord, requireOrganizer } from '../shared/access.js';
 import { readRecordsByField, readRecordsById } from '../shared/bulkReads.js';
 import { toRecords } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
+import { queryUncancelledTables } from '../tables/tableQueries.js';
 
 async function readDayTables(firestore, convention, { day, roomId }) {
   const { startAt, endAt } = getDayInterval(day, convention.timezone);
-  const dayQuery = firestore
-    .collection('tables')
-    .where('conventionId', '==', convention.id)
-    .where('status', 'in', ['open', 'full', 'finished'])
+  const dayQuery = queryUncancelledTables(firestore, convention.id)
     .where('startAt', '>=', new Date(startAt))
     .where('startAt', '<', new Date(endAt))
     .limit(LIMITS.printedTableCount + 1);

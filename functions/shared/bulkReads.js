@@ -5,6 +5,12 @@ import { toRecord, toRecords } from './records.js';
 // Firestore allows 30 values in an `in` filter.
 const MAX_IN_FILTER_LENGTH = 30;
 
+/** Returns the number of results of `query`. With a `transaction`, the count locks them. */
+export async function countDocuments(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query.count()) : query.count().get());
+  return snapshot.data().count;
+}
+
 /** Returns the records of `collectionName` that exist among `ids`, once each. */
 export async function readRecordsById(firestore, collectionName, ids) {
   if (ids.length === 0) return [];

@@ -3,17 +3,15 @@ import { readTableGames } from '../games/gameRequests.js';
 import { addBroadcast } from '../notifications/addBroadcast.js';
 import { closePostForTable, readPostForTable } from '../posts/closePostForTable.js';
 import { assertActiveMember, getMembershipReference } from '../shared/access.js';
+import { countDocuments } from '../shared/bulkReads.js';
 import { toRecord } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
 import { enqueueTask } from '../shared/taskQueue.js';
 import { runTransaction } from '../shared/transaction.js';
 import { assertValidTime, requireRoom } from './fieldGuards.js';
-import {
-  buildTableDocument,
-  countConventionTables,
-  getTableParams,
-  queryConventionTables,
-} from './tableDocument.js';
+import { buildTableDocument, getTableParams } from './tableDocument.js';
+import { requireTableCapacity } from './tableLimit.js';
+import { queryConventionTables } from './tableQueries.js';
 
 function createIdTakenRefusal(tableId, owner) {
   return createRefusal(
@@ -29,26 +27,12 @@ function assertRepeat(existingTable, conventionId, userId) {
   }
 }
 
-// Both limits are counted outside the transaction, where a count would lock the tables against
-// sign-ups. The lock on the membership makes the attendee's count exact. The convention's count has
-// no lock, so simultaneous hosts can pass that limit by their number.
-
-async function assertBelowConventionLimit(firestore, conventionId) {
-  if ((await countConventionTables(firestore, conventionId)) >= LIMITS.tableCount) {
-    throw createRefusal(
-      'resource-exhausted',
-      'table-limit-reached',
-      `convention ${conventionId} has reached the limit of ${LIMITS.tableCount} tables`,
-    );
-  }
-}
-
+// The lock on the membership makes this count exact, without locking the tables against sign-ups.
 async function assertBelowAttendeeLimit(firestore, { conventionId, userId, role }) {
   if (role === 'organizer') return;
 
   const ownTables = queryConventionTables(firestore, conventionId).where('creatorId', '==', userId);
-  const snapshot = await ownTables.count().get();
-  if (snapshot.data().count >= LIMITS.tablesPerAttendee) {
+  if ((await countDocuments(ownTables)) >= LIMITS.tablesPerAttendee) {
     throw createRefusal(
       'resource-exhausted',
       'host-table-limit-reached',
@@ -84,7 +68,7 @@ function commitTable({ firestore, getNow }, userId, data) {
       requireRoom(firestore, transaction, conventionId, fields.roomId),
       readTableGames(firestore, transaction, [fields.gameBggId], now),
       postId && readPostForTable(firestore, transaction, { postId, conventionId, userId }),
-      assertBelowConventionLimit(firestore, conventionId),
+      requireTableCapacity(firestore, transaction, conventionId, 1),
       assertBelowAttendeeLimit(firestore, membership),
     ]);
 

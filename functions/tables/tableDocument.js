@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { getTableGameFields } from '../../domain/games.js';
 import { assignSeats } from '../../domain/seating.js';
 import { getTableEndAt } from '../../domain/tableState.js';
 import { toDocument } from '../shared/records.js';
@@ -23,8 +24,7 @@ export function buildTableDocument({
     creatorId,
     importId,
     endAt: getTableEndAt(fields),
-    thumbUrl: game?.thumbUrl ?? null,
-    weight: game?.weight ?? null,
+    ...getTableGameFields(game),
     seatedCount,
     reserveCount,
     status,
@@ -37,17 +37,4 @@ export function buildTableDocument({
 /** Returns the `params` that describe `table` in every notification about it. */
 export function getTableParams({ gameTitle, startAt, durationMin }, room, { timezone }) {
   return { gameTitle, startAt, durationMin, roomName: room?.name ?? null, timezone };
-}
-
-export function queryConventionTables(firestore, conventionId) {
-  return firestore
-    .collection('tables')
-    .where('conventionId', '==', conventionId)
-    .where('withdrawn', '==', false);
-}
-
-/** Returns the number of tables that count towards the convention's limit. */
-export async function countConventionTables(firestore, conventionId) {
-  const snapshot = await queryConventionTables(firestore, conventionId).count().get();
-  return snapshot.data().count;
 }

@@ -1,7 +1,11 @@
-import random from 'lodash/random.js';
 import times from 'lodash/times.js';
 import { LIMITS } from '../../domain/limits.js';
-import { getTable, listNotified, setServerTime } from '../support/seats.js';
+import {
+  createConventionWithPlayers,
+  getTable,
+  listNotified,
+  setServerTime,
+} from '../support/seats.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
 let convention;
@@ -14,10 +18,6 @@ beforeAll(async () => {
 
 function createTable(fields) {
   return backEnd.createTable(convention, { host, ...fields });
-}
-
-function createUncachedBggId() {
-  return random(1_000_000, 99_999_999);
 }
 
 async function storeTablesCreatedBy({ userId }, count) {
@@ -40,6 +40,15 @@ test('stores the table with the caller as its host', async () => {
     seatedCount: 1,
     reserveCount: 0,
   });
+});
+
+test.each([
+  ['seats', 1],
+  ['seats', 20],
+  ['durationMin', 15],
+  ['durationMin', 600],
+])('accepts %s %i', async (field, value) => {
+  expect(await createTable({ [field]: value })).toMatchObject({ [field]: value });
 });
 
 test('requests one new-tables push, also after a repeat', async () => {
@@ -83,7 +92,7 @@ test('refuses the id of a post, whose thread the table would take over', async (
 });
 
 test('copies the cover and weight of a cached game', async () => {
-  const gameBggId = createUncachedBggId();
+  const gameBggId = 13;
   const game = { thumbUrl: 'https://covers.example.test/catan.jpg', weight: 2.3 };
   await backEnd.setFields(`games/${gameBggId}`, { ...game, fetchedAt: Date.now() });
 
@@ -91,7 +100,7 @@ test('copies the cover and weight of a cached game', async () => {
 });
 
 test('saves without a cover when the game is not cached', async () => {
-  const gameBggId = createUncachedBggId();
+  const gameBggId = 822;
 
   expect(await createTable({ gameBggId })).toMatchObject({ gameBggId, thumbUrl: null });
 });
@@ -135,6 +144,14 @@ describe('refusals', () => {
     await expect(createTable({ seats: 21 })).rejects.toThrow(
       'seats must be an integer from 1 to 20, received 21',
     );
+  });
+
+  test.each([
+    ['seats', 0],
+    ['durationMin', 14],
+    ['durationMin', 601],
+  ])('refuses %s %i', async (field, value) => {
+    await expectRefusal(createTable({ [field]: value }), 'invalid-field', { field });
   });
 
   test('refuses a non-member', async () => {
@@ -186,5 +203,18 @@ describe('limits', () => {
     await backEnd.createTable(smallConvention);
 
     await expectRefusal(backEnd.createTable(smallConvention), 'table-limit-reached');
+  });
+
+  test('gives the last allowed table of the convention to one of two simultaneous hosts', async () => {
+    jest.replaceProperty(LIMITS, 'tableCount', 1);
+    const { convention: smallConvention, players: hosts } = await createConventionWithPlayers(2);
+
+    const results = await Promise.allSettled(
+      hosts.map((tableHost) => backEnd.createTable(smallConvention, { host: tableHost })),
+    );
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { details: { reason: 'table-limit-reached' } } },
+    ]);
   });
 });

@@ -67,7 +67,7 @@ test('a day has its tables after midnight and not those of the next morning', as
   expect(await listTitlesByRoom()).toEqual([['Room A', ['Root', 'Coup']]]);
 });
 
-test('has a sheet per room in room order, or only the chosen room', async () => {
+test('has a sheet per room, in room order', async () => {
   const roomId = convention.rooms[1].id;
   await backEnd.createTable(convention, { gameTitle: 'Azul', roomId });
   await backEnd.createTable(convention);
@@ -76,6 +76,13 @@ test('has a sheet per room in room order, or only the chosen room', async () => 
     ['Room A', ['Catan']],
     ['Library', ['Azul']],
   ]);
+});
+
+test('has only the sheet of the chosen room', async () => {
+  const roomId = convention.rooms[1].id;
+  await backEnd.createTable(convention, { gameTitle: 'Azul', roomId });
+  await backEnd.createTable(convention);
+
   expect(await listTitlesByRoom({ roomId })).toEqual([['Library', ['Azul']]]);
 });
 

@@ -1,21 +1,11 @@
 import { LIMITS } from '../../domain/limits.js';
+import { createImportRow } from '../support/importRows.js';
 import { backEnd, expectRefusal } from '../support/server.js';
-
-function createRow(convention, fields) {
-  return {
-    gameTitle: 'Catan',
-    roomName: 'Room A',
-    startAt: convention.getInstant('14:00'),
-    durationMin: 90,
-    seats: 4,
-    ...fields,
-  };
-}
 
 /** Imports one row for each item of `rowFields`, as the organizer. */
 async function importRows(convention, rowFields, importId = backEnd.createId()) {
   const { organizer, id: conventionId } = convention;
-  const rows = rowFields.map((fields) => createRow(convention, fields));
+  const rows = rowFields.map((fields) => createImportRow(convention, fields));
   const data = { conventionId, importId };
   const { refusedRows } = await organizer.callFunction('importTables', {
     ...data,
@@ -162,6 +152,14 @@ describe('importTables', () => {
     await expectRefusal(importRows(convention, [{ seats: 5 }]), 'table-limit-reached');
   });
 
+  test('counts a table that a host opened between two imports towards the limit', async () => {
+    jest.replaceProperty(LIMITS, 'tableCount', 2);
+    await importRows(convention, [{ seats: 3 }]);
+    await backEnd.createTable(convention);
+
+    await expectRefusal(importRows(convention, [{ seats: 5 }]), 'table-limit-reached');
+  });
+
   test('does not count an undone import towards the table limit', async () => {
     jest.replaceProperty(LIMITS, 'tableCount', 2);
     const { data } = await importRows(convention, [{ seats: 3 }, { seats: 4 }]);
@@ -180,7 +178,7 @@ describe('importTables', () => {
 test('previewImport sorts rows into new and changed', async () => {
   await importRows(convention, [{ externalId: 'A1' }, { externalId: 'A2' }]);
   const rows = [{ externalId: 'A1' }, { externalId: 'A2', seats: 5 }, { roomName: 'Attic' }].map(
-    (fields) => createRow(convention, fields),
+    (fields) => createImportRow(convention, fields),
   );
 
   const preview = await convention.organizer.callFunction('previewImport', {
@@ -193,6 +191,20 @@ test('previewImport sorts rows into new and changed', async () => {
     updatedRowIndexes: [1],
     newRoomNames: ['Attic'],
   });
+});
+
+test('listImports lists the newest import first', async () => {
+  const first = await importRows(convention, [{ seats: 3 }]);
+  const second = await importRows(convention, [{ seats: 4 }]);
+
+  const { imports } = await convention.organizer.callFunction('listImports', {
+    conventionId: convention.id,
+  });
+
+  expect(imports).toMatchObject([
+    { importId: second.data.importId, fileName: 'a.csv' },
+    { importId: first.data.importId, fileName: 'a.csv' },
+  ]);
 });
 
 describe('undoImport', () => {
@@ -236,7 +248,7 @@ describe.each(['previewImport', 'importTables', 'finishImport', 'listImports', '
         conventionId: convention.id,
         importId: backEnd.createId(),
         fileName: 'a.csv',
-        rows: [createRow(convention)],
+        rows: [createImportRow(convention)],
       };
 
       await expectRefusal(backEnd.callFunction(userId, name, data), reason);

@@ -30,6 +30,15 @@ describe('createRoom', () => {
     expect(await listRoomNames()).toEqual(['Hall', 'Library', 'Café', 'Attic']);
   });
 
+  test('corrects the name on a repeat', async () => {
+    const roomId = backEnd.createId();
+    await callAsOrganizer('createRoom', { roomId, name: 'Atic' });
+
+    await callAsOrganizer('createRoom', { roomId, name: 'Attic' });
+
+    expect(await listRoomNames()).toEqual(['Hall', 'Library', 'Café', 'Attic']);
+  });
+
   test('refuses a name that differs from another only in case and accents', async () => {
     const call = callAsOrganizer('createRoom', { roomId: backEnd.createId(), name: 'CAFE' });
 
@@ -92,15 +101,23 @@ describe('reorderRooms', () => {
     expect(await listRoomNames()).toEqual(['Café', 'Library', 'Hall']);
   });
 
-  test('puts omitted rooms last and ignores unknown ids', async () => {
-    await callAsOrganizer('reorderRooms', { roomIds: [backEnd.createId(), roomIds[2]] });
+  test('puts omitted rooms last', async () => {
+    await callAsOrganizer('reorderRooms', { roomIds: [roomIds[2]] });
+
+    expect(await listRoomNames()).toEqual(['Café', 'Hall', 'Library']);
+  });
+
+  test('ignores an unknown id', async () => {
+    await callAsOrganizer('reorderRooms', {
+      roomIds: [backEnd.createId(), roomIds[2], roomIds[0], roomIds[1]],
+    });
 
     expect(await listRoomNames()).toEqual(['Café', 'Hall', 'Library']);
   });
 });
 
 describe('deleteRoom', () => {
-  test('deletes the room, and accepts a repeat', async () => {
+  test('deletes only that room, also on a repeat', async () => {
     await callAsOrganizer('deleteRoom', { roomId: roomIds[1] });
     await callAsOrganizer('deleteRoom', { roomId: roomIds[1] });
 

@@ -1,6 +1,16 @@
 import sortBy from 'lodash/sortBy.js';
 import { backEnd } from './server.js';
 
+/** Returns `{ convention, players }`. The players are attendees named "Player 1" and so on. */
+export async function createConventionWithPlayers(playerCount) {
+  const convention = await backEnd.createConvention();
+  return { convention, players: await backEnd.createMembers(convention, playerCount) };
+}
+
+export function signUp(user, table) {
+  return user.callFunction('signUpForTable', { tableId: table.id });
+}
+
 export function getTable(tableId) {
   return backEnd.getRecord(`tables/${tableId}`);
 }
