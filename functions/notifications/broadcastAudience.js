@@ -4,8 +4,8 @@ import { readRecordsById } from '../shared/bulkReads.js';
 const PAGE_SIZE = 500;
 
 /**
- * Yields the active members of `conventionId` after the membership id `initialCursor`, a page at a time,
- * as `{ userIds, cursor }`. Memory use does not grow with the number of members.
+ * Yields the active members of `conventionId` after the membership id `initialCursor`, a page at a
+ * time, as `{ userIds, cursor }`. Memory use does not grow with the number of members.
  */
 export async function* iterateMemberPages(firestore, conventionId, initialCursor) {
   const query = firestore

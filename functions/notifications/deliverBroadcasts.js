@@ -1,40 +1,14 @@
-import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import reject from 'lodash/reject.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import pLimit from 'p-limit';
 import { readRecord } from '../shared/access.js';
-import { readRecordsById } from '../shared/bulkReads.js';
-import { getTableParams } from '../tables/tableDocument.js';
 import { filterNewTableSubscribers, iterateMemberPages } from './broadcastAudience.js';
+import { resolveBroadcasts } from './resolveBroadcasts.js';
 import { isPushStale } from './staleness.js';
 
 const MAX_CONCURRENT_SEND_COUNT = 10;
-
-/** A table can change while its broadcast waits for the digest. A cancelled one is dropped. */
-async function resolveNewTables(firestore, convention, broadcasts) {
-  const tableIds = broadcasts.map(({ tableId }) => tableId).filter(Boolean);
-  const tables = await readRecordsById(firestore, 'tables', tableIds);
-  const roomIds = tables.map(({ roomId }) => roomId);
-  const roomsById = keyBy(await readRecordsById(firestore, 'rooms', roomIds), 'id');
-  const tablesById = keyBy(reject(tables, { status: 'cancelled' }), 'id');
-  return broadcasts.flatMap((broadcast) => {
-    if (!broadcast.tableId) return [broadcast];
-    const table = tablesById[broadcast.tableId];
-    if (!table) return [];
-    const tableParams = getTableParams(table, roomsById[table.roomId], convention);
-    return [{ ...broadcast, params: { ...broadcast.params, ...tableParams } }];
-  });
-}
-
-/** Completes an announcement with its message's text, or drops it when that is deleted. */
-async function resolveAnnouncement(firestore, broadcast) {
-  const reference = firestore.doc(`messages/${broadcast.params.messageId}`);
-  const message = await readRecord(firestore, reference);
-  if (!message || message.deleted) return [];
-  return [{ ...broadcast, params: { messageText: message.text } }];
-}
 
 function mergeBroadcasts(broadcasts) {
   const [first] = broadcasts;
@@ -72,19 +46,17 @@ async function sendToPage(pushService, userIds, broadcasts, header) {
 async function sendToMembers({ firestore, pushService }, broadcasts) {
   const [first] = broadcasts;
   const { id, type, conventionId } = first;
-  const isAnnouncement = type === 'announcement';
   const convention = await readRecord(firestore, firestore.doc(`conventions/${conventionId}`));
   if (!convention) return;
-  const currentBroadcasts = isAnnouncement
-    ? await resolveAnnouncement(firestore, first)
-    : await resolveNewTables(firestore, convention, broadcasts);
+  const currentBroadcasts = await resolveBroadcasts(firestore, convention, broadcasts);
   if (currentBroadcasts.length === 0) return;
 
   const header = { id, type, conventionId, conventionName: convention.name };
   for await (const page of iterateMemberPages(firestore, conventionId, first.cursor)) {
-    const userIds = isAnnouncement
-      ? page.userIds
-      : await filterNewTableSubscribers(firestore, page.userIds);
+    const userIds =
+      type === 'announcement'
+        ? page.userIds
+        : await filterNewTableSubscribers(firestore, page.userIds);
     await sendToPage(pushService, userIds, currentBroadcasts, header);
     await firestore.doc(`broadcasts/${id}`).update({ cursor: page.cursor });
   }

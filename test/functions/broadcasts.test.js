@@ -2,6 +2,7 @@ import { createConventionFixture } from '../../dev/benchmark/fixtures.js';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { addBroadcast } from '../../functions/notifications/addBroadcast.js';
 import { sendBroadcast } from '../../functions/notifications/broadcasts.js';
+import { createImportRow } from '../support/importRows.js';
 import { gateway, registerDevice } from '../support/pushGateway.js';
 import { backEnd } from '../support/server.js';
 
@@ -72,13 +73,27 @@ test('a new table writes no inbox document', async () => {
   expect(await backEnd.listRecords('notifications', { userId })).toEqual([]);
 });
 
-test('skips the host, members with the toggle off and former members', async () => {
+test('skips the host', async () => {
   const host = await createRecipient();
+
+  await openTable(0, { host });
+
+  expect(gateway.requests).toEqual([]);
+});
+
+test('skips a member with the toggle off', async () => {
   await createRecipient({ pushNewTables: false });
+
+  await openTable(0);
+
+  expect(gateway.requests).toEqual([]);
+});
+
+test('skips a former member', async () => {
   const formerMember = await createRecipient();
   await formerMember.callFunction('leaveConvention', { conventionId: convention.id });
 
-  await openTable(0, { host });
+  await openTable(0);
 
   expect(gateway.requests).toEqual([]);
 });
@@ -185,13 +200,57 @@ test('a digest that fails is sent by the next run', async () => {
   expect(await gateway.listTitles(device)).toEqual(['New table: Azul']);
 });
 
-test('an import is one push with its table count', async () => {
-  const { device } = await createRecipient();
-  await storeBroadcast({ type: 'new-tables', params: { tableCount: 483 } });
+describe('an import', () => {
+  /** Imports a table for each of `gameTitles`, and returns the data that identifies the import. */
+  async function importTables(minuteCount, gameTitles) {
+    setElapsedMinutes(minuteCount);
+    const data = { conventionId: convention.id, importId: backEnd.createId() };
+    const rows = gameTitles.map((gameTitle) => createImportRow(convention, { gameTitle }));
+    await convention.organizer.callFunction('importTables', { ...data, fileName: 'a.csv', rows });
+    await convention.organizer.callFunction('finishImport', data);
+    await runTriggers();
+    return data;
+  }
 
-  await runTriggers();
+  test('is one push with its table count', async () => {
+    const { device } = await createRecipient();
 
-  expect(await gateway.listTitles(device)).toEqual(['483 new tables at Harbor Con']);
+    await importTables(0, ['Azul', 'Coup', 'Root']);
+
+    expect(await gateway.listTitles(device)).toEqual(['3 new tables at Harbor Con']);
+  });
+
+  test('keeps the stored table count when its broadcast has no importId', async () => {
+    const { device } = await createRecipient();
+    await storeBroadcast({ type: 'new-tables', params: { tableCount: 483 } });
+
+    await runTriggers();
+
+    expect(await gateway.listTitles(device)).toEqual(['483 new tables at Harbor Con']);
+  });
+
+  test('is not pushed when it is undone before the digest', async () => {
+    await openTable(0);
+    const { device } = await createRecipient();
+    const data = await importTables(1, ['Azul', 'Coup']);
+    await convention.organizer.callFunction('undoImport', data);
+
+    await runDigestJob(10);
+
+    expect(await gateway.listPushes(device)).toEqual([]);
+  });
+
+  test('does not count a table that is cancelled before the digest', async () => {
+    await openTable(0);
+    const { device } = await createRecipient();
+    const { importId } = await importTables(1, ['Azul', 'Coup', 'Root']);
+    const [{ id: tableId }] = await backEnd.listRecords('tables', { importId });
+    await convention.organizer.callFunction('cancelTable', { tableId });
+
+    await runDigestJob(10);
+
+    expect(await gateway.listTitles(device)).toEqual(['2 new tables at Harbor Con']);
+  });
 });
 
 test('an announcement reaches a member whose toggles are off, during a digest window', async () => {
