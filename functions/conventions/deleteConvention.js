@@ -1,6 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { isConventionName } from '../../domain/conventionName.js';
-import { getMembershipReference, readRecord, requireOrganizer } from '../shared/access.js';
+import {
+  createNotMemberRefusal,
+  getMembershipReference,
+  readRecord,
+  requireOrganizer,
+} from '../shared/access.js';
 import { deleteDocuments } from '../shared/bulkWrites.js';
 import { createRefusal } from '../shared/refusal.js';
 import { runTransaction } from '../shared/transaction.js';
@@ -15,8 +20,9 @@ export async function isConventionDeleted(firestore, reader, conventionId) {
 }
 
 /** Closes the convention to new members and queues its data for `resumeConventionDeletions`. */
-export function markConventionDeleted(firestore, writer, conventionId) {
+export function markConventionDeleted(firestore, writer, conventionId, deleterId = null) {
   writer.set(getMarkerReference(firestore, conventionId), {
+    deleterId,
     isPending: true,
     deletedAt: FieldValue.serverTimestamp(),
   });
@@ -39,8 +45,10 @@ export async function deleteConventionData(firestore, conventionId) {
 
 export async function deleteConvention({ firestore }, userId, { conventionId, name }) {
   await runTransaction(firestore, async (transaction) => {
-    // A repeat cannot be authorized, because the caller's membership is deleted first.
-    if (await isConventionDeleted(firestore, transaction, conventionId)) return;
+    const marker = await readRecord(transaction, getMarkerReference(firestore, conventionId));
+    // The marker authorizes a repeat, because the caller's membership is deleted first.
+    if (marker?.deleterId === userId) return;
+    if (marker) throw createNotMemberRefusal(conventionId, userId);
     await requireOrganizer(firestore, transaction, conventionId, userId);
     const convention = await readRecord(transaction, firestore.doc(`conventions/${conventionId}`));
     if (!isConventionName(convention, name)) {
@@ -50,7 +58,7 @@ export async function deleteConvention({ firestore }, userId, { conventionId, na
         `name must equal the name of convention ${conventionId}`,
       );
     }
-    markConventionDeleted(firestore, transaction, conventionId);
+    markConventionDeleted(firestore, transaction, conventionId, userId);
     // A large deletion outlasts the phone's timeout. The phone exits when this membership ends.
     transaction.delete(getMembershipReference(firestore, conventionId, userId));
   });

@@ -14,14 +14,16 @@ export function getMembershipReference(firestore, conventionId, userId) {
   return firestore.doc(`memberships/${getMembershipId(conventionId, userId)}`);
 }
 
+export function createNotMemberRefusal(conventionId, userId) {
+  return createRefusal(
+    'permission-denied',
+    'not-member',
+    `user ${userId} is not an active member of convention ${conventionId}`,
+  );
+}
+
 export function assertActiveMember(membership, conventionId, userId) {
-  if (membership?.status !== 'active') {
-    throw createRefusal(
-      'permission-denied',
-      'not-member',
-      `user ${userId} is not an active member of convention ${conventionId}`,
-    );
-  }
+  if (membership?.status !== 'active') throw createNotMemberRefusal(conventionId, userId);
 }
 
 /** Returns the active membership of `userId`, or throws a refusal. */

@@ -11,11 +11,8 @@ beforeEach(async () => {
   convention = await backEnd.createConvention({ name: 'Maya’s Café Con' });
 });
 
-function deleteConvention(name = convention.name) {
-  return convention.organizer.callFunction('deleteConvention', {
-    conventionId: convention.id,
-    name,
-  });
+function deleteConvention(name = convention.name, user = convention.organizer) {
+  return user.callFunction('deleteConvention', { conventionId: convention.id, name });
 }
 
 async function listDocumentPaths({ id }) {
@@ -86,6 +83,20 @@ test('accepts a repeat', async () => {
   await deleteConvention();
 
   await expect(deleteConvention()).resolves.toBeUndefined();
+});
+
+test('refuses a repeat from another user', async () => {
+  const member = await backEnd.createMember(convention);
+  await deleteConvention();
+
+  await expectRefusal(deleteConvention(convention.name, member), 'not-member');
+});
+
+test('refuses a repeat when the marker has no deleterId', async () => {
+  await deleteConvention();
+  await firestore.doc(`deletedConventions/${convention.id}`).set({ isPending: false });
+
+  await expectRefusal(deleteConvention(), 'not-member');
 });
 
 test('never reuses the id', async () => {
