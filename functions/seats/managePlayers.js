@@ -50,7 +50,13 @@ function seatMember(draft, userId) {
 function seatGuest(draft, guestId, guestName) {
   // A uid has no underscore, so a guest's signup id cannot equal a member's.
   const id = getSignupId(draft.table.id, `guest_${guestId}`);
-  if (draft.signups.some((signup) => signup.id === id)) return;
+  if (draft.signups.some((signup) => signup.id === id)) {
+    // The host can correct the name before retrying a request that got no reply.
+    draft.signups = draft.signups.map((signup) =>
+      signup.id === id ? { ...signup, guestName } : signup,
+    );
+    return;
+  }
 
   assertFreeSeat(draft);
   appendSignup(draft, { id, guestName });

@@ -5,7 +5,7 @@ import { toRecords } from '../shared/records.js';
 // is therefore current exactly when its version is the table's, whichever process wrote last.
 
 const MAX_CACHED_TABLE_COUNT = 1000;
-const SEATING_FIELDS = ['userId', 'kind', 'position', 'sequenceNumber'];
+const SEATING_FIELDS = ['userId', 'guestName', 'kind', 'position', 'sequenceNumber'];
 
 const entryByTableId = new Map();
 

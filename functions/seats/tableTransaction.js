@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
+import isMatch from 'lodash/isMatch.js';
 import pickBy from 'lodash/pickBy.js';
 import { assignSeats, recountSeats } from '../../domain/seating.js';
 import { isTableActive } from '../../domain/tableState.js';
@@ -22,7 +23,7 @@ function writeSignups(firestore, transaction, storedSignups, signups) {
   for (const { id, ...fields } of signups) {
     const stored = remainingById.get(id);
     remainingById.delete(id);
-    if (stored?.kind === fields.kind && stored.position === fields.position) continue;
+    if (stored && isMatch(stored, fields)) continue;
 
     const reference = firestore.doc(`signups/${id}`);
     if (stored) transaction.update(reference, getChangedFields(stored, fields));

@@ -1,13 +1,19 @@
 import { getSignupId } from '../../domain/ids.js';
-import { getSeating, getTable, listNotified, setServerTime } from '../support/seats.js';
+import {
+  createConventionWithPlayers,
+  getSeating,
+  getTable,
+  listNotified,
+  setServerTime,
+  signUp,
+} from '../support/seats.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
 let convention;
 let players;
 
 beforeAll(async () => {
-  convention = await backEnd.createConvention();
-  players = await backEnd.createMembers(convention, 5);
+  ({ convention, players } = await createConventionWithPlayers(5));
 });
 
 function callAsHost(table, name, data) {
@@ -16,10 +22,6 @@ function callAsHost(table, name, data) {
 
 function removePlayer(table, { userId }) {
   return callAsHost(table, 'removePlayer', { signupId: getSignupId(table.id, userId) });
-}
-
-function signUp(user, table) {
-  return user.callFunction('signUpForTable', { tableId: table.id });
 }
 
 describe('removePlayer', () => {
@@ -111,6 +113,16 @@ describe('seatWalkIn', () => {
     expect(await getSeating(table.id)).toEqual({ seated: ['Noor'], reserve: [] });
   });
 
+  test('corrects the name of a guest on a repeat, also at a full table', async () => {
+    const table = await backEnd.createTable(convention, { seats: 1 });
+    const guestId = backEnd.createId();
+    await callAsHost(table, 'seatWalkIn', { guestId, guestName: 'Nor' });
+
+    await callAsHost(table, 'seatWalkIn', { guestId, guestName: 'Noor' });
+
+    expect(await getSeating(table.id)).toEqual({ seated: ['Noor'], reserve: [] });
+  });
+
   test('moves a guest to the reserve without a notification', async () => {
     const table = await backEnd.createTable(convention, { players: [players[0]] });
     await callAsHost(table, 'seatWalkIn', { guestId: backEnd.createId(), guestName: 'Noor' });
@@ -130,11 +142,16 @@ describe('seatWalkIn', () => {
     expect(await getTable(table.id)).toMatchObject({ seatedCount: 1, removedUserIds: [] });
   });
 
-  test('never seats anyone ahead of the reserve', async () => {
+  test('never seats a guest ahead of the reserve', async () => {
     const table = await backEnd.createTable(convention, { seats: 1, players: players.slice(0, 3) });
     const guest = { guestId: backEnd.createId(), guestName: 'Noor' };
 
     await expectRefusal(callAsHost(table, 'seatWalkIn', guest), 'table-full');
+  });
+
+  test('never seats a reserve ahead of an earlier one', async () => {
+    const table = await backEnd.createTable(convention, { seats: 1, players: players.slice(0, 3) });
+
     await expectRefusal(
       callAsHost(table, 'seatWalkIn', { userId: players[2].userId }),
       'table-full',
