@@ -1,5 +1,7 @@
 import { buildSchedule, findOverlappingEntries } from '../../domain/schedule.js';
+import { isSeated } from '../../domain/tableAccess.js';
 import { addNotification } from '../notifications/addNotification.js';
+import { addReminderRefresh } from '../notifications/addReminderRefresh.js';
 import { readRecord } from '../shared/access.js';
 import { readRecordsById } from '../shared/bulkReads.js';
 import { toRecords } from '../shared/records.js';
@@ -57,15 +59,23 @@ async function readOverlapTitle(firestore, userId, table) {
   return findOverlappingEntries(entries, table)[0]?.table.gameTitle ?? null;
 }
 
+/** Returns true when the change alters the schedule of `actorId`, who gets no notification. */
+function isActorAffected({ storedSignups, signups }, events, actorId) {
+  const hasLeftSeat = isSeated(storedSignups, actorId) && !isSeated(signups, actorId);
+  return hasLeftSeat || events.some(({ userId }) => userId === actorId);
+}
+
 /**
  * Adds the notifications of a changed `draft` to `transaction`, for everyone except `actorId` and
  * guests. The reads here supply only text, so they stay outside the transaction and lock nothing.
  */
 export async function addTableNotifications(firestore, transaction, draft, actorId) {
   const { table, convention } = draft;
-  const events = [...draft.events, ...listTableEvents(draft), ...listSeatEvents(draft)].filter(
-    ({ userId }) => userId !== null && userId !== actorId,
-  );
+  const allEvents = [...draft.events, ...listTableEvents(draft), ...listSeatEvents(draft)];
+  if (isActorAffected(draft, allEvents, actorId)) {
+    addReminderRefresh(firestore, transaction, { userId: actorId, conventionId: convention.id });
+  }
+  const events = allEvents.filter(({ userId }) => userId !== null && userId !== actorId);
   if (events.length === 0) return;
 
   const [room, ...eventParams] = await Promise.all([
