@@ -1,14 +1,15 @@
 import {
   formatPlayerRange,
-  GAME_CACHE_MS,
   getWeightLabel,
   isCacheFresh,
   suggestTableFields,
 } from '../../domain/games.js';
 
 test('a cached entry becomes stale after 7 days', () => {
-  expect(isCacheFresh({ fetchedAt: 0 }, GAME_CACHE_MS - 1)).toBe(true);
-  expect(isCacheFresh({ fetchedAt: 0 }, 7 * 24 * 3_600_000)).toBe(false);
+  const sevenDaysMs = 7 * 24 * 3_600_000;
+
+  expect(isCacheFresh({ fetchedAt: 0 }, sevenDaysMs - 1)).toBe(true);
+  expect(isCacheFresh({ fetchedAt: 0 }, sevenDaysMs)).toBe(false);
 });
 
 test.each([

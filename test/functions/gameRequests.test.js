@@ -63,6 +63,13 @@ test('copies the fetched cover and weight to every table of the game', async () 
     expect(updatedTable).toMatchObject(CATAN_FIELDS);
     expect(updatedTable.updatedAt).toBeGreaterThan(table.updatedAt);
   }
+});
+
+test('deletes a request that it has completed', async () => {
+  await createCatanTable();
+
+  await runWorker();
+
   expect(await listRequests()).toEqual([]);
 });
 

@@ -1,9 +1,11 @@
 import {
+  createConventionWithPlayers,
   getNotificationParams,
   getSeating,
   getTable,
   listNotified,
   setServerTime,
+  signUp,
 } from '../support/seats.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
@@ -11,8 +13,7 @@ let convention;
 let players;
 
 beforeAll(async () => {
-  convention = await backEnd.createConvention();
-  players = await backEnd.createMembers(convention, 5);
+  ({ convention, players } = await createConventionWithPlayers(5));
 });
 
 function leaveTable(user, table) {
@@ -63,7 +64,7 @@ test('puts a player who leaves and returns at the end of the reserve', async () 
   const table = await backEnd.createTable(convention, { seats: 2, players });
   await leaveTable(players[0], table);
 
-  const result = await players[0].callFunction('signUpForTable', { tableId: table.id });
+  const result = await signUp(players[0], table);
 
   expect(result).toEqual({ kind: 'reserve', position: 3 });
 });
@@ -73,6 +74,23 @@ test('refuses from the start of the table', async () => {
   setServerTime(table.startAt);
 
   await expectRefusal(leaveTable(players[0], table), 'table-started');
+});
+
+test('refuses before signupOpensAt', async () => {
+  const table = await backEnd.createTable(convention, { players: [players[0]] });
+  setServerTime(convention.signupOpensAt - 1);
+
+  await expectRefusal(leaveTable(players[0], table), 'signup-not-open');
+});
+
+test('refuses from signupClosesAt', async () => {
+  const signupClosesAt = convention.getInstant('10:00');
+  const closingConvention = await backEnd.createConvention({ signupClosesAt });
+  const player = await backEnd.createMember(closingConvention);
+  const table = await backEnd.createTable(closingConvention, { players: [player] });
+  setServerTime(signupClosesAt);
+
+  await expectRefusal(leaveTable(player, table), 'signup-closed');
 });
 
 describe('the promotion notification', () => {
@@ -107,9 +125,15 @@ describe('the promotion notification', () => {
     expect(await promoteUser(user)).toMatchObject({ overlapTitle: 'Azul' });
   });
 
-  test('ignores a reserve entry and a back-to-back seat', async () => {
+  test('ignores an overlapping reserve entry', async () => {
     const user = await backEnd.createMember(convention);
     await backEnd.createTable(convention, { seats: 1, players: [players[1], user] });
+
+    expect(await promoteUser(user)).toMatchObject({ overlapTitle: null });
+  });
+
+  test('ignores a back-to-back seat', async () => {
+    const user = await backEnd.createMember(convention);
     await backEnd.createTable(convention, {
       startAt: convention.getInstant('15:30'),
       players: [user],

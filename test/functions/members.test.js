@@ -85,7 +85,7 @@ describe.each([
   ['removeMember', 'removed', () => changeMember(organizer, 'removeMember', member)],
   ['leaveConvention', 'left', () => leaveConvention(member)],
 ])('%s', (_, expectedStatus, endMembership) => {
-  test(`sets the status to ${expectedStatus}, and accepts a repeat`, async () => {
+  test(`sets the status to ${expectedStatus}, also on a repeat`, async () => {
     await endMembership();
     await endMembership();
 

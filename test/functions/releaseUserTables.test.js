@@ -1,6 +1,13 @@
 import { getMembershipId, getSignupId } from '../../domain/ids.js';
 import { eraseUserFromTables, releaseUserTables } from '../../functions/seats/releaseUserTables.js';
-import { getSeating, getTable, listNotified, setServerTime } from '../support/seats.js';
+import {
+  createConventionWithPlayers,
+  getSeating,
+  getTable,
+  listNotified,
+  setServerTime,
+  signUp,
+} from '../support/seats.js';
 import { backEnd } from '../support/server.js';
 
 let convention;
@@ -8,8 +15,7 @@ let players;
 let user;
 
 beforeAll(async () => {
-  convention = await backEnd.createConvention();
-  players = await backEnd.createMembers(convention, 2);
+  ({ convention, players } = await createConventionWithPlayers(2));
 });
 
 beforeEach(async () => {
@@ -84,10 +90,7 @@ test('keeps the seats of the user in another convention', async () => {
 test('leaves no signup when a sign-up races the clean-up', async () => {
   const table = await backEnd.createTable(convention);
 
-  await Promise.allSettled([
-    user.callFunction('signUpForTable', { tableId: table.id }),
-    releaseUser(),
-  ]);
+  await Promise.allSettled([signUp(user, table), releaseUser()]);
 
   expect(await backEnd.getSignup(table.id, user.userId)).toBeNull();
 });

@@ -4,7 +4,7 @@ import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import { listSeatViolations } from '../../dev/benchmark/seatInvariants.js';
 import { getSignupId } from '../../domain/ids.js';
-import { getTable } from '../support/seats.js';
+import { createConventionWithPlayers, getTable } from '../support/seats.js';
 import { backEnd } from '../support/server.js';
 
 const PLAYER_COUNT = 6;
@@ -47,8 +47,7 @@ async function applyOperation({ id: tableId, host }, players, order, { type, val
 }
 
 test('keeps the seat invariants and the signup order after every operation', async () => {
-  const convention = await backEnd.createConvention();
-  const players = await backEnd.createMembers(convention, PLAYER_COUNT);
+  const { convention, players } = await createConventionWithPlayers(PLAYER_COUNT);
 
   const property = fc.asyncProperty(operationList, async (operations) => {
     const table = await backEnd.createTable(convention, { seats: 2 });

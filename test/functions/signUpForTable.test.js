@@ -1,10 +1,12 @@
 import range from 'lodash/range.js';
 import { LIMITS } from '../../domain/limits.js';
 import {
+  createConventionWithPlayers,
   getSeating,
   getTable,
   listNotified,
   setServerTime,
+  signUp,
   storeGuestSignups,
 } from '../support/seats.js';
 import { backEnd, expectRefusal } from '../support/server.js';
@@ -13,13 +15,8 @@ let convention;
 let players;
 
 beforeAll(async () => {
-  convention = await backEnd.createConvention();
-  players = await backEnd.createMembers(convention, 20);
+  ({ convention, players } = await createConventionWithPlayers(20));
 });
-
-function signUp(user, table) {
-  return user.callFunction('signUpForTable', { tableId: table.id });
-}
 
 test('seats a member while a seat is free', async () => {
   const table = await backEnd.createTable(convention);

@@ -1,12 +1,16 @@
-import { getSeating, listNotified, setServerTime } from '../support/seats.js';
+import {
+  createConventionWithPlayers,
+  getSeating,
+  listNotified,
+  setServerTime,
+} from '../support/seats.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
 let convention;
 let players;
 
 beforeAll(async () => {
-  convention = await backEnd.createConvention();
-  players = await backEnd.createMembers(convention, 5);
+  ({ convention, players } = await createConventionWithPlayers(5));
 });
 
 function createOneSeatTable(tablePlayers, fields) {

@@ -1,7 +1,13 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import times from 'lodash/times.js';
 import { LIMITS } from '../../domain/limits.js';
-import { getSeating, listNotified, storeGuestSignups } from '../support/seats.js';
+import {
+  createConventionWithPlayers,
+  getSeating,
+  listNotified,
+  signUp,
+  storeGuestSignups,
+} from '../support/seats.js';
 import { backEnd } from '../support/server.js';
 
 // Without the queues, requests contend as they do between processes.
@@ -16,8 +22,7 @@ let convention;
 let players;
 
 beforeAll(async () => {
-  convention = await backEnd.createConvention();
-  players = await backEnd.createMembers(convention, 3);
+  ({ convention, players } = await createConventionWithPlayers(3));
 });
 
 function throwDeadlineExceeded() {
@@ -53,7 +58,7 @@ describe.each([
     const table = await backEnd.createTable(convention, { seats: 1, players: [players[0]] });
     jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(runFailingTransaction);
 
-    const result = await players[1].callFunction('signUpForTable', { tableId: table.id });
+    const result = await signUp(players[1], table);
 
     expect(result).toEqual({ kind: 'reserve', position: 1 });
     expect(await getSeating(table.id)).toEqual({ seated: ['Player 1'], reserve: ['Player 2'] });
@@ -64,7 +69,7 @@ test('does not query the signups that this process wrote last', async () => {
   const table = await backEnd.createTable(convention, { players: [players[0]] });
   const collectionSpy = jest.spyOn(firestore, 'collection');
 
-  await players[1].callFunction('signUpForTable', { tableId: table.id });
+  await signUp(players[1], table);
 
   expect(collectionSpy).not.toHaveBeenCalledWith('signups');
 });
@@ -75,7 +80,7 @@ test('reads the signups again after another process has changed them', async () 
   await storeGuestSignups(table, 1);
   await backEnd.setFields(`tables/${table.id}`, { signupsVersion: backEnd.createId() });
 
-  await players[1].callFunction('signUpForTable', { tableId: table.id });
+  await signUp(players[1], table);
 
   expect(await getSeating(table.id)).toEqual({ seated: ['Guest 1'], reserve: ['Player 2'] });
 });

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import {
+  createConventionWithPlayers,
   getNotificationParams,
   getSeating,
   getTable,
@@ -14,8 +15,7 @@ let convention;
 let players;
 
 beforeAll(async () => {
-  convention = await backEnd.createConvention();
-  players = await backEnd.createMembers(convention, 5);
+  ({ convention, players } = await createConventionWithPlayers(5));
 });
 
 function updateTable(table, fields, user = table.host) {
@@ -94,6 +94,19 @@ describe('notifications', () => {
     });
   });
 
+  test.each([
+    ['startAt', () => convention.getInstant('15:00')],
+    ['roomId', () => convention.rooms[1].id],
+  ])('are sent when only %s changes', async (field, getValue) => {
+    const table = await backEnd.createTable(convention, { players: [players[0]] });
+
+    await updateTable(table, { [field]: getValue() });
+
+    expect(await getNotificationParams(table.id, players[0])).toMatchObject({
+      changedFields: [field],
+    });
+  });
+
   test('tell the host about the edit of an organizer', async () => {
     const table = await backEnd.createTable(convention);
 
@@ -121,20 +134,31 @@ describe('notifications', () => {
 });
 
 describe('fields', () => {
-  test('keeps both of two simultaneous edits, and the fields that neither names', async () => {
-    const table = await backEnd.createTable(convention, { note: 'Rules taught' });
+  test('keeps both of two simultaneous edits', async () => {
+    const table = await backEnd.createTable(convention);
 
     await Promise.all([
       updateTable(table, { seats: 6 }),
       updateTable(table, { durationMin: 120 }, convention.organizer),
     ]);
 
-    expect(await getTable(table.id)).toMatchObject({
-      seats: 6,
-      durationMin: 120,
-      endAt: table.startAt + 120 * MINUTE_MS,
-      note: 'Rules taught',
-    });
+    expect(await getTable(table.id)).toMatchObject({ seats: 6, durationMin: 120 });
+  });
+
+  test('keeps a field that the edit does not name', async () => {
+    const table = await backEnd.createTable(convention, { note: 'Rules taught' });
+
+    await updateTable(table, { seats: 6 });
+
+    expect(await getTable(table.id)).toMatchObject({ note: 'Rules taught' });
+  });
+
+  test('moves endAt with the duration', async () => {
+    const table = await backEnd.createTable(convention);
+
+    await updateTable(table, { durationMin: 120 });
+
+    expect(await getTable(table.id)).toMatchObject({ endAt: table.startAt + 120 * MINUTE_MS });
   });
 
   test('advances updatedAt', async () => {

@@ -9,6 +9,9 @@ const NOW = Date.parse('2027-03-13T12:00Z');
 const FIRST_CURSOR = { seconds: 100, nanoseconds: 123_000 };
 const SECOND_CURSOR = { seconds: 200, nanoseconds: 0 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function createTables(tableCount, fields) {
   return times(tableCount, (index) => ({
     id: `table${index}`,
