@@ -1,4 +1,3 @@
-const { withInfoPlist } = require('expo/config-plugins');
 const { PALETTE } = require('./constants/palette.mjs');
 const { version } = require('./package.json');
 
@@ -8,10 +7,32 @@ const buildNumber = process.env.BUILD_NUMBER || '1';
 
 // The native template and the libraries' manifests add these, and the app uses none of them.
 const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+// expo-notifications includes ShortcutBadger, which declares these. The app sets no badge count.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 const COLLECTED_DATA_TYPES = [
@@ -23,15 +44,6 @@ const COLLECTED_DATA_TYPES = [
   'ProductInteraction',
   'UserID',
 ];
-
-// expo-task-manager always adds the mode `fetch`. The app's only task runs on a remote notification.
-function withoutBackgroundFetch(config) {
-  return withInfoPlist(config, (plistConfig) => {
-    const plist = plistConfig.modResults;
-    plist.UIBackgroundModes = plist.UIBackgroundModes.filter((mode) => mode !== 'fetch');
-    return plistConfig;
-  });
-}
 
 module.exports = {
   name: 'Tablecall',
@@ -70,12 +82,15 @@ module.exports = {
       monochromeImage: './assets/icons/adaptive-monochrome.png',
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
   },
   plugins: [
-    withoutBackgroundFetch,
+    './plugins/withoutBackgroundFetch',
+    './plugins/withoutAndroidDeviceTransfer',
+    ['./plugins/withAndroidAccentColor', { light: light.primary, dark: dark.primary }],
     ['expo-router', { sitemap: false }],
-    'expo-localization',
+    // The text is English, so a right-to-left phone must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     [
