@@ -24,7 +24,7 @@ export const COMMUNITY_RULES = [
   {
     icon: 'flag-outline',
     title: 'Report and block',
-    text: 'You can report any message, post or table to the organizers, and block any person. Organizers remove content and members that break these rules.',
+    text: 'You can report any message, post, table or member to the organizers, and block anyone. Offensive words are hidden until you choose to see them. Organizers remove content and members that break these rules.',
   },
 ];
 
@@ -52,6 +52,29 @@ export const PRIVACY_SUMMARY = [
   {
     icon: 'trash-outline',
     title: 'Deleting your account',
-    text: 'Deleting your account removes your contact details, identifiers, usage data and posts. Tables you opened stay, without your name. Your chat messages stay under “Deleted user”, unless you choose to erase their text too.',
+    text: 'Deleting your account removes your contact details, identifiers, usage data, posts and table notes. Your tables keep their game, time, room and players, and conventions you organized carry on, without your name. Your messages stay under “Deleted user”, unless you choose to erase them too.',
+  },
+];
+
+export const DELETION_CONSEQUENCES = [
+  {
+    icon: 'swap-horizontal-outline',
+    title: 'Your seats are freed',
+    text: 'They go to the next players in reserve.',
+  },
+  {
+    icon: 'close-circle-outline',
+    title: 'Tables you host are cancelled',
+    text: 'Their players are told, and still see the game, time and room.',
+  },
+  {
+    icon: 'person-remove-outline',
+    title: 'Your data is removed',
+    text: 'Your profile, posts, table notes, inbox and sign-in details.',
+  },
+  {
+    icon: 'chatbubbles-outline',
+    title: 'Your messages lose your name',
+    text: 'They stay under “Deleted user”, unless you choose to erase them when you confirm.',
   },
 ];

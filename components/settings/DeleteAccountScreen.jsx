@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getErrorMessage } from '../../constants/refusals';
+import { DELETION_CONSEQUENCES } from '../../domain/policies';
 import { useConnection } from '../../hooks/useConnection';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 import { useMemberships } from '../../hooks/useMemberships';
@@ -13,29 +14,6 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { SkeletonList } from '../ui/Skeleton';
 import { SwitchField } from '../ui/SwitchField';
 import { SuccessorCard } from './SuccessorCard';
-
-const CONSEQUENCES = [
-  {
-    icon: 'swap-horizontal-outline',
-    title: 'Your seats are freed',
-    subtitle: 'They go to the next players in reserve.',
-  },
-  {
-    icon: 'close-circle-outline',
-    title: 'Tables you host are cancelled',
-    subtitle: 'Their players are told.',
-  },
-  {
-    icon: 'person-remove-outline',
-    title: 'Your data is removed',
-    subtitle: 'Your profile, posts, inbox and sign-in details.',
-  },
-  {
-    icon: 'chatbubbles-outline',
-    title: 'Your messages lose your name',
-    subtitle: 'They stay in the chat under “Deleted user”, unless you erase them in the next step.',
-  },
-];
 
 function getDeletionErrorMessage(error) {
   if (error.reason === 'member-not-found') {
@@ -102,8 +80,8 @@ export function DeleteAccountScreen() {
 
       <SectionHeader title="What happens" />
       <Card padded={false}>
-        {CONSEQUENCES.map((consequence, index) => (
-          <ListRow key={consequence.title} divider={index > 0} {...consequence} />
+        {DELETION_CONSEQUENCES.map(({ icon, title, text }, index) => (
+          <ListRow key={title} icon={icon} title={title} subtitle={text} divider={index > 0} />
         ))}
       </Card>
 

@@ -3,6 +3,7 @@ import { DAY_MS } from '../../domain/time.js';
 import { eraseUserFromTables } from '../seats/releaseUserTables.js';
 import { toDocument } from '../shared/records.js';
 import { revokeAppleToken } from '../signIn/appleTokens.js';
+import { eraseTableNotes } from './eraseTableNotes.js';
 import { eraseUserData } from './eraseUserData.js';
 import { leaveAllConventions } from './leaveAllConventions.js';
 
@@ -32,6 +33,7 @@ async function deleteIdentity(dependencies, userId) {
 async function runDeletion(dependencies, marker) {
   const userId = marker.id;
   await leaveAllConventions(dependencies, userId);
+  await eraseTableNotes(dependencies, userId);
   await eraseUserFromTables(dependencies, userId);
   await eraseUserData(dependencies, userId, { eraseMessages: marker.get('eraseMessages') });
   await deleteIdentity(dependencies, userId);

@@ -8,6 +8,7 @@ const OWNED_COLLECTIONS = [
   'threadParticipants',
   'reports',
   'notifications',
+  'reminderRefreshes',
   'deviceTokens',
   'rateLimits',
   'memberCleanups',
@@ -17,6 +18,7 @@ const OWNED_COLLECTIONS = [
 /** The fields that name a user in a document that outlives the user. */
 const USER_REFERENCES = [
   { collection: 'conventions', field: 'creatorId' },
+  { collection: 'deletedConventions', field: 'deleterId' },
   { collection: 'notifications', field: 'params.actorId' },
   { collection: 'broadcasts', field: 'senderId' },
 ];
@@ -52,9 +54,10 @@ export async function eraseUserData({ firestore }, userId, { eraseMessages }) {
       },
     ),
   ]);
-  await Promise.all(
-    OWNED_COLLECTIONS.map((collection) =>
+  await Promise.all([
+    ...OWNED_COLLECTIONS.map((collection) =>
       deleteDocuments(firestore.collection(collection).where('userId', '==', userId)),
     ),
-  );
+    deleteDocuments(firestore.collection('reports').where('targetId', '==', userId)),
+  ]);
 }

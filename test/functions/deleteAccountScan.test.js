@@ -83,8 +83,9 @@ async function addOrganizerActivity(convention, user, friend) {
 }
 
 async function addDeletedConvention(user) {
-  const { id: conventionId } = await createConvention({ organizer: user });
-  await user.callFunction('deleteConvention', { conventionId });
+  const name = 'Meeple Days';
+  const { id: conventionId } = await createConvention({ organizer: user, name });
+  await user.callFunction('deleteConvention', { conventionId, name });
 }
 
 async function addFormerMemberships(user) {
