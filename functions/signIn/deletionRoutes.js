@@ -42,7 +42,7 @@ async function sendConfirmationLink(dependencies, { config, params, ipAddress })
     const emailField = { email: params.email, emailError: failure.message };
     return { status: failure.status, page: renderDeletionRequestPage(config, emailField) };
   }
-  const page = renderEmailSentPage({
+  const page = renderEmailSentPage(config, {
     email,
     instruction:
       'It looks like a sign-in e-mail. Nothing is deleted until you open it and confirm.',
@@ -64,7 +64,7 @@ async function confirmDeletion(dependencies, { config, params }) {
 
   await deleteAccount(dependencies, userId, { eraseMessages: Boolean(params.eraseMessages) });
   await getSessionReference(dependencies.firestore, session.id).delete();
-  return { page: renderDeletionCompletePage(session.email) };
+  return { page: renderDeletionCompletePage(config, session.email) };
 }
 
 export const DELETION_ROUTES = [

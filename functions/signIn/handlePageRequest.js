@@ -3,6 +3,7 @@ import isPlainObject from 'lodash/isPlainObject.js';
 import pickBy from 'lodash/pickBy.js';
 import { getClientAddress } from './clientAddress.js';
 import { DELETION_ROUTES } from './deletionRoutes.js';
+import { FONT_PATH, sendFont } from './font.js';
 import { renderErrorPage, renderPoliciesPage } from './pages/informationPages.js';
 import { SIGN_IN_ROUTES } from './signInRoutes.js';
 
@@ -14,7 +15,7 @@ const RESPONSE_HEADERS = {
   'Referrer-Policy': 'no-referrer',
   'X-Content-Type-Options': 'nosniff',
   'Content-Security-Policy':
-    "default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'",
+    "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; base-uri 'none'; frame-ancestors 'none'",
 };
 
 function showPolicies(dependencies, { config }) {
@@ -56,6 +57,10 @@ async function routeRequest(dependencies, config, request) {
 }
 
 export async function handlePageRequest(dependencies, request, response) {
+  if (request.path === FONT_PATH) {
+    await sendFont(response);
+    return;
+  }
   const config = dependencies.getSignInConfig();
   const { status = 200, page } = await routeRequest(dependencies, config, request);
   response.status(status).set(RESPONSE_HEADERS).send(String(page));

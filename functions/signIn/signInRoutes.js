@@ -92,7 +92,7 @@ async function sendSignInLink(dependencies, request) {
       emailError: failure.message,
     });
   }
-  const page = renderEmailSentPage({
+  const page = renderEmailSentPage(config, {
     email,
     instruction: 'Open the link on this phone to finish signing in.',
     backUrl: buildUrl(config.pageUrl, { sessionId: session.id }),

@@ -1,4 +1,5 @@
 import { logger } from 'firebase-functions/logger';
+import { createStandInSignInConfig } from '../../dev/standIns/identity/config.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import {
   completeSignInPage,
@@ -69,6 +70,16 @@ describe('the page', () => {
       expect((await openPage(getPageUrl(`/${query}`))).status).toBe(410);
     },
   );
+
+  test('serves the typeface that its styles name', async () => {
+    // Jest has no `import.meta.resolve`, so this page comes from the Functions emulator.
+    const { markup } = await openPage(`${createStandInSignInConfig().pageUrl}/policies`);
+    const [, fontUrl] = markup.match(/@font-face[^}]*url\('([^']+)'\)/);
+
+    const response = await fetch(fontUrl);
+
+    expect(await response.text()).toMatch(/^wOF2/);
+  });
 
   test('serves the community rules and the privacy summary without a session', async () => {
     const { text } = await openPage(getPageUrl('/policies'));

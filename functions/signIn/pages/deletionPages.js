@@ -1,11 +1,10 @@
+import { DELETION_CONSEQUENCES } from '../../../domain/policies.js';
 import { renderEmailForm, renderHiddenFields } from './emailForms.js';
 import { html } from './html.js';
 import { renderContactLink, renderPage } from './layout.js';
 
 const CONSEQUENCES = html`<ul>
-  <li>Your seats go to the next players in reserve, and tables you host are cancelled.</li>
-  <li>Your profile, posts, inbox and sign-in details are removed.</li>
-  <li>Your chat messages stay under “Deleted user”, unless you erase them too.</li>
+  ${DELETION_CONSEQUENCES.map(({ title, text }) => html`<li><strong>${title}.</strong> ${text}</li>`)}
   <li>
     If you’re a convention’s only organizer, the member who joined first takes over. To choose
     someone, delete your account in the app. A convention with no other member is deleted.
@@ -18,7 +17,7 @@ export function renderDeletionRequestPage(config, { notice, ...emailField } = {}
     buttonLabel: 'E-mail me a confirmation link',
     ...emailField,
   });
-  return renderPage({
+  return renderPage(config, {
     title: 'Delete your account',
     content: html`${notice && html`<p class="notice warning" role="alert">${notice}</p>`}
       <p>In the app, open Settings and choose Delete account. You can also do it from here.</p>
@@ -31,7 +30,7 @@ export function renderDeletionRequestPage(config, { notice, ...emailField } = {}
 }
 
 export function renderDeletionConfirmationPage(config, { session, oobCode }) {
-  return renderPage({
+  return renderPage(config, {
     title: 'Delete your account?',
     content: html`<p>
         This deletes the account of <strong>${session.email}</strong> and can’t be undone.
@@ -40,15 +39,15 @@ export function renderDeletionConfirmationPage(config, { session, oobCode }) {
       <form method="post" action="${config.pageUrl}/delete-account/confirm">
         ${renderHiddenFields({ sessionId: session.id, oobCode })}
         <label class="checkbox">
-          <input type="checkbox" name="eraseMessages" /> Also erase the text of my messages
+          <input type="checkbox" name="eraseMessages" /> Erase my messages too
         </label>
         <button class="button danger">Delete my account</button>
       </form>`,
   });
 }
 
-export function renderDeletionCompletePage(email) {
-  return renderPage({
+export function renderDeletionCompletePage(config, email) {
+  return renderPage(config, {
     title: 'Account deleted',
     content: html`<p>Tablecall no longer has an account for <strong>${email}</strong>.</p>`,
   });

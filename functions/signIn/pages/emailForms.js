@@ -30,8 +30,8 @@ export function renderEmailForm({ action, buttonLabel, hiddenFields = {}, email,
   </form>`;
 }
 
-export function renderEmailSentPage({ email, instruction, backUrl }) {
-  return renderPage({
+export function renderEmailSentPage(config, { email, instruction, backUrl }) {
+  return renderPage(config, {
     title: 'Check your e-mail',
     content: html`<p>We sent a link to <strong>${email}</strong>.</p>
       <p class="notice info">${instruction}</p>

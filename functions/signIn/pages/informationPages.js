@@ -12,7 +12,7 @@ function renderPolicy(heading, sections) {
 }
 
 export function renderPoliciesPage(config) {
-  return renderPage({
+  return renderPage(config, {
     title: 'Rules and privacy',
     content: html`${renderPolicy('Community rules', COMMUNITY_RULES)}
       ${renderPolicy('Privacy summary', PRIVACY_SUMMARY)}
@@ -24,7 +24,7 @@ export function renderPoliciesPage(config) {
 }
 
 export function renderErrorPage(config, title) {
-  return renderPage({
+  return renderPage(config, {
     title,
     content: html`<p>
       Go back and try again. If it keeps happening, write to ${renderContactLink(config)}.

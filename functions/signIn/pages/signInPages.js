@@ -18,7 +18,7 @@ export function renderMethodsPage(
     hiddenFields: { sessionId },
     ...emailField,
   });
-  return renderPage({
+  return renderPage(config, {
     title: 'Sign in or create an account',
     content: html`<p>No password needed.</p>
       ${notice && html`<p class="notice warning" role="alert">${notice}</p>`}
@@ -34,7 +34,7 @@ export function renderMethodsPage(
 }
 
 export function renderEmailLinkPage(config, { session, oobCode }) {
-  return renderPage({
+  return renderPage(config, {
     title: 'Finish signing in',
     content: html`<p>You’re signing in as <strong>${session.email}</strong>.</p>
       <p class="notice info">This works only on the phone where you asked for the link.</p>
@@ -48,7 +48,7 @@ export function renderEmailLinkPage(config, { session, oobCode }) {
 /** Browsers can block the automatic redirect to an app, so the page has a link as well. */
 export function renderReturnPage(config, { sessionId, authorizationCode }) {
   const appUrl = buildUrl(config.returnUrl, { sessionId, authorizationCode });
-  return renderPage({
+  return renderPage(config, {
     title: 'Almost there',
     redirectUrl: appUrl,
     content: html`<p>Go back to Tablecall to finish signing in.</p>
@@ -57,7 +57,7 @@ export function renderReturnPage(config, { sessionId, authorizationCode }) {
 }
 
 export function renderExpiredPage(config, sessionId) {
-  return renderPage({
+  return renderPage(config, {
     title: 'This sign-in has expired',
     content: html`<p>Go back to Tablecall and start again. It only takes a moment.</p>
       <a class="button primary" href="${buildUrl(config.returnUrl, { sessionId })}"
