@@ -38,5 +38,6 @@ export function getNotificationPath({ type, conventionId, tableId, threadId }) {
   const conventionPath = `/conventions/${conventionId}`;
   if (type === 'thread-message') return `${conventionPath}/thread/${threadId}`;
   if (type === 'announcement') return `${conventionPath}/chat`;
+  if (type === 'report-received') return `${conventionPath}/admin/reports`;
   return tableId ? getTablePath(conventionId, tableId) : `${conventionPath}/tables`;
 }

@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import truncate from 'lodash/truncate.js';
+import { maskProfanity } from './profanity.js';
 import { getTableEndAt } from './tableState.js';
 import { formatCount } from './text.js';
 import { getCalendarDate } from './time.js';
@@ -11,13 +12,23 @@ const DIGEST_TITLE_COUNT = 3;
 
 // A lock screen shows two lines, and a long name must not hide the event that follows it.
 const NAME_LENGTH = 40;
-const NAME_PARAMS = ['gameTitle', 'previousGameTitle', 'overlapTitle', 'title', 'roomName'];
+const NAME_PARAMS = [
+  'gameTitle',
+  'previousGameTitle',
+  'overlapTitle',
+  'title',
+  'roomName',
+  'authorName',
+];
 
-function truncateNames(params) {
+// Masking comes first, because the filter would not recognize a word that is cut short.
+function shortenUserText(text, length) {
+  return truncate(maskProfanity(text), { length, omission: '…' });
+}
+
+function shortenNames(params) {
   return mapValues(params, (value, key) =>
-    value && NAME_PARAMS.includes(key)
-      ? truncate(value, { length: NAME_LENGTH, omission: '…' })
-      : value,
+    value && NAME_PARAMS.includes(key) ? shortenUserText(value, NAME_LENGTH) : value,
   );
 }
 
@@ -86,7 +97,7 @@ function describeTableEvent(type, params, timeSettings) {
 function formatExcerpt({ authorName, messageText, isMessageDeleted }) {
   if (isMessageDeleted) return 'This message was deleted.';
   if (!messageText) return 'Open the thread to read it.';
-  const excerpt = truncate(messageText, { length: EXCERPT_LENGTH, omission: '…' });
+  const excerpt = shortenUserText(messageText, EXCERPT_LENGTH);
   return authorName ? `${authorName}: ${excerpt}` : excerpt;
 }
 
@@ -98,7 +109,9 @@ function describeThreadMessage(params) {
 }
 
 function describeDigest({ conventionName, tableCount, gameTitles }) {
-  const namedTitles = gameTitles.slice(0, DIGEST_TITLE_COUNT);
+  const namedTitles = gameTitles
+    .slice(0, DIGEST_TITLE_COUNT)
+    .map((title) => shortenUserText(title, NAME_LENGTH));
   const suffix = tableCount > namedTitles.length ? ' and more' : '';
   return {
     title: `${formatCount(tableCount, 'new table')} at ${conventionName}`,
@@ -110,6 +123,13 @@ function describeAnnouncement(params) {
   return { title: `Announcement from ${params.conventionName}`, body: formatExcerpt(params) };
 }
 
+function describeReport({ conventionName, targetKind }) {
+  return {
+    title: `A ${targetKind} was reported`,
+    body: `Review it in the reports for ${conventionName}.`,
+  };
+}
+
 /**
  * Returns the `{ title, body }` of `notification` for a push, a reminder or the inbox. Dates are
  * absolute, because the text can be read days after it is made.
@@ -118,9 +138,10 @@ function describeAnnouncement(params) {
  */
 export function describeNotification(notification, timeSettings) {
   const { type } = notification;
-  const params = truncateNames(notification.params);
+  const params = shortenNames(notification.params);
   if (type === 'thread-message') return describeThreadMessage(params);
   if (type === 'announcement') return describeAnnouncement(params);
+  if (type === 'report-received') return describeReport(params);
   if (type === 'new-tables' && !params.gameTitle) return describeDigest(params);
   if (type in TABLE_TITLE_FORMATTERS) return describeTableEvent(type, params, timeSettings);
   // The server can be newer than the installed app.

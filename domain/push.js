@@ -8,9 +8,12 @@ export const CHANNEL_IDS = {
   reminders: 'reminders',
 };
 
+/** These types are about the convention rather than the user's games, and no setting turns them off. */
+export const CONVENTION_NOTICE_TYPES = ['announcement', 'report-received'];
+
 export function getChannelId(type) {
   if (type === 'new-tables') return CHANNEL_IDS.newTables;
-  return type === 'announcement' ? CHANNEL_IDS.announcements : CHANNEL_IDS.myGames;
+  return CONVENTION_NOTICE_TYPES.includes(type) ? CHANNEL_IDS.announcements : CHANNEL_IDS.myGames;
 }
 
 /** Returns the data that accompanies the text of a push or reminder. */

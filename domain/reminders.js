@@ -20,6 +20,7 @@ export const SCHEDULE_CHANGE_TYPES = [
   'host-changed',
   'table-changed',
   'membership-ended',
+  'own-change',
 ];
 
 /**

@@ -17,6 +17,7 @@ const APPEARANCES = {
   'thread-message': { icon: 'chatbubble', tone: 'info' },
   'new-tables': { icon: 'dice', tone: 'success' },
   announcement: { icon: 'megaphone', tone: 'info' },
+  'report-received': { icon: 'flag', tone: 'warning' },
   reminder: { icon: 'alarm', tone: 'success' },
 };
 

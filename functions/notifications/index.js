@@ -10,7 +10,7 @@ import { BROADCAST_TIMEOUT_SECONDS, sendBroadcast, sendDueDigests } from './broa
 import { registerDevice, unregisterDevice } from './devices.js';
 import { listUpcomingGames } from './listUpcomingGames.js';
 import { sendNotification } from './sendNotification.js';
-import { sendReminderRefresh } from './sendReminderRefresh.js';
+import { sendReminderRefresh, sendRequestedReminderRefresh } from './sendReminderRefresh.js';
 
 export function createNotificationFunctions(dependencies) {
   const secrets = dependencies.secrets.push;
@@ -26,6 +26,10 @@ export function createNotificationFunctions(dependencies) {
     sendReminderRefresh: onDocumentWritten(
       { document: 'memberships/{membershipId}', secrets },
       ({ data }) => sendReminderRefresh(dependencies, data.before.data(), data.after.data()),
+    ),
+    sendRequestedReminderRefresh: onDocumentCreated(
+      { document: 'reminderRefreshes/{refreshId}', secrets },
+      ({ data }) => sendRequestedReminderRefresh(dependencies, data),
     ),
     sendBroadcast: onDocumentCreated(
       { document: 'broadcasts/{broadcastId}', retry: true, ...broadcastOptions },

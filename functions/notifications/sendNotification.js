@@ -1,3 +1,4 @@
+import { CONVENTION_NOTICE_TYPES } from '../../domain/push.js';
 import { SCHEDULE_CHANGE_TYPES, SEAT_LOSS_TYPES } from '../../domain/reminders.js';
 import { getMembershipReference, readRecord } from '../shared/access.js';
 import { toDocument, toRecords } from '../shared/records.js';
@@ -36,7 +37,7 @@ async function createPayload(firestore, notification) {
   const profile = await readRecord(firestore, firestore.doc(`users/${notification.userId}`));
   if (!profile || (await isSuperseded(firestore, notification))) return null;
 
-  if (!profile.pushMyGames) {
+  if (!profile.pushMyGames && !CONVENTION_NOTICE_TYPES.includes(notification.type)) {
     // Without a silent push, the reminder of a game that was cancelled or moved would still fire.
     const affectsReminders =
       profile.remindersEnabled !== false && SCHEDULE_CHANGE_TYPES.includes(notification.type);

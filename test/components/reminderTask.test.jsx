@@ -16,13 +16,16 @@ async function createBackgroundDevice(currentUser) {
   return pushService;
 }
 
-test('a push about a deleted convention cancels its reminders', async () => {
-  const pushService = await createBackgroundDevice(USER);
+test.each(['membership-ended', 'own-change'])(
+  'the silent push %s reloads the reminders',
+  async (type) => {
+    const pushService = await createBackgroundDevice(USER);
 
-  await pushService.receiveInBackground({ type: 'membership-ended' });
+    await pushService.receiveInBackground({ type });
 
-  expect(pushService.state.reminders).toEqual([]);
-});
+    expect(pushService.state.reminders).toEqual([]);
+  },
+);
 
 test('a thread message leaves the reminders and the token', async () => {
   const pushService = await createBackgroundDevice(USER);

@@ -42,6 +42,7 @@ test.each([
   [{ type: 'thread-message', tableId, threadId: tableId }, `/thread/${tableId}`],
   [{ type: 'new-tables', tableId: null }, '/tables'],
   [{ type: 'announcement', tableId: null }, '/chat'],
+  [{ type: 'report-received', tableId: null }, '/admin/reports'],
 ])('the notification %j opens %s', (notification, expectedSuffix) => {
   expect(getNotificationPath({ conventionId, ...notification })).toBe(
     conventionPath + expectedSuffix,

@@ -117,6 +117,24 @@ test('a digest counts the tables and names the first three games', () => {
   });
 });
 
+test('a report names its kind and convention', () => {
+  expect(getText('report-received', { conventionName: 'Harbor Con', targetKind: 'post' })).toEqual({
+    title: 'A post was reported',
+    body: 'Review it in the reports for Harbor Con.',
+  });
+});
+
+test.each([
+  ['a message', 'thread-message', { title: 'Catan', messageText: 'what the fuck' }],
+  ['an author’s name', 'announcement', { authorName: 'the fuck', messageText: 'Hello' }],
+  ['a game title', 'new-tables', { ...TABLE, gameTitle: 'what the fuck' }],
+  ['a title in a digest', 'new-tables', { tableCount: 2, gameTitles: ['what the fuck', 'Azul'] }],
+])('masks an offensive word in %s', (_, type, params) => {
+  const { title, body } = getText(type, params);
+
+  expect(`${title} ${body}`).toContain('the f•••');
+});
+
 test('a type from a newer server gets a general text', () => {
   expect(getText('table-merged', {}).title).toBe('One of your games changed');
 });

@@ -127,6 +127,22 @@ test('with "my games" off, a thread message is not pushed', async () => {
   expect(gateway.requests).toEqual([]);
 });
 
+test('with "my games" off, a report is still pushed', async () => {
+  const { convention, player, device } = await createSeatedPlayer({ pushMyGames: false });
+  const batch = backEnd.firestore.batch();
+  addNotification(backEnd.firestore, batch, {
+    userId: player.userId,
+    conventionId: convention.id,
+    type: 'report-received',
+    params: { conventionName: 'Harbor Con', targetKind: 'post' },
+  });
+  await batch.commit();
+
+  await runTrigger(await getNotification(player, 'report-received'));
+
+  expect(await gateway.listTitles(device)).toEqual(['A post was reported']);
+});
+
 test('a thread message is pushed with its author and text', async () => {
   const scenario = await createSeatedPlayer();
 
