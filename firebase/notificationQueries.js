@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 import { defineCollectionQuery } from './liveQuery';
 
-const INBOX_LENGTH = 100;
+export const INBOX_LENGTH = 100;
 
 function queryNotifications(firestore, userId, ...constraints) {
   return query(

@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import groupBy from 'lodash/groupBy';
+import { INBOX_LENGTH } from '../../firebase/notificationQueries';
 import { useInbox } from '../../hooks/useInbox';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
+import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
@@ -42,6 +44,13 @@ function InboxList({ notifications, newIds }) {
       }
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 80 }}
       ListHeaderComponent={<PermissionNotice style={tw`mb-2 mt-1`} />}
+      ListFooterComponent={
+        notifications.length === INBOX_LENGTH && (
+          <AppText variant="caption" tone="muted" style={tw`pt-2 text-center`}>
+            The inbox shows your latest {INBOX_LENGTH} notifications.
+          </AppText>
+        )
+      }
       contentContainerStyle={{ ...tw`px-4 pt-3`, paddingBottom: bottomInset + 16 }}
     />
   );

@@ -3,6 +3,7 @@ import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { QueryState } from '../ui/QueryState';
 import { SkeletonList } from '../ui/Skeleton';
 
 const AVATAR_SIZE = 36;
@@ -10,7 +11,10 @@ const AVATAR_SIZE = 36;
 export function BlockedUserRow({ userId, onUnblock }) {
   const { data: membership, status } = useSharedMembership(userId);
   if (status === 'loading') {
-    return <SkeletonList rowCount={1} imageSize={AVATAR_SIZE} imageRadius={AVATAR_SIZE / 2} />;
+    const skeleton = (
+      <SkeletonList rowCount={1} imageSize={AVATAR_SIZE} imageRadius={AVATAR_SIZE / 2} />
+    );
+    return <QueryState query={{ status }} inline skeleton={skeleton} />;
   }
 
   const name = membership?.displayName;

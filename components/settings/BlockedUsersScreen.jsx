@@ -1,4 +1,5 @@
 import { FlatList } from 'react-native';
+import { formatCount } from '../../domain/text';
 import { removeBlockedUser } from '../../firebase/profileWrites';
 import { useBlockedUsers } from '../../hooks/useBlockedUsers';
 import { useProfileMutation } from '../../hooks/useProfileMutation';
@@ -8,6 +9,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { useBottomInset } from '../ui/useBottomInset';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 import { BlockedUserRow } from './BlockedUserRow';
 
 export function BlockedUsersScreen() {
@@ -15,10 +17,12 @@ export function BlockedUsersScreen() {
   const bottomInset = useBottomInset();
   const { blockedUserIds } = useBlockedUsers();
   const { mutate: unblockUser, errorMessage } = useProfileMutation(removeBlockedUser);
+  const blockedCount = blockedUserIds.length;
+  useChangeAnnouncement(blockedCount, `${formatCount(blockedCount, 'person', 'people')} blocked`);
 
   return (
     <Screen title="Blocked people" footer={errorMessage && <Notice message={errorMessage} />}>
-      {blockedUserIds.length === 0 ? (
+      {blockedCount === 0 ? (
         <EmptyState
           icon="shield-checkmark-outline"
           title="You haven’t blocked anyone"

@@ -26,8 +26,9 @@ export function SignOutRow() {
     <>
       <ListRow
         icon="log-out-outline"
-        title="Sign out"
+        title={isPending ? 'Signing out…' : 'Sign out'}
         trailing={isPending ? <ActivityIndicator color={colors.primary} /> : null}
+        aria-busy={isPending}
         disabled={isPending}
         onPress={() => (warnings.length > 0 ? setIsConfirming(true) : signOut())}
       />

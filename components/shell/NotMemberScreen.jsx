@@ -2,10 +2,16 @@ import { router } from 'expo-router';
 import { JoinCodeForm } from '../conventions/JoinCodeForm';
 import { EmptyState } from '../ui/EmptyState';
 import { FormScreen } from '../ui/FormScreen';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { Wordmark } from '../ui/Wordmark';
+
+const TITLE = 'You’re not in this convention';
 
 /** After a join with this convention's code, the gate opens the screen that the link names. */
 export function NotMemberScreen({ conventionId }) {
+  // A removal replaces whichever screen of the convention is open.
+  useAnnouncement(TITLE);
+
   function handleJoined(joinedConventionId) {
     if (joinedConventionId === conventionId) return;
     // From inside one convention, the router would keep that convention's stack.
@@ -18,7 +24,7 @@ export function NotMemberScreen({ conventionId }) {
       <EmptyState
         inline
         icon="ticket-outline"
-        title="You’re not in this convention"
+        title={TITLE}
         message="Enter its join code. If you were a member, you’ve left or been removed, or it was deleted."
       />
       <JoinCodeForm onJoined={handleJoined} />

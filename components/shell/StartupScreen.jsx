@@ -7,12 +7,12 @@ import { Wordmark } from '../ui/Wordmark';
 /** Shows between sign-in and the first reply for `profile`, the only wait that has no cache. */
 export function StartupScreen({ profile }) {
   const { signOut } = useSession();
-  const isStuck = profile.status !== 'loading';
+  const isUnavailable = profile.status !== 'loading';
   return (
     <Screen
       title={<Wordmark />}
       leading="none"
-      footer={isStuck && <Button label="Sign out" variant="secondary" onPress={signOut} />}
+      footer={isUnavailable && <Button label="Sign out" variant="secondary" onPress={signOut} />}
     >
       <QueryState query={profile} />
     </Screen>

@@ -8,6 +8,6 @@ export function useStackOptions() {
   return {
     headerShown: false,
     contentStyle: tw`bg-background`,
-    animation: isMotionReduced ? 'fade' : 'default',
+    animation: isMotionReduced ? 'none' : 'default',
   };
 }

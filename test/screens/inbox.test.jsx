@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import times from 'lodash/times';
 import { createFakePushService } from '../../dev/standIns/pushDevice';
+import { INBOX_LENGTH } from '../../firebase/notificationQueries';
 import { pressButton } from '../support/buttons';
 import { backEnd, openApp } from '../support/phone';
 import { waitUntil } from '../support/waitUntil';
@@ -24,16 +26,49 @@ async function createNotifiedPlayer() {
   return { user, conventionPath, push };
 }
 
-test('the inbox holds an event although push is denied, and reading it clears the dot', async () => {
-  const { user, conventionPath } = await createNotifiedPlayer();
+test('the inbox holds an event although push is denied', async () => {
+  const { user } = await createNotifiedPlayer();
   const pushService = createFakePushService({ permissionStatus: 'denied' });
-  await openApp({ user, path: `${conventionPath}/tables`, services: { pushService } });
+
+  await openApp({ user, path: '/inbox', services: { pushService } });
+
+  expect(await screen.findByText('Catan moved to Library')).toBeOnTheScreen();
+});
+
+test('reading the inbox clears the unread count of the bell', async () => {
+  const { user, conventionPath } = await createNotifiedPlayer();
+  await openApp({ user, path: `${conventionPath}/tables` });
 
   await pressButton('Inbox, 1 unread');
   await screen.findByRole('button', { name: /^New\. Catan moved to Library/ });
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
+});
+
+test('a full inbox says that it shows only the latest notifications', async () => {
+  const { user, push } = await createNotifiedPlayer();
+  const { id, ...fields } = await backEnd.getRecord(`notifications/${push.id}`);
+  await Promise.all(
+    times(INBOX_LENGTH, (index) =>
+      backEnd.setFields(`notifications/${id}-${index}`, { ...fields, readAt: fields.sentAt }),
+    ),
+  );
+
+  await openApp({ user, path: '/inbox' });
+
+  expect(
+    await screen.findByText('The inbox shows your latest 100 notifications.'),
+  ).toBeOnTheScreen();
+});
+
+test('an inbox with few notifications names no limit', async () => {
+  const { user } = await createNotifiedPlayer();
+
+  await openApp({ user, path: '/inbox' });
+
+  await screen.findByText('Catan moved to Library');
+  expect(screen.queryByText(/The inbox shows/)).not.toBeOnTheScreen();
 });
 
 test('an inbox row opens its table', async () => {
@@ -45,16 +80,31 @@ test('an inbox row opens its table', async () => {
   expect(await screen.findByText('You have a seat.')).toBeOnTheScreen();
 });
 
-test('a tap that starts the app opens the table above its convention and marks it read', async () => {
-  const { user, push } = await createNotifiedPlayer();
-  const pushService = createFakePushService({ launchNotification: push });
+describe('a tap that starts the app', () => {
+  let push;
 
-  await openApp({ user, services: { pushService } });
+  beforeEach(async () => {
+    const player = await createNotifiedPlayer();
+    push = player.push;
+    const pushService = createFakePushService({ launchNotification: push });
+    await openApp({ user: player.user, services: { pushService } });
+  });
 
-  expect(await screen.findByText('You have a seat.')).toBeOnTheScreen();
-  await waitUntil(async () => (await backEnd.getRecord(`notifications/${push.id}`)).readAt);
-  await pressButton('Back');
-  expect(await screen.findByRole('tab', { name: /Tables/ })).toBeOnTheScreen();
+  test('opens the table above its convention', async () => {
+    await screen.findByText('You have a seat.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: /Tables/ })).toBeOnTheScreen();
+  });
+
+  test('marks the notification read', async () => {
+    const getReadAt = async () => (await backEnd.getRecord(`notifications/${push.id}`)).readAt;
+
+    await waitUntil(getReadAt);
+
+    expect(await getReadAt()).toEqual(expect.any(Number));
+  });
 });
 
 test('a push that is delivered again shows no second banner', async () => {

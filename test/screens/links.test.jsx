@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton } from '../support/buttons';
 import { backEnd, openApp } from '../support/phone';
 
@@ -28,6 +29,25 @@ test('tells a non-member who opens a convention link that they are not in it', a
   await openApp({ user, path: `/conventions/${convention.id}/tables` });
 
   expect(await screen.findByText('You’re not in this convention')).toBeOnTheScreen();
+});
+
+test('announces a lost membership to a screen reader', async () => {
+  const convention = await backEnd.createConvention();
+  const user = await backEnd.createMember(convention);
+  await openApp({ user, path: `/conventions/${convention.id}/tables` });
+  await screen.findByRole('tab', { name: /Tables/ });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await convention.organizer.callFunction('removeMember', {
+    conventionId: convention.id,
+    userId: user.userId,
+  });
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'You’re not in this convention',
+    ),
+  );
 });
 
 test('opens the convention whose code a non-member enters on another convention’s link', async () => {

@@ -22,20 +22,29 @@ function expectReminders(games) {
   return waitFor(() => expect(pushService.state.reminders).toMatchObject(expected));
 }
 
-test('asks for permission after the first sign-up, not at launch, and sets the reminder', async () => {
-  const table = await backEnd.createTable(convention);
-  pushService = createFakePushService({ permissionStatus: 'undetermined' });
-  await openApp({
-    user,
-    path: `/conventions/${convention.id}/table/${table.id}`,
-    services: { pushService },
+describe('before the permission is answered', () => {
+  let table;
+
+  beforeEach(async () => {
+    table = await backEnd.createTable(convention);
+    pushService = createFakePushService({ permissionStatus: 'undetermined' });
+    await openApp({
+      user,
+      path: `/conventions/${convention.id}/table/${table.id}`,
+      services: { pushService },
+    });
+    await pressEnabledButton('Sign up');
   });
-  await pressEnabledButton('Sign up');
-  expect(pushService.state.permissionRequestCount).toBe(0);
 
-  await pressButton('Take the seat');
+  test('does not ask until a sign-up is confirmed', () => {
+    expect(pushService.state.permissionRequestCount).toBe(0);
+  });
 
-  await expectReminders([table]);
+  test('sets the reminder of the first sign-up', async () => {
+    await pressButton('Take the seat');
+
+    await expectReminders([table]);
+  });
 });
 
 test('leaving a table removes its reminder', async () => {

@@ -1,6 +1,7 @@
 /** @uses-functions-emulator */
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { callFunction } from '../../firebase/callFunction';
 import { pressButton } from '../support/buttons';
 import { backEnd, createPhone, openApp } from '../support/phone';
 import {
@@ -48,6 +49,37 @@ test('asks a new user for a display name and then shows the conventions', async 
     contactNote: null,
     pushNewTables: true,
     pushMyGames: true,
+  });
+});
+
+test('saves the contact note of a new user', async () => {
+  const user = await backEnd.createUser({ hasProfile: false });
+  await openApp({ user });
+  await userEvent.paste(await screen.findByLabelText('Display name'), 'Sam');
+  await userEvent.paste(screen.getByLabelText('Contact note (optional)'), 'Green hat');
+
+  await pressButton('Continue');
+
+  await screen.findByText('Join with a code or create a convention.');
+  expect(await backEnd.getRecord(`users/${user.userId}`)).toMatchObject({
+    contactNote: 'Green hat',
+  });
+});
+
+test('refreshes an ID token that expired while the app was closed', async () => {
+  const phone = await openApp({ user: await backEnd.createUser() });
+  await screen.findByText('Join with a code or create a convention.');
+  await phone.closeApp();
+  const sessionKey = (await phone.storage.getAllKeys()).find((key) => key.includes('authUser'));
+  const session = JSON.parse(await phone.storage.getItem(sessionKey));
+  Object.assign(session.stsTokenManager, { accessToken: 'expired-token', expirationTime: 1 });
+  await phone.storage.setItem(sessionKey, JSON.stringify(session));
+
+  await phone.openApp();
+  await phone.services.auth.authStateReady();
+
+  await expect(callFunction(phone.services.functions, 'listUpcomingGames')).resolves.toMatchObject({
+    games: [],
   });
 });
 

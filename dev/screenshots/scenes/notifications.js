@@ -1,3 +1,5 @@
+import times from 'lodash/times.js';
+
 const GRANTED = { permissionStatus: 'granted' };
 
 function createBannerSteps(title, body) {
@@ -11,6 +13,20 @@ function createBannerSteps(title, body) {
 
 function createWaitSteps(expectedText) {
   return (page) => page.getByText(expectedText).last().waitFor();
+}
+
+function fillInbox(records, { getUserId }) {
+  const notification = records.notifications.find(({ userId }) => userId === getUserId('sam'));
+  records.notifications = times(120, (index) => ({
+    ...notification,
+    id: `${notification.id}-${index}`,
+    readAt: notification.sentAt,
+  }));
+}
+
+async function scrollToInboxEnd(page) {
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 100_000);
 }
 
 export default [
@@ -31,6 +47,13 @@ export default [
     path: '/inbox',
     data: 'empty',
     pushOptions: { permissionStatus: 'undetermined' },
+  },
+  {
+    name: 'inbox-end',
+    path: '/inbox',
+    pushOptions: GRANTED,
+    editRecords: fillInbox,
+    steps: scrollToInboxEnd,
   },
   { name: 'inbox-loading', path: '/inbox', loading: ['notifications'] },
   {
@@ -59,6 +82,15 @@ export default [
     steps: createBannerSteps(
       'You got a seat at Terraforming Mars',
       'This overlaps Wingspan. Sat 13 March, 17:00–20:00 · Main Hall',
+    ),
+  },
+  {
+    name: 'banner-long-text',
+    path: '/settings',
+    data: 'longText',
+    steps: createBannerSteps(
+      'Message from the host of Twilight Imperium and the Extraordinari…',
+      'Maya: We are starting ten minutes late, so grab a drink first. '.repeat(4),
     ),
   },
 ];

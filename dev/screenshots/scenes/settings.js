@@ -11,10 +11,26 @@ function makeSoleOrganizer(records, { conventionId, getUserId }) {
   records.conventions.find(({ id }) => id === conventionId).organizerIds = [getUserId('olivia')];
 }
 
+function makeOnlyMember(records, context) {
+  makeSoleOrganizer(records, context);
+  const userId = context.getUserId('olivia');
+  records.memberships = records.memberships.filter((membership) => membership.userId === userId);
+}
+
+async function saveDisplayName(page, displayName) {
+  await page.getByLabel('Display name').fill(displayName);
+  await pressButton(page, 'Save changes');
+}
+
 const SOLE_ORGANIZER = { login: 'organizer', path: DELETION_PATH, editRecords: makeSoleOrganizer };
 
 export default [
   { name: 'home', path: '/settings', pushOptions: { permissionStatus: 'granted' }, height: 960 },
+  {
+    name: 'permission-undetermined',
+    path: '/settings',
+    pushOptions: { permissionStatus: 'undetermined' },
+  },
   {
     name: 'permission-denied',
     path: '/settings',
@@ -34,6 +50,29 @@ export default [
     steps: (page) => pressButton(page, 'Sign out'),
   },
   { name: 'profile', path: '/settings/profile', data: 'longText' },
+  {
+    name: 'profile-invalid',
+    path: '/settings/profile',
+    steps: (page) => saveDisplayName(page, 'S'),
+  },
+  {
+    name: 'profile-offline',
+    path: '/settings/profile',
+    isOffline: true,
+    steps: (page) => saveDisplayName(page, 'Samira'),
+  },
+  {
+    name: 'profile-discard',
+    path: '/settings',
+    async steps(page) {
+      await pressButton(page, 'Edit profile');
+      await page.getByLabel('Display name').fill('Samira');
+      await page
+        .getByRole('button', { name: /^(Back|Close)$/ })
+        .last()
+        .click();
+    },
+  },
   { name: 'blocked', path: '/settings/blocked', editRecords: blockPeople },
   { name: 'blocked-long', path: '/settings/blocked', data: 'longText', editRecords: blockPeople },
   {
@@ -41,6 +80,14 @@ export default [
     path: '/settings/blocked',
     editRecords: blockPeople,
     loading: ['memberships'],
+  },
+  {
+    name: 'blocked-offline',
+    path: '/settings/blocked',
+    editRecords: blockPeople,
+    loading: ['memberships'],
+    isOffline: true,
+    steps: (page) => pressButton(page, 'Unblock'),
   },
   { name: 'blocked-empty', path: '/settings/blocked' },
   { name: 'privacy', path: '/settings/privacy' },
@@ -52,7 +99,11 @@ export default [
     steps: (page) => pressButton(page, 'Delete my account'),
   },
   { name: 'delete-offline', path: DELETION_PATH, isOffline: true },
+  { name: 'delete-loading', path: DELETION_PATH, loading: ['memberships'] },
+  { name: 'delete-load-error', path: DELETION_PATH, failing: ['memberships'] },
   { name: 'delete-sole-organizer', ...SOLE_ORGANIZER },
+  { name: 'delete-sole-organizer-long-text', ...SOLE_ORGANIZER, data: 'longText' },
+  { name: 'delete-only-member', ...SOLE_ORGANIZER, editRecords: makeOnlyMember },
   {
     name: 'delete-successor',
     ...SOLE_ORGANIZER,

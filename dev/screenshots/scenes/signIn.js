@@ -73,7 +73,23 @@ export default [
   },
   { name: 'profile-setup', ...NEW_ACCOUNT },
   { name: 'profile-setup-invalid', ...NEW_ACCOUNT, steps: (page) => pressButton(page, 'Continue') },
+  {
+    name: 'profile-setup-offline',
+    ...NEW_ACCOUNT,
+    isOffline: true,
+    async steps(page) {
+      await page.getByLabel('Display name').fill('Sam');
+      await pressButton(page, 'Continue');
+    },
+  },
   createHostedScene('methods', '/'),
+  createHostedScene('email-invalid', '/', {
+    async steps(page) {
+      await page.getByLabel('E-mail address').fill('sam@example');
+      await pressButton(page, 'E-mail me a sign-in link');
+    },
+  }),
+  createHostedScene('not-found', '/no-such-page'),
   createHostedScene('provider-cancelled', '/google/callback?error=access_denied'),
   createHostedScene('email-sent', '/', {
     async steps(page) {
