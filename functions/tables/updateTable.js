@@ -15,8 +15,8 @@ export function updateTable(dependencies, actorId, { tableId, ...fields }) {
     const { storedTable, table, convention, now } = draft;
     Object.assign(table, fields);
     table.endAt = getTableEndAt(table);
-    // An account deletion erases the notes that its user wrote.
-    if (table.note !== storedTable.note) table.noteEditorId = actorId;
+    // An account deletion erases the notes that its user wrote. An imported note has no author.
+    if (table.note !== storedTable.note) table.noteEditorId = fields.importHash ? null : actorId;
 
     if (table.hostPlays && table.hostId === null) {
       const problem = 'has no host, so hostPlays must be false';
