@@ -13,12 +13,16 @@ const VARIANT_CLASSES = {
   smallStrong: 'font-bold text-xs',
 };
 
+// Text that is already large grows less, as in both systems' own type scales.
+const MAX_FONT_SCALES = { display: 1.35, title: 1.6 };
+const DEFAULT_MAX_FONT_SCALE = 2;
+
 /** `tone` is the name of a colour token. */
 export function AppText({ variant = 'body', tone = 'text', style, ...textProps }) {
   const { tw, colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[tw.style(VARIANT_CLASSES[variant]), { color: colors[tone] }, style]}
       {...textProps}
     />

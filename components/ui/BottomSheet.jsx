@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef, useState } from 'react';
 import { Modal, Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 // Reanimated skips this animation when the system asks for reduced motion.
 const ENTERING_ANIMATION = SlideInDown.duration(220);
 const CLOSING_SWIPE_DISTANCE = 32;
-// Below this window height, divided by the font scale, a fixed footer can leave the content no room.
+// With less height above the keyboard, divided by the font scale, a fixed footer hides the content.
 const MIN_SCALED_HEIGHT_FOR_FIXED_FOOTER = 450;
 
 function SheetHeader({ title, subtitle, headerAction, onClose }) {
@@ -60,7 +60,9 @@ function SheetContent({ scroll = true, footer, children, ...headerProps }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const isFooterFixed = !scroll || height / fontScale >= MIN_SCALED_HEIGHT_FOR_FIXED_FOOTER;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const scaledHeight = (height - keyboardHeight) / fontScale;
+  const isFooterFixed = !scroll || scaledHeight >= MIN_SCALED_HEIGHT_FOR_FIXED_FOOTER;
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -3,13 +3,18 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
-/** A pressable row ends in a chevron unless `trailing` is given; `null` leaves the end empty. */
+/**
+ * A pressable row ends in a chevron unless `trailing` is given; `null` leaves the end empty.
+ * `accessory`, such as a Badge or a Button, stands beside the text, or under large text.
+ */
 export function ListRow({
   title,
   subtitle,
   icon,
   leading,
+  accessory,
   trailing,
   destructive = false,
   divider = false,
@@ -17,6 +22,7 @@ export function ListRow({
   ...containerProps
 }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   return (
@@ -32,8 +38,10 @@ export function ListRow({
       {...containerProps}
     >
       {leading}
-      {icon && <Icon name={icon} size={22} tone={destructive ? 'danger' : 'primary'} />}
-      <View style={tw`flex-1`}>
+      {icon && !isLargeText && (
+        <Icon name={icon} size={22} tone={destructive ? 'danger' : 'primary'} />
+      )}
+      <View testID="list-row-text" style={tw`flex-1`}>
         <AppText variant="bodyStrong" tone={destructive ? 'danger' : 'text'}>
           {title}
         </AppText>
@@ -42,7 +50,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && accessory && <View style={tw`items-start py-1`}>{accessory}</View>}
       </View>
+      {!isLargeText && accessory}
       {trailing}
       {isPressable && trailing === undefined && (
         <Icon name="chevron-forward" size={18} tone="muted" />

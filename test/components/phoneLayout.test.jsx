@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { FieldRow } from '../../components/ui/FieldRow';
 import { FormScreen } from '../../components/ui/FormScreen';
+import { ListRow } from '../../components/ui/ListRow';
 import { ScreenFooter } from '../../components/ui/ScreenFooter';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { TabBar } from '../../components/ui/TabBar';
@@ -12,6 +13,7 @@ import { ServicesContext } from '../../context/ServicesContext';
 import { createTestClock } from '../support/testClock';
 
 const INSETS = { top: 59, left: 0, right: 0, bottom: 34 };
+const KEYBOARD_HEIGHT = 400;
 const SERVICES = { clock: createTestClock(0) };
 const TAB_BAR_PROPS = {
   state: { index: 0, routes: [{ key: 'tables', name: 'tables' }] },
@@ -20,7 +22,9 @@ const TAB_BAR_PROPS = {
 
 function renderOnPhone(content, { fontScale = 1, isKeyboardVisible = false } = {}) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
-  useKeyboardState.mockImplementation((select) => select({ isVisible: isKeyboardVisible }));
+  useKeyboardState.mockImplementation((select) =>
+    select({ isVisible: isKeyboardVisible, height: KEYBOARD_HEIGHT }),
+  );
   render(
     <ServicesContext value={SERVICES}>
       <SafeAreaInsetsContext value={INSETS}>{content}</SafeAreaInsetsContext>
@@ -80,6 +84,12 @@ describe('the keyboard', () => {
     const { props } = screen.UNSAFE_getByProps({ behavior: 'padding' });
     expect(props.keyboardVerticalOffset).toBe(-INSETS.bottom);
   });
+
+  test('makes a sheet’s footer scroll when it leaves too little height', () => {
+    renderOnPhone(<BottomSheet visible footer={<Text>Save</Text>} />, { isKeyboardVisible: true });
+
+    expect(within(screen.UNSAFE_getByType(ScrollView)).getByText('Save')).toBeOnTheScreen();
+  });
 });
 
 test.each([
@@ -101,4 +111,16 @@ test.each([
 
   expect(screen.getByText('Leave')).toBeOnTheScreen();
   expect(scrollView.queryAllByText('Leave')).toHaveLength(expectedCount);
+});
+
+test.each([
+  [1, 'beside', 0],
+  [2, 'under', 1],
+])('at font scale %i, a row’s accessory is %s its title', (fontScale, _, expectedCount) => {
+  renderOnPhone(<ListRow title="Hugo" accessory={<Text>Host</Text>} />, { fontScale });
+
+  const textColumn = within(screen.getByTestId('list-row-text'));
+
+  expect(screen.getByText('Host')).toBeOnTheScreen();
+  expect(textColumn.queryAllByText('Host')).toHaveLength(expectedCount);
 });
