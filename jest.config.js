@@ -47,18 +47,25 @@ function createPhoneProject(platform, testMatch) {
 }
 
 const COMPONENT_TESTS = '<rootDir>/test/components/**/*.test.jsx';
-const APP_TESTS = '<rootDir>/test/{screens,acceptance}/**';
+const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.jsx';
+const SCREEN_DIRECTORY = '<rootDir>/test/screens/**';
 
 module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
   // The emulators share the same cores, and a starved emulator looks like a lost connection.
   maxWorkers: '75%',
-  // Firestore's transport can keep a socket open after `terminate`.
-  forceExit: true,
   projects: [
     createNodeProject('unit', ['domain', 'services', 'tooling']),
     createNodeProject('server', ['functions', 'rules']),
-    createPhoneProject('ios', [COMPONENT_TESTS, `${APP_TESTS}/!(*.android).test.jsx`]),
-    createPhoneProject('android', [COMPONENT_TESTS, `${APP_TESTS}/*.{android,platforms}.test.jsx`]),
+    createPhoneProject('ios', [
+      COMPONENT_TESTS,
+      ACCEPTANCE_TESTS,
+      `${SCREEN_DIRECTORY}/!(*.android).test.jsx`,
+    ]),
+    createPhoneProject('android', [
+      COMPONENT_TESTS,
+      ACCEPTANCE_TESTS,
+      `${SCREEN_DIRECTORY}/*.{android,platforms}.test.jsx`,
+    ]),
   ],
 };

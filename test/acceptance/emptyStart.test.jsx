@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { backEnd, openApp } from '../support/phone';
 import { pressButton } from '../support/buttons';
+import { backEnd, openApp } from '../support/phone';
 
 test('shows the empty message to an account with no conventions', async () => {
   await openApp({ user: await backEnd.createUser() });

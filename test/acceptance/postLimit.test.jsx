@@ -3,7 +3,7 @@ import { pressButton } from '../support/buttons';
 import { createChatConvention, disconnectPhone, submitNewPost } from '../support/chatScreens';
 import { backEnd, openApp } from '../support/phone';
 
-const LIMIT_MESSAGE = 'You can have up to 3 active posts. Close one to post another.';
+const LIMIT_MESSAGE = 'You can have up to 3 open posts. Close one to post another.';
 
 async function openThreeOwnPosts() {
   const { convention, user, getPath } = await createChatConvention();

@@ -1,4 +1,6 @@
 const ReactNativeEnvironment = require('react-native/jest/react-native-env');
+const { waitUntilSocketsClose } = require('./openSockets.js');
+const { trackTimers } = require('./trackTimers.js');
 
 /**
  * React Native's Jest environment, plus `global.backEnd`. The Admin SDK and the functions load here,
@@ -19,6 +21,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     if (!this.needsBackEnd) return;
+    this.clearTimers = trackTimers(this.global);
     if (this.usesFunctionsEmulator) {
       const { PORTS, PROJECT_ID } = require('../../dev/environment.js');
       const backEnd = require('./createBackEnd.js').createBackEnd(PROJECT_ID);
@@ -29,7 +32,13 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   }
 
   async teardown() {
-    this.global.backEnd?.stopServer?.();
+    if (this.needsBackEnd) {
+      this.global.backEnd?.stopServer?.();
+      await waitUntilSocketsClose();
+      // On a phone, timers end with the process. Libraries leave some that no API can cancel:
+      // Firestore after it closes a channel, Auth after a failed request, and lodash on `flush`.
+      this.clearTimers();
+    }
     await super.teardown();
   }
 };

@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 import { LOOPBACK_HOST, PORTS } from '../../dev/environment.js';
+import { waitUntilSocketsClose } from './openSockets.js';
 import { backEnd } from './server.js';
 
 let environment;
@@ -30,7 +31,10 @@ beforeAll(async () => {
   });
 });
 
-afterAll(() => environment.cleanup());
+afterAll(async () => {
+  await environment.cleanup();
+  await waitUntilSocketsClose();
+});
 
 /** Returns a Firestore client to which the rules apply, as `user` or, for null, signed out. */
 export function getClientFirestore(user) {
