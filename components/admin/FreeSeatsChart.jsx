@@ -7,10 +7,12 @@ import { AppText } from '../ui/AppText';
 // Both widths are for the default text size.
 const TIME_COLUMN_WIDTH = 60;
 const COUNT_COLUMN_WIDTH = 36;
+// Larger text would leave the bars no width.
+const MAX_FONT_SCALE = 1.4;
 
 function HourBar({ hour, maxSeatCount }) {
   const { tw } = useTheme();
-  const textScale = Math.min(useWindowDimensions().fontScale, 2);
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const time = useTimeFormatter().formatTime(hour.startAt);
   const { seatCount, freeSeatCount } = hour;
   const description =
@@ -23,7 +25,12 @@ function HourBar({ hour, maxSeatCount }) {
       accessibilityLabel={`${time}: ${description}`}
       style={tw`min-h-6 flex-row items-center gap-2`}
     >
-      <AppText variant="small" tone="muted" style={{ width: TIME_COLUMN_WIDTH * textScale }}>
+      <AppText
+        variant="small"
+        tone="muted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={{ width: TIME_COLUMN_WIDTH * textScale }}
+      >
         {time}
       </AppText>
       <View style={tw`flex-1`}>
@@ -40,6 +47,7 @@ function HourBar({ hour, maxSeatCount }) {
       <AppText
         variant="label"
         tone={freeSeatCount > 0 ? 'text' : 'muted'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[tw`text-right`, { width: COUNT_COLUMN_WIDTH * textScale }]}
       >
         {seatCount === 0 ? '–' : freeSeatCount}

@@ -18,6 +18,7 @@ import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SkeletonList } from '../ui/Skeleton';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { FreeSeatsChart } from './FreeSeatsChart';
 import { OverviewTotals } from './OverviewTotals';
 
@@ -60,6 +61,7 @@ function FreeSeatsSection({ tables }) {
 }
 
 function ReserveSection({ tables }) {
+  const isLargeText = useIsLargeText();
   const games = listGamesByReserve(tables, MAX_GAME_COUNT);
   return (
     <>
@@ -72,7 +74,7 @@ function ReserveSection({ tables }) {
             accessible
             title={game.gameTitle}
             subtitle={`${game.reserveCount} in reserve at ${formatCount(game.tableCount, 'table')}`}
-            leading={<Cover title={game.gameTitle} uri={game.thumbUrl} size={44} />}
+            leading={!isLargeText && <Cover title={game.gameTitle} uri={game.thumbUrl} size={44} />}
             divider={gameIndex > 0}
           />
         ))}

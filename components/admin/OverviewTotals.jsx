@@ -6,17 +6,19 @@ import { useMemberCount } from '../../hooks/useMemberSearch';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 function Total({ label, value, detail }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const valueText = value?.toLocaleString('en');
   return (
     <Card
       accessible
       accessibilityLabel={`${label}: ${valueText ?? 'not available'}, ${detail}`}
-      style={tw`grow basis-2/5`}
+      style={isLargeText ? tw`w-full` : tw`grow basis-2/5`}
     >
-      <AppText variant="label" tone="muted" maxFontSizeMultiplier={1.5}>
+      <AppText variant="label" tone="muted">
         {label}
       </AppText>
       <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>

@@ -11,6 +11,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SkeletonList } from '../ui/Skeleton';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 function DateTile({ date, isMuted }) {
   const { tw } = useTheme();
@@ -36,6 +37,7 @@ function DateTile({ date, isMuted }) {
 export function ConventionCard({ membership, onPress }) {
   const { tw } = useTheme();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { data: convention, status, retry } = useConventionDetails(membership.conventionId);
 
   if (status === 'loading') return <SkeletonList rowCount={1} />;
@@ -60,9 +62,9 @@ export function ConventionCard({ membership, onPress }) {
   const yearSuffix = year === toZonedMoment(now, timezone).year() ? '' : ` ${year}`;
   return (
     <Card onPress={onPress} style={tw`flex-row items-center gap-3 p-2.5`}>
-      <DateTile date={startDate} isMuted={hasEnded} />
+      {!isLargeText && <DateTile date={startDate} isMuted={hasEnded} />}
       <View style={tw`flex-1 gap-0.5`}>
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" numberOfLines={isLargeText ? 4 : 2}>
           {name}
         </AppText>
         <AppText variant="caption" tone="muted">

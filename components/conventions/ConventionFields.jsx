@@ -39,7 +39,7 @@ export function ConventionFields({ form, minDate }) {
         control={control}
         name="name"
         label="Name"
-        placeholder="What’s your convention called?"
+        placeholder="Spring Game Days"
         autoCapitalize="words"
         returnKeyType="done"
       />

@@ -70,7 +70,7 @@ export function NewConventionScreen() {
       }
     >
       <ConventionFields form={form} minDate={addDays(getCalendarDate(now, timezone), -1)} />
-      <SectionHeader title="Rooms" detail="You can change them later" />
+      <SectionHeader title="Rooms" />
       <FormField
         as={RoomNamesField}
         control={form.control}

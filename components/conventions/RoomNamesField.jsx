@@ -16,7 +16,11 @@ export function RoomNamesField({ error, value: roomNames, disabled, onChange }) 
   return (
     <Field
       error={error}
-      hint={disabled && 'These may be saved already. Change them in Convention admin.'}
+      hint={
+        disabled
+          ? 'These may be saved already. Change them in Convention admin.'
+          : 'You can change the rooms later.'
+      }
     >
       {roomNames.map((name, roomIndex) => (
         <View key={roomIndex} style={tw`flex-row items-center gap-1`}>

@@ -23,8 +23,8 @@ function ImportRow({ row }) {
 
   return (
     <Card accessible style={tw`mb-2 gap-1 py-3`}>
-      <View style={tw`flex-row items-center gap-2`}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={tw`flex-1`}>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1`}>
+        <AppText variant="bodyStrong" numberOfLines={2} style={tw`grow basis-3/5`}>
           {row.gameTitle || 'No title'}
         </AppText>
         <Badge label={`Line ${row.lineNumber}`} tone={row.reason ? 'danger' : 'neutral'} />

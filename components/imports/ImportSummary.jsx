@@ -11,6 +11,12 @@ import { Notice } from '../ui/Notice';
 const NAMED_ROOM_COUNT = 3;
 const EARLY_START_MINUTE = 8 * 60;
 
+function formatRoomNames(names) {
+  const namedRooms = names.slice(0, NAMED_ROOM_COUNT).join(', ');
+  const omittedCount = names.length - NAMED_ROOM_COUNT;
+  return omittedCount > 0 ? `${namedRooms} and ${omittedCount} more` : namedRooms;
+}
+
 export function ImportSummary({ preview }) {
   const now = useNow();
   const [areRoomsVisible, setAreRoomsVisible] = useState(false);
@@ -21,11 +27,14 @@ export function ImportSummary({ preview }) {
     (row) => row.minuteOfDay < EARLY_START_MINUTE,
   ).length;
   const lines = [
-    { icon: 'add-circle-outline', title: formatCount(createdRows.length, 'new table') },
+    createdRows.length > 0 && {
+      icon: 'add-circle-outline',
+      title: formatCount(createdRows.length, 'new table'),
+    },
     updatedRows.length > 0 && {
       icon: 'sync-outline',
       title: formatCount(updatedRows.length, 'changed table'),
-      subtitle: 'Their players are told about a new time, room or game.',
+      subtitle: 'Players are told about a new time, room or game.',
     },
     unchangedCount > 0 && {
       icon: 'checkmark-circle-outline',
@@ -34,15 +43,13 @@ export function ImportSummary({ preview }) {
     newRoomNames.length > 0 && {
       icon: 'location-outline',
       title: formatCount(newRoomNames.length, 'new room'),
-      subtitle: newRoomNames.slice(0, NAMED_ROOM_COUNT).join(', '),
-      trailing: newRoomNames.length > NAMED_ROOM_COUNT && (
-        <Button compact label="See all" variant="text" onPress={() => setAreRoomsVisible(true)} />
-      ),
+      subtitle: formatRoomNames(newRoomNames),
+      onPress: newRoomNames.length > NAMED_ROOM_COUNT ? () => setAreRoomsVisible(true) : undefined,
     },
     rejectedRows.length > 0 && {
       icon: 'alert-circle-outline',
       title: `${formatCount(rejectedRows.length, 'row')} left out`,
-      subtitle: 'Fix them and import the file again. Nothing is added twice.',
+      subtitle: 'Fix the file and import it again. Nothing is added twice.',
     },
   ].filter(Boolean);
 
@@ -77,6 +84,9 @@ export function ImportSummary({ preview }) {
         visible={areRoomsVisible}
         title="New rooms"
         onClose={() => setAreRoomsVisible(false)}
+        footer={
+          <Button label="Close" variant="secondary" onPress={() => setAreRoomsVisible(false)} />
+        }
       >
         {newRoomNames.map((name) => (
           <AppText key={name}>{name}</AppText>

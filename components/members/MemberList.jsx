@@ -10,6 +10,7 @@ import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { SkeletonList } from '../ui/Skeleton';
 import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { RoleBadge } from './RoleBadge';
 
 const NO_RESULTS_STATE = {
@@ -21,13 +22,14 @@ const NO_RESULTS_STATE = {
 function MemberRow({ member, onSelect }) {
   const { tw } = useTheme();
   const { userId } = useSession();
+  const isLargeText = useIsLargeText();
   return (
     <Card padded={false} style={tw`mb-2`}>
       <ListRow
         title={member.displayName}
         subtitle={member.userId === userId ? 'You' : null}
-        leading={<Avatar name={member.displayName} />}
-        trailing={member.role === 'organizer' ? <RoleBadge role={member.role} /> : undefined}
+        leading={!isLargeText && <Avatar name={member.displayName} />}
+        accessory={member.role === 'organizer' && <RoleBadge role={member.role} />}
         onPress={() => onSelect(member)}
       />
     </Card>

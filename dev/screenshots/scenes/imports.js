@@ -54,6 +54,7 @@ async function startImport(page, context) {
 }
 
 const HISTORY_SCENE = {
+  height: 900,
   editRecords({ tables }) {
     const unusedTableFields = {
       importId: IMPORT_ID,
@@ -96,7 +97,7 @@ export default [
     name: 'preview-rooms',
     async steps(page, context) {
       await openPreview(page, context);
-      await pressButton(page, 'See all');
+      await pressButton(page, /4 new rooms/);
     },
   },
   { name: 'importing', loading: ['importTables'], steps: startImport },
