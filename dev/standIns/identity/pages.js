@@ -2,8 +2,11 @@ import { renderHiddenFields } from '../../../functions/signIn/pages/emailForms.j
 import { html } from '../../../functions/signIn/pages/html.js';
 import { renderPage } from '../../../functions/signIn/pages/layout.js';
 
+// The stand-in serves no font, so its pages use the system's.
+const PAGE_CONFIG = { pageUrl: '' };
+
 export function renderConsentPage(providerName, authorizationParams) {
-  return renderPage({
+  return renderPage(PAGE_CONFIG, {
     title: `${providerName} stand-in`,
     content: html`<p>Any address works. The same address gives the same account.</p>
       <form method="post">
@@ -32,7 +35,7 @@ export function renderFormPostPage(redirectUri, fields) {
 }
 
 export function renderInboxPage(emailLinks) {
-  return renderPage({
+  return renderPage(PAGE_CONFIG, {
     title: 'Sign-in e-mails',
     content: html`<p>The unused links that the Auth emulator holds, newest first.</p>
       ${emailLinks.map(({ email, url }) => html`<a class="button" href="${url}">${email}</a>`)}`,
