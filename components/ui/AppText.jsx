@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -14,15 +15,21 @@ const VARIANT_CLASSES = {
 };
 
 // Text that is already large grows less, as in both systems' own type scales.
-const MAX_FONT_SCALES = { display: 1.35, title: 1.6 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE_BY_VARIANT = { display: 1.35, title: 1.6 };
+
+/** The largest font scale of the text inside. A bar that does not scroll away lowers it. */
+export const MaxFontScaleContext = createContext(2);
 
 /** `tone` is the name of a colour token. */
 export function AppText({ variant = 'body', tone = 'text', style, ...textProps }) {
   const { tw, colors } = useTheme();
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    MAX_FONT_SCALE_BY_VARIANT[variant] ?? Infinity,
+  );
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[tw.style(VARIANT_CLASSES[variant]), { color: colors[tone] }, style]}
       {...textProps}
     />

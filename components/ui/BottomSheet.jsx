@@ -6,6 +6,7 @@ import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 // Reanimated skips this animation when the system asks for reduced motion.
 const ENTERING_ANIMATION = SlideInDown.duration(220);
@@ -13,7 +14,7 @@ const CLOSING_SWIPE_DISTANCE = 32;
 // With less height above the keyboard, divided by the font scale, a fixed footer hides the content.
 const MIN_SCALED_HEIGHT_FOR_FIXED_FOOTER = 450;
 
-function SheetHeader({ title, subtitle, headerAction, onClose }) {
+function SheetHeader({ title, subtitle, headerAction, hasCloseButton, onClose }) {
   const { tw } = useTheme();
   const swipeStartYRef = useRef(0);
 
@@ -45,6 +46,9 @@ function SheetHeader({ title, subtitle, headerAction, onClose }) {
             {title}
           </AppText>
           {headerAction}
+          {hasCloseButton && (
+            <IconButton icon="close" label="Cancel" variant="plain" onPress={onClose} />
+          )}
         </View>
       )}
       {Boolean(subtitle) && (
@@ -83,7 +87,7 @@ function SheetContent({ scroll = true, footer, children, ...headerProps }) {
           { paddingBottom: insets.bottom + 12 },
         ]}
       >
-        <SheetHeader {...headerProps} />
+        <SheetHeader hasCloseButton={!scroll} {...headerProps} />
         {scroll ? (
           <ScrollView
             alwaysBounceVertical={false}

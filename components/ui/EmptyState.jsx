@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { useBottomInset } from './useBottomInset';
+import { useIsLargeText } from './useIsLargeText';
 
 /**
  * Fills its parent and scrolls; `inline` renders a plain block for use inside a scroll view.
@@ -20,11 +21,14 @@ export function EmptyState({
 }) {
   const { tw } = useTheme();
   const bottomInset = useBottomInset();
+  const isLargeText = useIsLargeText();
   const content = (
     <View style={tw`items-center gap-1.5 px-4 py-6`}>
-      <View style={tw`mb-3 h-24 w-24 items-center justify-center rounded-full bg-success-fill`}>
-        <Icon name={icon} size={44} tone="success" />
-      </View>
+      {!isLargeText && (
+        <View style={tw`mb-3 h-24 w-24 items-center justify-center rounded-full bg-success-fill`}>
+          <Icon name={icon} size={44} tone="success" />
+        </View>
+      )}
       <AppText accessibilityRole="header" variant="title" style={tw`text-center`}>
         {title}
       </AppText>

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -35,42 +35,42 @@ export function ScreenHeader({
   }
 
   return (
-    <View style={[tw`gap-3 px-4 pb-4`, { paddingTop: insets.top + 8 }]}>
-      <View style={tw`min-h-11 flex-row items-center gap-2`}>
-        {leading !== 'none' && (
-          <IconButton {...LEADING_BUTTONS[leading]} onPress={onBack ?? handleBack} />
-        )}
-        <View style={tw`flex-1`}>
-          {typeof title === 'string' ? (
-            <AppText
-              accessibilityRole="header"
-              variant={isCrowded ? 'heading' : 'title'}
-              tone="onBrand"
-              numberOfLines={isCrowded ? 2 : 1}
-              adjustsFontSizeToFit
-              minimumFontScale={0.75}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {title}
-            </AppText>
-          ) : (
-            title
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={[tw`gap-3 px-4 pb-4`, { paddingTop: insets.top + 8 }]}>
+        <View style={tw`min-h-11 flex-row items-center gap-2`}>
+          {leading !== 'none' && (
+            <IconButton {...LEADING_BUTTONS[leading]} onPress={onBack ?? handleBack} />
           )}
-          {Boolean(subtitle) && (
-            <AppText
-              variant={isCrowded ? 'small' : 'caption'}
-              tone="onBrandMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {subtitle}
-            </AppText>
-          )}
+          <View style={tw`flex-1`}>
+            {typeof title === 'string' ? (
+              <AppText
+                accessibilityRole="header"
+                variant={isCrowded ? 'heading' : 'title'}
+                tone="onBrand"
+                numberOfLines={isCrowded ? 2 : 1}
+                adjustsFontSizeToFit
+                minimumFontScale={0.75}
+              >
+                {title}
+              </AppText>
+            ) : (
+              title
+            )}
+            {Boolean(subtitle) && (
+              <AppText
+                variant={isCrowded ? 'small' : 'caption'}
+                tone="onBrandMuted"
+                numberOfLines={1}
+              >
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {actions}
         </View>
-        {actions}
+        {headerContent}
+        <OfflineBanner />
       </View>
-      {headerContent}
-      <OfflineBanner />
-    </View>
+    </MaxFontScaleContext>
   );
 }

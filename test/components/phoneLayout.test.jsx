@@ -2,6 +2,7 @@ import { fireEvent, render, screen, within } from '@testing-library/react-native
 import { Dimensions, Platform, ScrollView, Text } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { AppText } from '../../components/ui/AppText';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { FieldRow } from '../../components/ui/FieldRow';
 import { FormScreen } from '../../components/ui/FormScreen';
@@ -123,4 +124,20 @@ test.each([
 
   expect(screen.getByText('Host')).toBeOnTheScreen();
   expect(textColumn.queryAllByText('Host')).toHaveLength(expectedCount);
+});
+
+test('a footer limits the font scale of its text', () => {
+  renderOnPhone(
+    <ScreenFooter>
+      <AppText>Sign-up has closed.</AppText>
+    </ScreenFooter>,
+  );
+
+  expect(screen.getByText('Sign-up has closed.')).toHaveProp('maxFontSizeMultiplier', 1.4);
+});
+
+test('a footer scrolls before it covers the screen', () => {
+  renderOnPhone(<ScreenFooter />);
+
+  expect(screen.UNSAFE_getByType(ScrollView).props.style.maxHeight).toBeLessThan(844 * 0.6);
 });

@@ -46,6 +46,15 @@ test('the VoiceOver escape gesture closes a sheet', () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test('a full-height sheet has a button that closes it', () => {
+  const onClose = jest.fn();
+  render(<BottomSheet visible scroll={false} title="Choose a game" onClose={onClose} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 test('a pending confirmation can be neither repeated nor closed', () => {
   const handler = jest.fn();
   render(
