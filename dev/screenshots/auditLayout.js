@@ -9,7 +9,7 @@ function findControlFaults(minTargetSize) {
     .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden="true"]'))
     .flatMap((control) => {
       const name = (control.ariaLabel || control.innerText).replace(/\s+/g, ' ').slice(0, 60);
-      const { width, height } = control.getBoundingClientRect();
+      const { width, height } = (control.closest('label') ?? control).getBoundingClientRect();
       if (width === 0 || height === 0) return [];
       if (control.matches('div:not([role])')) return [`control "${name}" has no role`];
       if (Math.round(Math.min(width, height)) >= minTargetSize) return [];

@@ -28,8 +28,10 @@ const LAYOUT_QUIET_MS = 300;
 
 async function applyVariant(page, devTools, scene, { width, scheme, fontScale }) {
   const { height, insets } = PHONES_BY_WIDTH[width];
-  await page.setViewportSize({ width, height: scene.height ?? height });
   await page.emulateMedia({ colorScheme: scheme });
+  // Chromium drops the scheme's change event if a resize makes the app read the scheme first.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize({ width, height: scene.height ?? height });
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   // The hosted sign-in pages are not the app, and lack this function.
   await page.evaluate((scale) => globalThis.setFontScale?.(scale), fontScale);
