@@ -25,6 +25,9 @@ export function AnnouncementForm() {
   });
   const { isDirty } = useFormState({ control });
   const discardGuard = useDiscardGuard(isDirty);
+  const pinHint = convention.pinnedMessageId
+    ? 'It replaces the pinned announcement.'
+    : 'It’s pinned in the chat.';
 
   function handleSent() {
     discardGuard.allowRemoval();
@@ -57,8 +60,8 @@ export function AnnouncementForm() {
         control={control}
         name="text"
         label="Message"
-        placeholder="The Library stays open until 2 tonight."
-        hint={`Members get a notification, and it’s pinned in the chat${convention.pinnedMessageId ? ' in place of the current one' : ''}.`}
+        placeholder="Doors open at 9 tomorrow."
+        hint={`Every member gets a notification. ${pinHint}`}
         multiline
         maxLength={LIMITS.messageLength}
       />

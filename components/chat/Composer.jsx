@@ -12,7 +12,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 // A draft may exceed the message limit, so that pasted text can be shortened instead of cut off.
 const MAX_DRAFT_LENGTH = 10 * LIMITS.messageLength;
@@ -22,8 +24,31 @@ const MAX_LINE_COUNT = 5;
 const MAX_FONT_SCALE = 1.6;
 const VERTICAL_PADDING = 13;
 
-function LengthCounter({ text }) {
+/** Its font scale is limited, because it takes its height from the messages. */
+function StatusLine(textProps) {
   const { tw } = useTheme();
+  return (
+    <AppText
+      variant="small"
+      tone="muted"
+      maxFontSizeMultiplier={1.3}
+      style={tw`text-center`}
+      {...textProps}
+    />
+  );
+}
+
+function PauseStatus() {
+  const message = getRefusalMessage('posting-paused');
+  useAnnouncement(message);
+  return (
+    <StatusLine variant="smallStrong" tone="warning">
+      {message}
+    </StatusLine>
+  );
+}
+
+function LengthCounter({ text }) {
   const remainingCount = LIMITS.messageLength - text.trim().length;
   const isTooLong = remainingCount < 0;
   const isShown = remainingCount <= COUNTER_THRESHOLD;
@@ -31,16 +56,13 @@ function LengthCounter({ text }) {
   useChangeAnnouncement(remainingCount, isShown ? label : null);
 
   if (!isShown) return null;
-  return (
-    <AppText variant="small" tone={isTooLong ? 'danger' : 'muted'} style={tw`text-center`}>
-      {label}
-    </AppText>
-  );
+  return <StatusLine tone={isTooLong ? 'danger' : 'muted'}>{label}</StatusLine>;
 }
 
 export function Composer({ threadId, placeholder, hint, onSend }) {
   const { tw, colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { firestore } = useServices();
   const { enqueueItem } = useOutbox('sendMessage');
   const isPaused = usePostingPaused();
@@ -64,20 +86,14 @@ export function Composer({ threadId, placeholder, hint, onSend }) {
 
   return (
     <View style={tw`gap-1.5 px-4 py-2`}>
-      {isPaused && (
-        <Notice tone="warning" icon="pause-circle" message={getRefusalMessage('posting-paused')} />
-      )}
       {hasStorageError && <Notice message={getRefusalMessage('not-stored')} />}
-      {Boolean(hint) && (
-        <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.3} style={tw`text-center`}>
-          {hint}
-        </AppText>
-      )}
+      {isPaused && <PauseStatus />}
+      {!isPaused && Boolean(hint) && <StatusLine>{hint}</StatusLine>}
       <LengthCounter text={text} />
       <View style={tw`flex-row items-end gap-2`}>
         <TextInput
           accessibilityLabel={placeholder}
-          placeholder={placeholder}
+          placeholder={isLargeText ? 'Message' : placeholder}
           placeholderTextColor={colors.muted}
           value={text}
           onChangeText={setText}

@@ -44,8 +44,11 @@ export function Conversation({ threadId, hostId, header, emptyMessage, placehold
   return (
     <KeyboardInsetView>
       {/* A small phone has no room for the header, the messages and the keyboard together. */}
-      {!isKeyboardVisible && (
-        <ScrollView alwaysBounceVertical={false} style={tw`max-h-[45%] shrink-0 grow-0`}>
+      {header && !isKeyboardVisible && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={tw`-mt-px max-h-[45%] shrink-0 grow-0 border-b border-border`}
+        >
           {header}
         </ScrollView>
       )}
@@ -79,7 +82,7 @@ export function Conversation({ threadId, hostId, header, emptyMessage, placehold
       <Composer
         threadId={threadId}
         placeholder={placeholder}
-        hint={threadId && 'All convention members can read this thread.'}
+        hint={threadId && 'All members can read this thread.'}
         onSend={handleSend}
       />
       {history.status !== 'loading' && (

@@ -12,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { MessageBubble } from './MessageBubble';
 import { RefusedItemNotice } from './RefusedItemNotice';
 
@@ -54,17 +55,20 @@ function OtherMessage({ row, time, hostId, onOpenMenu }) {
   const { tw } = useTheme();
   const { isGroupStart, isGroupEnd } = row;
   const [message, revealMessage] = useMaskedContent(row.message);
+  const isLargeText = useIsLargeText();
   const author = useMember(message.userId);
   const authorName = useAuthorName(message.userId);
   return (
     <>
-      <View style={tw`flex-row items-end gap-2 pr-6`}>
+      <View style={tw.style('flex-row items-end gap-2', !isLargeText && 'pr-6')}>
         <View style={{ width: AVATAR_SIZE }}>
           {isGroupEnd && <Avatar name={author?.displayName} size={AVATAR_SIZE} />}
         </View>
-        <View style={tw`flex-1 items-start gap-1`}>
+        <View style={tw`flex-1 items-start gap-0.5`}>
           {isGroupStart && (
-            <View style={tw`min-h-6 max-w-full flex-row flex-wrap items-center gap-x-1.5 px-1`}>
+            <View
+              style={tw`min-h-6 max-w-full flex-row flex-wrap content-center items-center gap-x-1.5 px-1`}
+            >
               <AppText variant="smallStrong" tone="muted" numberOfLines={1} style={tw`max-w-full`}>
                 {authorName}
               </AppText>

@@ -1,3 +1,5 @@
+import { useRouter } from 'expo-router';
+import { useConvention } from '../../context/ConventionContext';
 import { useDraftText } from '../../hooks/useDraft';
 import { useOutbox } from '../../hooks/useOutbox';
 import { EmptyState } from '../ui/EmptyState';
@@ -13,6 +15,8 @@ const REMOVAL_MESSAGE = 'Its table or post has been removed.';
  * user's unsent messages and draft reachable.
  */
 export function MissingThread({ threadId, query }) {
+  const router = useRouter();
+  const { convention } = useConvention();
   const { items } = useOutbox('sendMessage');
   const draftText = useDraftText(threadId);
   const isRemoved = query.status === 'ready';
@@ -28,6 +32,10 @@ export function MissingThread({ threadId, query }) {
             icon="chatbubbles-outline"
             title="Thread not found"
             message={REMOVAL_MESSAGE}
+            action={{
+              label: 'Open the chat',
+              onPress: () => router.dismissTo(`/conventions/${convention.id}/chat`),
+            }}
           />
         </QueryState>
       )}

@@ -8,7 +8,7 @@ export function PostingPauseSwitch() {
   return (
     <SwitchField
       label="Pause posting"
-      hint="Everyone can still read. Only organizers can send messages and posts."
+      hint="Only organizers can write. Everyone can still read."
       error={errorMessage}
       value={isPending ? variables.postingPaused : Boolean(convention.postingPaused)}
       disabled={isPending}

@@ -16,6 +16,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
+import { useIsCompact } from '../ui/useIsCompact';
 import { PostSummary } from './PostSummary';
 
 function PostActions({ post }) {
@@ -23,6 +24,7 @@ function PostActions({ post }) {
   const router = useRouter();
   const { userId } = useSession();
   const { suggestText } = useDraftActions(post.id);
+  const buttonStyle = useIsCompact() ? tw`grow` : tw`ml-auto`;
   const conventionPath = `/conventions/${post.conventionId}`;
 
   function openThread() {
@@ -51,10 +53,10 @@ function PostActions({ post }) {
           label="Open a table"
           compact
           onPress={() => router.push(`${conventionPath}/table/new?postId=${post.id}`)}
-          style={tw`ml-auto`}
+          style={buttonStyle}
         />
       ) : (
-        <Button label="I’m in" compact onPress={handleAnswer} style={tw`ml-auto`} />
+        <Button label="I’m in" compact onPress={handleAnswer} style={buttonStyle} />
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 function formatPostWindow({ fromAt, toAt }, formatter, now) {
   if (fromAt <= now && now < toAt) {
@@ -24,10 +25,11 @@ export function PostSummary({ post, titleLineCount, trailing }) {
   const authorName = useAuthorName(post.userId);
   const formatter = useTimeFormatter();
   const now = useNow();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={tw`flex-row items-start gap-2.5`}>
-      <Avatar name={author?.displayName} />
+      {!isLargeText && <Avatar name={author?.displayName} />}
       <View accessible style={tw`flex-1`}>
         <AppText variant="heading" numberOfLines={titleLineCount}>
           {getPostTitle(post)}

@@ -22,7 +22,7 @@ function PostHeader({ post, isActive, onReveal }) {
   const router = useRouter();
   const { userId } = useSession();
   const tablePath = `/conventions/${post.conventionId}/table`;
-  const style = tw`mx-4 mb-1 mt-4`;
+  const style = tw`mx-4 mb-3 mt-4`;
 
   if (post.tableId) {
     return (

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../domain/limits';
+import { formatCount } from '../../domain/text';
 
 export const REFUSAL_MESSAGES = {
   'posting-paused': 'The organizers have paused posting.',
@@ -15,7 +16,7 @@ export const REFUSAL_MESSAGES = {
 };
 
 export const FIELD_MESSAGES = {
-  text: `Write a message of up to ${LIMITS.messageLength} characters.`,
+  text: `Write a message of up to ${formatCount(LIMITS.messageLength, 'character')}.`,
   fromAt: 'Choose a start time.',
   toAt: 'The end must be after the start.',
   playersWanted: `Ask for ${LIMITS.playersWanted.min} to ${LIMITS.playersWanted.max} players.`,

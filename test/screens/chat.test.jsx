@@ -109,6 +109,16 @@ test('disables sending a message of 1001 characters', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+test('says why sending is disabled while posting is paused', async () => {
+  await backEnd.setPostingPaused(convention, true);
+  await openApp({ user, path: getPath('chat') });
+
+  fireEvent.changeText(await screen.findByLabelText('Message everyone'), 'Hello');
+
+  expect(await screen.findByText('The organizers have paused posting.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
 describe('profanity', () => {
   async function openChatWithMessage(author) {
     await backEnd.createMessage(convention, author, { text: 'Shit dice' });

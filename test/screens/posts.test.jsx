@@ -142,7 +142,7 @@ test('opens the thread with a note ready to send, and notifies the author', asyn
 
   await pressButton('I’m in');
   expect(await screen.findByDisplayValue('I’m in!')).toBeOnTheScreen();
-  expect(screen.getByText('All convention members can read this thread.')).toBeOnTheScreen();
+  expect(screen.getByText('All members can read this thread.')).toBeOnTheScreen();
   await pressButton('Send');
 
   const notification = await waitUntil(
@@ -174,4 +174,15 @@ test('explains a link to a thread that does not exist', async () => {
   await openApp({ user, path: getPath(`thread/${backEnd.createId()}`) });
 
   expect(await screen.findByText('Thread not found')).toBeOnTheScreen();
+});
+
+test.each([
+  ['thread', 'Open the chat', 'No messages yet'],
+  ['post', 'See open posts', 'No open posts'],
+])('leads from a missing %s to its tab', async (route, buttonName, expectedText) => {
+  await openApp({ user, path: getPath(`${route}/${backEnd.createId()}`) });
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

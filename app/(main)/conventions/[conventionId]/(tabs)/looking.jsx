@@ -4,9 +4,14 @@ import { PostAnnouncer } from '../../../../../components/posts/PostAnnouncer';
 import { PostList } from '../../../../../components/posts/PostList';
 import { PostMenu } from '../../../../../components/posts/PostMenu';
 import { EmptyState } from '../../../../../components/ui/EmptyState';
-import { FloatingButton } from '../../../../../components/ui/FloatingButton';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+} from '../../../../../components/ui/FloatingButton';
 import { QueryState } from '../../../../../components/ui/QueryState';
 import { SkeletonList } from '../../../../../components/ui/Skeleton';
+import { useBottomInset } from '../../../../../components/ui/useBottomInset';
+import { useIsCompact } from '../../../../../components/ui/useIsCompact';
 import { useConvention } from '../../../../../context/ConventionContext';
 import { listPostDays } from '../../../../../domain/posts';
 import { formatCount } from '../../../../../domain/text';
@@ -20,10 +25,12 @@ export default function LookingScreen() {
   const { posts, activePostCount, status, retry } = usePosts();
   const menu = useMenuTarget();
   const canPost = listPostDays(convention, useNow()).length > 0;
+  const isCompact = useIsCompact();
+  const emptyStateStyle = { paddingBottom: useBottomInset() + FLOATING_BUTTON_CLEARANCE };
 
   return (
     <ConventionTabScreen
-      title="Looking for a game"
+      title={isCompact ? 'Looking' : 'Looking for a game'}
       subtitle={activePostCount > 0 ? formatCount(activePostCount, 'open post') : convention.name}
     >
       {posts.length > 0 ? (
@@ -32,13 +39,15 @@ export default function LookingScreen() {
         <QueryState
           query={{ status, retry }}
           skeleton={<SkeletonList rowCount={4} imageSize={36} imageRadius={18} />}
+          contentStyle={emptyStateStyle}
         >
           <EmptyState
             icon="people-outline"
             title="No open posts"
+            contentStyle={emptyStateStyle}
             message={
               canPost
-                ? 'Tap + to say what you’d like to play and when, so that others can join you.'
+                ? 'Tap + to say what you’d like to play, and when.'
                 : 'This convention has ended.'
             }
           />

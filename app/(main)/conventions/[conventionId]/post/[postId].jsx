@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { PostForm } from '../../../../../components/posts/PostForm';
 import { EmptyState } from '../../../../../components/ui/EmptyState';
 import { QueryState } from '../../../../../components/ui/QueryState';
@@ -10,7 +10,8 @@ import { useNow } from '../../../../../hooks/useNow';
 import { usePost } from '../../../../../hooks/usePost';
 
 export default function EditPostScreen() {
-  const { postId } = useLocalSearchParams();
+  const router = useRouter();
+  const { conventionId, postId } = useLocalSearchParams();
   const { userId } = useSession();
   const postQuery = usePost(postId);
   const callFunction = useCallFunction();
@@ -24,7 +25,11 @@ export default function EditPostScreen() {
           <EmptyState
             icon="people-outline"
             title="Post not found"
-            message="It has been removed, or someone else wrote it."
+            message="It has been removed, or it isn’t yours."
+            action={{
+              label: 'See open posts',
+              onPress: () => router.dismissTo(`/conventions/${conventionId}/looking`),
+            }}
           />
         </QueryState>
       </Screen>
