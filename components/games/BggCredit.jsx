@@ -31,7 +31,7 @@ export function BggCredit({ bggId, style }) {
           style={tw`h-9 w-36 rounded-lg bg-on-brand`}
         />
       ) : (
-        <AppText variant="label" tone="muted" style={tw`shrink`}>
+        <AppText variant="label" tone="muted" maxFontSizeMultiplier={1.4} style={tw`shrink`}>
           Powered by BoardGameGeek
         </AppText>
       )}

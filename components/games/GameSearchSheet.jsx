@@ -6,12 +6,22 @@ import { useGameSearch } from '../../hooks/useGameSearch';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { SearchField } from '../ui/SearchField';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { GameSearchResults } from './GameSearchResults';
 
 function GameSearch({ initialText, onSelect }) {
   const [text, setText] = useState(initialText);
   const search = useGameSearch(text);
+  const isLargeText = useIsLargeText();
   const title = text.trim();
+  const customTitleButton = title !== '' && (
+    <Button
+      compact
+      variant="secondary"
+      label={`Use “${shortenTitle(title)}” as the title`}
+      onPress={() => onSelect({ bggId: null, title })}
+    />
+  );
 
   return (
     <>
@@ -25,15 +35,10 @@ function GameSearch({ initialText, onSelect }) {
       />
       <ScrollView keyboardShouldPersistTaps="handled">
         <GameSearchResults search={search} onSelect={onSelect} />
+        {/* With large text, a fixed button would leave the results no room above the keyboard. */}
+        {isLargeText && customTitleButton}
       </ScrollView>
-      {title !== '' && (
-        <Button
-          compact
-          variant="secondary"
-          label={`Use “${shortenTitle(title)}” as the title`}
-          onPress={() => onSelect({ bggId: null, title })}
-        />
-      )}
+      {!isLargeText && customTitleButton}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
+import { shortenTitle } from '../../domain/games';
 import { getTablePath } from '../../domain/links';
 import { getRoomName } from '../../domain/rooms';
 import { getTableEndAt } from '../../domain/tableState';
@@ -11,6 +12,7 @@ import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 function formatLeadText(table, now, { formatStartDay, formatTime }) {
   if (now >= table.startAt) return `Playing now, until ${formatTime(getTableEndAt(table))}`;
@@ -25,6 +27,7 @@ export function NextUpCard({ table }) {
   const { convention, rooms } = useConvention();
   const timeFormatter = useTimeFormatter();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const roomName = getRoomName(rooms, table.roomId);
 
   return (
@@ -32,13 +35,15 @@ export function NextUpCard({ table }) {
       onPress={() => router.push(getTablePath(convention.id, table.id))}
       style={tw`mb-1 flex-row items-center gap-3 rounded-card bg-success-fill p-3.5`}
     >
-      <Icon name="alarm" size={26} tone="success" />
+      {!isLargeText && <Icon name="alarm" size={26} tone="success" />}
       <View style={tw`flex-1`}>
         <AppText variant="caption" tone="success">
           {formatLeadText(table, now, timeFormatter)}
         </AppText>
-        <AppText variant="heading" tone="success" numberOfLines={2}>
-          {[table.gameTitle, roomName].filter(Boolean).join(' · ')}
+        <AppText variant="heading" tone="success" numberOfLines={isLargeText ? 4 : 2}>
+          {[shortenTitle(table.gameTitle), roomName]
+            .filter(Boolean)
+            .join(isLargeText ? '\n' : ' · ')}
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} tone="success" />

@@ -42,15 +42,12 @@ export function ScheduleEntryRow({ entry }) {
   const dateMarker = weekday || formatDateOffset(startAt, endAt);
   const roomName = getRoomName(rooms, table.roomId);
   const badges = listBadges(entry, now);
-  const labelParts = [
-    gameTitle,
-    `${weekday} ${formatTimeRange(startAt, endAt)}`.trim(),
-    roomName,
-    ...badges.map((badge) => badge.label),
-  ];
+  const rangeText = `${weekday} ${formatTimeRange(startAt, endAt)}`.trim();
+  const labelParts = [gameTitle, rangeText, roomName, ...badges.map((badge) => badge.label)];
 
   return (
     <TimelineRow
+      rangeText={rangeText}
       times={
         <>
           <AppText variant="bodyStrong">{formatTime(startAt)}</AppText>

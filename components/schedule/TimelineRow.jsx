@@ -1,11 +1,12 @@
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { usePhoneTimeSettings } from '../../hooks/useTimeFormatter';
+import { AppText } from '../ui/AppText';
 
 const MIN_SCALED_WINDOW_WIDTH = 300;
 
-/** Lays out `times` in a column beside `children`, or above them when the text is large. */
-export function TimelineRow({ times, children }) {
+/** Shows `times` in a column beside `children` or, when the text is large, `rangeText` above them. */
+export function TimelineRow({ times, rangeText, children }) {
   const { tw } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const { uses24HourClock } = usePhoneTimeSettings();
@@ -13,7 +14,7 @@ export function TimelineRow({ times, children }) {
   if (width / fontScale < MIN_SCALED_WINDOW_WIDTH) {
     return (
       <View style={tw`mb-2 gap-1`}>
-        {times && <View style={tw`flex-row flex-wrap items-baseline gap-x-2`}>{times}</View>}
+        {rangeText && <AppText variant="bodyStrong">{rangeText}</AppText>}
         {children}
       </View>
     );

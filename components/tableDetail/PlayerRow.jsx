@@ -4,7 +4,6 @@ import { usePlayerName } from '../../hooks/usePlayerName';
 import { useTheme } from '../../hooks/useTheme';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 /** `player` is a signup, or `{ userId }`. An `action` replaces the badges. */
@@ -13,15 +12,17 @@ export function PlayerRow({ player, isHost = false, subtitle, action, onPress })
   const { userId } = useSession();
   const name = usePlayerName(player);
 
-  const badges = (
-    <View style={tw`max-w-1/2 flex-row items-center gap-1.5`}>
-      <View style={tw`shrink flex-row flex-wrap justify-end gap-1.5`}>
-        {player.userId === userId && <Badge label="You" tone="info" />}
-        {isHost && <Badge label="Host" />}
-        {player.guestName && <Badge label="Guest" />}
-        {player.position && <Badge label={`#${player.position}`} tone="warning" />}
-      </View>
-      {onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
+  const badges = [
+    player.userId === userId && { label: 'You', tone: 'info' },
+    isHost && { label: 'Host' },
+    player.guestName && { label: 'Guest' },
+    player.position && { label: `#${player.position}`, tone: 'warning' },
+  ].filter(Boolean);
+  const badgeRow = badges.length > 0 && (
+    <View style={tw`flex-row flex-wrap gap-1.5`}>
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
     </View>
   );
 
@@ -32,7 +33,7 @@ export function PlayerRow({ player, isHost = false, subtitle, action, onPress })
       leading={<Avatar name={name} />}
       title={name}
       subtitle={subtitle}
-      trailing={action ?? badges}
+      accessory={action ?? badgeRow}
       onPress={onPress}
       style={tw`min-h-12 py-1`}
     />

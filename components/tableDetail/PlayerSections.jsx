@@ -10,13 +10,13 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { QueryState } from '../ui/QueryState';
 import { formatSeatCount } from '../ui/SeatMeter';
 import { SectionHeader } from '../ui/SectionHeader';
-import { SkeletonList } from '../ui/Skeleton';
 import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 import { FreeSeatRows } from './FreeSeatRows';
+import { PlayerListSkeleton } from './PlayerListSkeleton';
 import { PlayerRow } from './PlayerRow';
+import { SectionQueryState } from './SectionQueryState';
 
 // Each row reads one membership, and a reserve can hold 100.
 const INITIAL_RESERVE_ROW_COUNT = 5;
@@ -63,11 +63,7 @@ export function PlayerSections({ table, canManagePlayers, onSelectPlayer }) {
   return (
     <>
       <SectionHeader title="Players" detail={`${table.seatedCount}/${table.seats} seated`} />
-      <QueryState
-        inline
-        query={query}
-        skeleton={<SkeletonList rowCount={2} imageSize={36} imageRadius={18} />}
-      >
+      <SectionQueryState query={query} subject="the players" skeleton={<PlayerListSkeleton />}>
         <Card testID="seated-players" padded={false} style={tw`py-2`}>
           {host && (
             <PlayerRow
@@ -89,7 +85,7 @@ export function PlayerSections({ table, canManagePlayers, onSelectPlayer }) {
             </AppText>
           )}
         </Card>
-      </QueryState>
+      </SectionQueryState>
       {reserveSignups.length > 0 && (
         <ReserveSection signups={reserveSignups} getPressHandler={getPressHandler} />
       )}

@@ -35,7 +35,7 @@ export function RemovedPlayers({ table }) {
   if (table.removedUserIds.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Removed" detail="Can’t sign up here" />
+      <SectionHeader title="Removed" detail="Can’t sign up" />
       <Card padded={false} style={tw`py-2`}>
         {table.removedUserIds.map((userId) => (
           <RemovedPlayerRow key={userId} tableId={table.id} userId={userId} />

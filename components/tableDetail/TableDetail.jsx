@@ -2,7 +2,6 @@ import { useConvention } from '../../context/ConventionContext';
 import { canManageTable } from '../../domain/tableAccess';
 import { isTableActive } from '../../domain/tableState';
 import { useNow } from '../../hooks/useNow';
-import { GameSection } from '../games/GameSection';
 import { MaskedText } from '../moderation/MaskedText';
 import { useShareTable } from '../sharing/useShareTable';
 import { Button } from '../ui/Button';
@@ -10,6 +9,7 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { CoverBackdrop } from './CoverBackdrop';
+import { GameSection } from './GameSection';
 import { ManageSection } from './ManageSection';
 import { PlayerSections } from './PlayerSections';
 import { RemovedPlayers } from './RemovedPlayers';
@@ -58,7 +58,7 @@ export function TableDetail({ table }) {
           <ListRow
             icon="chatbubbles-outline"
             title="Table thread"
-            subtitle={isHost ? 'Message your players' : 'Questions and updates about this game'}
+            subtitle={isHost ? 'Message your players' : 'Questions and updates'}
             onPress={openThread}
           />
         </Card>

@@ -20,9 +20,9 @@ export function TableDetailLayout({ title, actions, backdrop, hero, footer, chil
       {backdrop}
       <ScreenHeader title={isHeroHidden ? title : null} actions={actions} />
       <View style={tw.style('flex-1 overflow-hidden', isHeroHidden && 'rounded-t-sheet')}>
-        {/* Continues the sheet where iOS bounces past the end of the content. */}
-        <View style={tw`absolute inset-x-0 bottom-0 h-1/3 bg-background`} />
+        {/* A bounce on iOS would show the backdrop below the end of the sheet. */}
         <ScrollView
+          bounces={false}
           onScroll={handleScroll}
           scrollEventThrottle={32}
           contentContainerStyle={tw`grow`}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { Skeleton, SkeletonList } from '../ui/Skeleton';
+import { Skeleton } from '../ui/Skeleton';
+import { PlayerListSkeleton } from './PlayerListSkeleton';
 import { TableDetailLayout } from './TableDetailLayout';
 import { HERO_COVER_SIZE } from './TableHero';
 
@@ -27,7 +28,7 @@ export function TableDetailSkeleton() {
     >
       <Skeleton height={68} radius={18} />
       <Skeleton width="30%" height={18} style={tw`mt-2`} />
-      <SkeletonList rowCount={3} imageSize={36} imageRadius={18} />
+      <PlayerListSkeleton />
     </TableDetailLayout>
   );
 }

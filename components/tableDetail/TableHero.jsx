@@ -9,9 +9,11 @@ import { Badge } from '../ui/Badge';
 import { Cover } from '../ui/Cover';
 import { Icon } from '../ui/Icon';
 import { useIsCompact } from '../ui/useIsCompact';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 export const HERO_COVER_SIZE = 108;
 const COMPACT_COVER_SIZE = 80;
+const LARGE_TEXT_COVER_SIZE = 56;
 const MAX_FONT_SCALE = 1.3;
 
 /** The title shares its row with the cover, so a longer one is set smaller. */
@@ -20,9 +22,16 @@ function getTitleVariant(title) {
   return title.length <= 48 ? 'title' : 'heading';
 }
 
+function useCoverSize() {
+  const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return LARGE_TEXT_COVER_SIZE;
+  return isCompact ? COMPACT_COVER_SIZE : HERO_COVER_SIZE;
+}
+
 export function TableHero({ table }) {
   const { tw } = useTheme();
-  const coverSize = useIsCompact() ? COMPACT_COVER_SIZE : HERO_COVER_SIZE;
+  const coverSize = useCoverSize();
   const now = useNow();
   const { gameTitle, thumbUrl, weight } = table;
   return (

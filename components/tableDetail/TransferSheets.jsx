@@ -23,7 +23,7 @@ function SeatedPlayerPickerSheet({ signups, onSelect, ...sheetProps }) {
       <AppText tone="muted">
         {candidates.length > 0
           ? 'You can hand the table to any seated player.'
-          : 'You can hand the table to a seated player, and it has none yet. An organizer can give it to anyone.'}
+          : 'Once a player is seated, you can hand them the table. Until then, ask an organizer.'}
       </AppText>
       <View style={tw`-mx-3.5`}>
         {candidates.map((signup) => (

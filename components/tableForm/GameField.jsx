@@ -11,11 +11,12 @@ import { Cover } from '../ui/Cover';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { useIsCompact } from '../ui/useIsCompact';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 const COVER_SIZE = 60;
 
 function describeGame({ title, bggId, game, isLoadingDetails, isCompact }) {
-  if (!title) return 'Search, or type your own title';
+  if (!title) return 'Search or type a title';
   if (!bggId) return 'Your own title';
   if (!game) return isLoadingDetails ? 'Getting the details…' : 'Cover and details will follow';
   const weightText = game.weight && `Weight\u00a0${formatWeight(game.weight)}`;
@@ -41,10 +42,12 @@ export function GameField({ control, selection }) {
   const { tw } = useTheme();
   const [isSearching, setIsSearching] = useState(false);
   const [title, bggId] = useWatch({ control, name: ['gameTitle', 'gameBggId'] });
-  const error = useFormState({ control }).errors.gameTitle?.message;
+  const titleError = useFormState({ control }).errors.gameTitle?.message;
+  const error = titleError && !title ? 'Choose a game.' : titleError;
   const game = useGame(bggId).data;
   const { isLoadingDetails, selectGame } = selection;
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const description = describeGame({ title, bggId, game, isLoadingDetails, isCompact });
 
   function handleClose() {
@@ -63,9 +66,14 @@ export function GameField({ control, selection }) {
         accessibilityLabel={title ? `Change the game: ${title}` : 'Choose a game'}
         accessibilityHint={description}
         onPress={() => setIsSearching(true)}
-        style={tw.style('flex-row items-center gap-3 p-2.5 pr-3.5', error && 'border-danger')}
+        style={tw.style(
+          'flex-row items-center gap-3 p-2.5 pr-3.5',
+          isLargeText && 'pl-3.5',
+          error && 'border-danger',
+        )}
       >
-        {title ? <Cover title={title} uri={game?.thumbUrl} size={COVER_SIZE} /> : <SearchTile />}
+        {!isLargeText &&
+          (title ? <Cover title={title} uri={game?.thumbUrl} size={COVER_SIZE} /> : <SearchTile />)}
         <View style={tw`flex-1`}>
           <AppText variant="heading" numberOfLines={3}>
             {title || 'Choose a game'}
@@ -74,8 +82,8 @@ export function GameField({ control, selection }) {
             {description}
           </AppText>
         </View>
-        {title ? (
-          <AppText variant="label" tone="primary" maxFontSizeMultiplier={1.3}>
+        {title && !isLargeText ? (
+          <AppText variant="label" tone="primary">
             Change
           </AppText>
         ) : (

@@ -58,6 +58,7 @@ export function TableBrowser() {
 
   const hasTables = tablesById.size > 0;
   const hasNoResults = hasTables && records.length === 0;
+  const showsCreateButton = resultStatus === 'ready' && !hasNoResults && !hasEnded;
   const inactiveToggle = inactiveCount > 0 && (
     <Button
       variant="text"
@@ -109,7 +110,7 @@ export function TableBrowser() {
                     tone="warning"
                     message="Some tables aren’t downloaded yet."
                     action={error && { label: 'Try again', onPress: () => retry() }}
-                    style={tw`mt-2`}
+                    style={tw`mb-1 mt-2`}
                   />
                 )}
                 <TableListHeader
@@ -123,9 +124,7 @@ export function TableBrowser() {
           />
         )}
       </QueryState>
-      {!hasNoResults && !hasEnded && (
-        <FloatingButton label="New table" onPress={handleCreateTable} />
-      )}
+      {showsCreateButton && <FloatingButton label="New table" onPress={handleCreateTable} />}
       <TableFilterSheet
         visible={isFilterSheetOpen}
         filter={filter}

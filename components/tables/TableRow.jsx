@@ -16,8 +16,22 @@ import { Cover } from '../ui/Cover';
 import { Icon } from '../ui/Icon';
 import { formatSeatCount, SeatMeter } from '../ui/SeatMeter';
 import { useIsCompact } from '../ui/useIsCompact';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { formatWeekdayMarker } from './formatWeekdayMarker';
 import { getTableBadge } from './tableBadges';
+
+function Weight({ weight }) {
+  const { tw } = useTheme();
+  if (weight === null) return null;
+  return (
+    <View style={tw`flex-row items-center gap-1 pr-0.5 pt-0.5`}>
+      <Icon name="barbell-outline" size={15} tone="muted" />
+      <AppText variant="caption" tone="muted">
+        {formatWeight(weight)}
+      </AppText>
+    </View>
+  );
+}
 
 /**
  * `day` is the day that the list shows, or null; a table on another date is marked with its
@@ -30,6 +44,7 @@ export const TableRow = memo(function TableRow({ table, day, role, position }) {
   const { formatTimeRange } = useTimeFormatter();
   const now = useNow();
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
 
   const { gameTitle, startAt, seats, seatedCount, reserveCount, weight } = table;
   const weekday = formatWeekdayMarker(startAt, day, convention.timezone);
@@ -48,50 +63,63 @@ export const TableRow = memo(function TableRow({ table, day, role, position }) {
     weight !== null && `weight ${formatWeight(weight)}`,
   ];
 
+  const timeAndRoom = (
+    <AppText variant="caption" tone="muted" numberOfLines={isLargeText ? 3 : 2}>
+      <AppText variant="label">{timeText}</AppText>
+      {roomName && `${isLargeText ? '\n' : ' · '}${roomName}`}
+    </AppText>
+  );
+  const seating = (
+    <View style={tw`mt-0.5 flex-row flex-wrap items-center justify-between gap-1`}>
+      <View style={tw`shrink flex-row flex-wrap items-center gap-x-2`}>
+        <SeatMeter seatedCount={seatedCount} seats={seats} />
+        {reserveText && (
+          <AppText variant="caption" tone="muted">
+            {reserveText}
+          </AppText>
+        )}
+      </View>
+      <Badge {...badge} />
+    </View>
+  );
+
+  // As the space beside the cover shrinks, the lines move below it and take the card's width.
   return (
     <Card
       testID="table-row"
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => router.push(getTablePath(convention.id, table.id))}
-      style={tw.style(
-        'mb-2 flex-row p-2.5',
-        isCompact ? 'items-start gap-2' : 'items-center gap-3',
-      )}
+      style={tw`mb-2 gap-1 p-2.5`}
     >
-      <Cover
-        title={gameTitle}
-        uri={table.thumbUrl}
-        size={isCompact ? 48 : 68}
-        style={!isTableActive(table, now) && tw`opacity-50`}
-      />
-      <View style={tw`flex-1 gap-0.5`}>
-        <View style={tw`flex-row items-start gap-2`}>
-          <AppText variant="heading" numberOfLines={2} style={tw`flex-1`}>
-            {gameTitle}
-          </AppText>
-          {weight !== null && (
-            <View style={tw`flex-row items-center gap-1 pr-0.5 pt-0.5`}>
-              <Icon name="barbell-outline" size={15} tone="muted" />
-              <AppText variant="caption" tone="muted">
-                {formatWeight(weight)}
-              </AppText>
-            </View>
-          )}
-        </View>
-        <AppText variant="caption" tone="muted" numberOfLines={2}>
-          <AppText variant="label">{timeText}</AppText>
-          {roomName && ` · ${roomName}`}
-        </AppText>
-        <View style={tw`mt-0.5 flex-row flex-wrap items-center gap-1`}>
-          <SeatMeter seatedCount={seatedCount} seats={seats} />
-          {reserveText && (
-            <AppText variant="caption" tone="muted">
-              {`· ${reserveText}`}
+      <View style={tw.style('flex-row items-center', isCompact ? 'gap-2' : 'gap-3')}>
+        <Cover
+          title={gameTitle}
+          uri={table.thumbUrl}
+          size={isCompact ? 44 : 68}
+          style={!isTableActive(table, now) && tw`opacity-50`}
+        />
+        <View style={tw`flex-1 gap-0.5`}>
+          <View style={tw`flex-row items-start gap-2`}>
+            <AppText
+              variant="heading"
+              numberOfLines={isLargeText ? 3 : 2}
+              style={tw`min-w-0 flex-1`}
+            >
+              {gameTitle}
             </AppText>
-          )}
-          <Badge {...badge} style={tw`ml-auto`} />
+            {!isLargeText && <Weight weight={weight} />}
+          </View>
+          {!isLargeText && timeAndRoom}
+          {!isCompact && seating}
         </View>
       </View>
+      {isLargeText && (
+        <View style={tw`flex-row items-end justify-between gap-2`}>
+          <View style={tw`shrink`}>{timeAndRoom}</View>
+          <Weight weight={weight} />
+        </View>
+      )}
+      {isCompact && seating}
     </Card>
   );
 });

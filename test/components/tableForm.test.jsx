@@ -3,11 +3,12 @@ import { renderRouter } from 'expo-router/testing-library';
 import { Keyboard } from 'react-native';
 import { TableForm } from '../../components/tableForm/TableForm';
 import { getTableValues } from '../../domain/tableForm';
+import { useConnection } from '../../hooks/useConnection';
 import { pressButton } from '../support/buttons';
 import { createTableProviders } from '../support/tableProviders';
 import { buildTable } from '../support/tableRows';
 
-jest.mock('../../hooks/useConnection', () => ({ useConnection: () => ({ isOffline: false }) }));
+jest.mock('../../hooks/useConnection');
 jest.mock('../../hooks/useGame', () => ({ useGame: () => ({ data: null }) }));
 jest.mock('../../hooks/useSchedule', () => ({ useSchedule: () => ({ entries: [] }) }));
 jest.mock('../../hooks/useTables', () => ({ useTable: () => ({ table: null }) }));
@@ -16,7 +17,8 @@ const saveMutation = { mutate: jest.fn() };
 
 beforeEach(() => jest.clearAllMocks());
 
-async function renderForm(fields) {
+async function renderForm(fields, { isOffline = false } = {}) {
+  useConnection.mockReturnValue({ isOffline });
   const table = buildTable('Azul', { gameBggId: null, hostPlays: true, ...fields });
   const form = (
     <TableForm
@@ -49,6 +51,13 @@ test('saves that the host does not play', async () => {
 
   await waitFor(() => expect(saveMutation.mutate).toHaveBeenCalled());
   expect(saveMutation.mutate.mock.calls[0][0]).toMatchObject({ hostPlays: false });
+});
+
+test('disables saving with the reason while offline', async () => {
+  await renderForm({}, { isOffline: true });
+
+  expect(screen.getByRole('button', { name: /^Open table/ })).toBeDisabled();
+  expect(screen.getByText('Connect to save.')).toBeOnTheScreen();
 });
 
 test('dismisses the keyboard when a game is chosen', async () => {

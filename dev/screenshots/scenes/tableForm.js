@@ -42,7 +42,13 @@ export default [
   { name: 'long-text', login: 'host', path: getEditPath('hosted'), data: 'longText' },
   { name: 'loading', path: getCopyPath, loading: ['tables'] },
   { name: 'error', path: getCopyPath, failing: ['tables'] },
-  { name: 'offline', path: getCopyPath, isOffline: true, steps: pressButtons('Open table') },
+  { name: 'offline', path: getCopyPath, isOffline: true },
+  {
+    name: 'save-refused',
+    path: getCopyPath,
+    refusals: { createTable: { reason: 'host-table-limit-reached' } },
+    steps: pressButtons('Open table'),
+  },
   {
     name: 'convention-ended',
     ...newTableScene,

@@ -35,7 +35,7 @@ export default [
     path: getPath,
     async steps(page) {
       await searchMonopoly(page);
-      await pressButton(page, 'Filters');
+      await pressButton(page, /^Filters/);
     },
   },
   {

@@ -4,13 +4,13 @@ import { formatPlayerRange } from '../../domain/games';
 import { formatDuration } from '../../domain/timeFormat';
 import { useGame } from '../../hooks/useGame';
 import { useTheme } from '../../hooks/useTheme';
+import { BggCredit } from '../games/BggCredit';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
-import { BggCredit } from './BggCredit';
+import { SectionQueryState } from './SectionQueryState';
 
 const COLLAPSED_LINE_COUNT = 3;
 
@@ -42,24 +42,9 @@ function Description({ text }) {
   );
 }
 
-function GameDetails({ query }) {
+function GameDetails({ game }) {
   const { tw } = useTheme();
-  const { data: game, status, retry } = query;
-
-  if (status === 'loading') return <Skeleton height={63} radius={12} />;
-  if (status === 'error') {
-    const action = { label: 'Try again', onPress: () => retry() };
-    return <Notice tone="neutral" message="Couldn’t load the game’s details." action={action} />;
-  }
-  if (!game) {
-    return (
-      <AppText tone="muted">
-        {status === 'offline'
-          ? 'The details will load when you’re back online.'
-          : 'The details will appear here once BoardGameGeek sends them.'}
-      </AppText>
-    );
-  }
+  if (!game) return <AppText tone="muted">The details will appear here once they arrive.</AppText>;
 
   const playerRange = formatPlayerRange(game);
   const { playingTimeMin, yearPublished, description } = game;
@@ -81,7 +66,13 @@ export function GameSection({ bggId }) {
   return (
     <>
       <SectionHeader title="About the game" />
-      <GameDetails query={query} />
+      <SectionQueryState
+        query={query}
+        subject="the game’s details"
+        skeleton={<Skeleton height={63} radius={12} />}
+      >
+        <GameDetails game={query.data} />
+      </SectionQueryState>
       <BggCredit bggId={bggId} style={tw`-my-2 self-start`} />
     </>
   );
