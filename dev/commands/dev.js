@@ -35,7 +35,7 @@ Press Ctrl-C to stop everything.
 }
 
 function startExpo(addCleanup, { isLan, publicHost }) {
-  const args = ['start', `--port=${EXPO_PORT}`, isLan ? '--lan' : '--localhost'];
+  const args = ['start', '--dev-client', `--port=${EXPO_PORT}`, isLan ? '--lan' : '--localhost'];
   return startPackageBinary(addCleanup, 'expo', args, {
     cwd: DEV_DIRECTORY,
     // The project uses no Expo account, and Expo's checks of its own servers fail without internet.
