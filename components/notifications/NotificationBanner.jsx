@@ -9,6 +9,7 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { NotificationIcon } from './NotificationIcon';
 
 // iOS presents modal screens and sheets above every ordinary view.
@@ -19,6 +20,7 @@ const OVERLAY_PROPS = Platform.select({
 
 export function NotificationBanner({ notification, onOpen, onDismiss }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const { title, body, data } = notification;
   useAnnouncement(`${title}. ${body}`);
@@ -34,9 +36,9 @@ export function NotificationBanner({ notification, onOpen, onDismiss }) {
         ]}
       >
         <Touchable onPress={onOpen} style={tw`flex-1 flex-row items-center gap-3 py-3 pl-3`}>
-          <NotificationIcon type={data.type} />
+          {!isLargeText && <NotificationIcon type={data.type} />}
           <View style={tw`flex-1`}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
               {title}
             </AppText>
             <AppText variant="caption" tone="muted" numberOfLines={3}>

@@ -25,7 +25,7 @@ export function BlockedUserRow({ userId, onUnblock }) {
       <ListRow
         leading={<Avatar name={name} size={AVATAR_SIZE} />}
         title={title}
-        trailing={
+        accessory={
           <Button
             label="Unblock"
             accessibilityLabel={`Unblock ${title}`}

@@ -15,6 +15,11 @@ import { SkeletonList } from '../ui/Skeleton';
 import { SwitchField } from '../ui/SwitchField';
 import { SuccessorCard } from './SuccessorCard';
 
+function getDisabledReason(isOffline, memberships) {
+  if (isOffline) return 'Connect to delete your account.';
+  return memberships.status === 'ready' ? null : 'Your conventions need to load first.';
+}
+
 function getDeletionErrorMessage(error) {
   if (error.reason === 'member-not-found') {
     return 'The person you chose to take over has left the convention. Choose someone else.';
@@ -61,8 +66,7 @@ export function DeleteAccountScreen() {
         <Button
           label="Delete my account"
           variant="danger"
-          disabled={memberships.status !== 'ready'}
-          disabledReason={isOffline && 'Connect to delete your account.'}
+          disabledReason={getDisabledReason(isOffline, memberships)}
           onPress={() => setIsConfirming(true)}
         />
       }

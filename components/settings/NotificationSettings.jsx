@@ -1,6 +1,8 @@
+import { Fragment } from 'react';
 import { updateSettings } from '../../firebase/profileWrites';
 import { useProfileMutation } from '../../hooks/useProfileMutation';
 import { usePushPermission } from '../../hooks/usePushPermission';
+import { useTheme } from '../../hooks/useTheme';
 import { PermissionNotice } from '../notifications/PermissionNotice';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -21,8 +23,13 @@ const TOGGLES = [
 ];
 
 export function NotificationSettings({ profile }) {
+  const { tw } = useTheme();
   const { requestPermission } = usePushPermission();
-  const { mutate: saveSettings, errorMessage } = useProfileMutation(updateSettings);
+  const {
+    mutate: saveSettings,
+    variables: lastChange,
+    errorMessage,
+  } = useProfileMutation(updateSettings);
 
   function handleToggle(field, isEnabled) {
     saveSettings({ [field]: isEnabled });
@@ -34,18 +41,21 @@ export function NotificationSettings({ profile }) {
       <PermissionNotice />
       <Card padded={false}>
         {TOGGLES.map(({ field, label, hint }, index) => (
-          <SwitchField
-            key={field}
-            bare
-            divider={index > 0}
-            label={label}
-            hint={hint}
-            value={profile[field] ?? true}
-            onChange={(isEnabled) => handleToggle(field, isEnabled)}
-          />
+          <Fragment key={field}>
+            <SwitchField
+              bare
+              divider={index > 0}
+              label={label}
+              hint={hint}
+              value={profile[field] ?? true}
+              onChange={(isEnabled) => handleToggle(field, isEnabled)}
+            />
+            {errorMessage && field in lastChange && (
+              <Notice message={errorMessage} style={tw`mx-2 mb-2`} />
+            )}
+          </Fragment>
         ))}
       </Card>
-      <Notice message={errorMessage} />
     </>
   );
 }

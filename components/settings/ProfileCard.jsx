@@ -5,9 +5,11 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 export function ProfileCard({ profile: { displayName, contactNote } }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const router = useRouter();
   return (
     <Card
@@ -15,7 +17,7 @@ export function ProfileCard({ profile: { displayName, contactNote } }) {
       style={tw`flex-row items-center gap-3`}
       onPress={() => router.push('/settings/profile')}
     >
-      <Avatar name={displayName} size={56} />
+      {!isLargeText && <Avatar name={displayName} size={56} />}
       <View style={tw`flex-1`}>
         <AppText variant="heading">{displayName}</AppText>
         <AppText variant="caption" tone="muted" numberOfLines={2}>

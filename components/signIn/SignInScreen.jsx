@@ -7,6 +7,7 @@ import { Wordmark } from '../ui/Wordmark';
 import { SignInPanel } from './SignInPanel';
 import { TileArt } from './TileArt';
 
+const MIN_ART_WIDTH = 96;
 const MAX_ART_WIDTH = 380;
 
 export function SignInScreen() {
@@ -19,27 +20,28 @@ export function SignInScreen() {
   }
 
   return (
-    <ScrollView
-      bounces={false}
-      style={tw`flex-1 bg-brand`}
-      contentContainerStyle={[tw`grow`, { paddingTop: insets.top }]}
-    >
-      <View onLayout={handleArtLayout} style={tw`m-3 min-h-32 grow`}>
-        <View style={tw`absolute inset-0 items-center justify-center`}>
-          <TileArt width={artWidth} />
+    <View style={[tw`flex-1 bg-brand`, { paddingTop: insets.top }]}>
+      <ScrollView bounces={false} contentContainerStyle={tw`grow`}>
+        <View onLayout={handleArtLayout} style={tw`m-3 grow`}>
+          <View style={tw`absolute inset-0 items-center justify-center`}>
+            {artWidth >= MIN_ART_WIDTH && <TileArt width={artWidth} />}
+          </View>
         </View>
-      </View>
-      <View style={tw`gap-1 px-6 pb-6`}>
-        <Wordmark large />
-        <AppText tone="onBrandMuted" style={tw`text-[16px] leading-6`}>
-          Find a table, take a seat, and play more of your convention.
-        </AppText>
-      </View>
-      <View
-        style={[tw`rounded-t-sheet bg-background px-5 pt-6`, { paddingBottom: insets.bottom + 16 }]}
-      >
-        <SignInPanel />
-      </View>
-    </ScrollView>
+        <View style={tw`gap-1 px-6 pb-6`}>
+          <Wordmark large />
+          <AppText tone="onBrandMuted" style={tw`text-[16px] leading-6`}>
+            Find a table, take a seat, and play more of your convention.
+          </AppText>
+        </View>
+        <View
+          style={[
+            tw`rounded-t-sheet bg-background px-5 pt-6`,
+            { paddingBottom: insets.bottom + 16 },
+          ]}
+        >
+          <SignInPanel />
+        </View>
+      </ScrollView>
+    </View>
   );
 }

@@ -5,7 +5,7 @@ export default function PrivacyScreen() {
   return (
     <PolicyScreen
       title="Privacy summary"
-      subtitle="What we keep with your account"
+      subtitle="What we keep, and why"
       sections={PRIVACY_SUMMARY}
     />
   );

@@ -6,8 +6,9 @@ import { renderContactLink, renderPage } from './layout.js';
 const CONSEQUENCES = html`<ul>
   ${DELETION_CONSEQUENCES.map(({ title, text }) => html`<li><strong>${title}.</strong> ${text}</li>`)}
   <li>
-    If you’re a convention’s only organizer, the member who joined first takes over. To choose
-    someone, delete your account in the app. A convention with no other member is deleted.
+    <strong>Your conventions carry on.</strong> If you’re the only organizer, the member who joined
+    first takes over. To choose someone, delete your account in the app. A convention with no other
+    member is deleted.
   </li>
 </ul>`;
 
