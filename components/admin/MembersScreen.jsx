@@ -6,6 +6,7 @@ import { useMemberCount, useMemberSearch } from '../../hooks/useMemberSearch';
 import { useTheme } from '../../hooks/useTheme';
 import { MemberActionSheets } from '../members/MemberActionSheets';
 import { MemberList } from '../members/MemberList';
+import { MaxFontScaleContext } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { Screen } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
@@ -16,6 +17,9 @@ const FILTERS = [
   { label: 'Organizers', status: 'active', role: 'organizer' },
   { label: 'Removed', status: 'removed', role: null },
 ];
+
+// The filters do not scroll, so a second row of them would take the list's height.
+const MAX_FILTER_FONT_SCALE = 1.2;
 
 // The viewer is an active organizer, so only the last filter can have no members.
 const EMPTY_STATE = {
@@ -48,14 +52,16 @@ export function MembersScreen() {
       }
     >
       <View style={tw`flex-row flex-wrap gap-x-1.5 px-4 pb-2 pt-3`}>
-        {FILTERS.map((filter) => (
-          <Chip
-            key={filter.label}
-            label={filter.label}
-            selected={filter === selectedFilter}
-            onPress={() => setSelectedFilter(filter)}
-          />
-        ))}
+        <MaxFontScaleContext value={MAX_FILTER_FONT_SCALE}>
+          {FILTERS.map((filter) => (
+            <Chip
+              key={filter.label}
+              label={filter.label}
+              selected={filter === selectedFilter}
+              onPress={() => setSelectedFilter(filter)}
+            />
+          ))}
+        </MaxFontScaleContext>
       </View>
       <MemberList
         search={search}

@@ -17,9 +17,9 @@ import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
-import { SkeletonList } from '../ui/Skeleton';
 import { useIsLargeText } from '../ui/useIsLargeText';
 import { FreeSeatsChart } from './FreeSeatsChart';
+import { OverviewSkeleton } from './OverviewSkeleton';
 import { OverviewTotals } from './OverviewTotals';
 
 const MAX_GAME_COUNT = 5;
@@ -89,7 +89,7 @@ export function OverviewScreen() {
   const tables = listUncancelledTables(tablesById);
   return (
     <Screen scroll title="Overview" subtitle={convention.name}>
-      <QueryState inline query={{ status, retry }} skeleton={<SkeletonList imageSize={0} />}>
+      <QueryState inline query={{ status, retry }} skeleton={<OverviewSkeleton />}>
         {isPartial && (
           <Notice
             tone="warning"

@@ -39,7 +39,6 @@ export function ConventionFields({ form, minDate }) {
         control={control}
         name="name"
         label="Name"
-        placeholder="Spring Game Days"
         autoCapitalize="words"
         returnKeyType="done"
       />

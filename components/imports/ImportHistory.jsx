@@ -14,7 +14,7 @@ import { UndoImportSheet } from './UndoImportSheet';
 
 function describeUndo({ withdrawnCount, keptCount }) {
   const withdrawn = `${formatCount(withdrawnCount, 'table')} withdrawn.`;
-  return keptCount > 0 ? `${withdrawn} ${keptCount} with players or a host kept.` : withdrawn;
+  return keptCount > 0 ? `${withdrawn} Kept ${keptCount} with players or a host.` : withdrawn;
 }
 
 /** Lists the imports that still have tables, each with its undo action. */

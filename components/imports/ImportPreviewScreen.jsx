@@ -55,7 +55,7 @@ export function ImportPreviewScreen({ preview, importing, progress, onCancel }) 
           )}
           <ProgressBar label="Importing" progress={progress} />
           <Button
-            label={importing.isError ? 'Continue' : importLabel}
+            label={importing.isError ? 'Continue the import' : importLabel}
             pending={importing.isPending}
             disabledReason={getDisabledReason()}
             onPress={() => importing.mutate(preview)}

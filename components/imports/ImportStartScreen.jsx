@@ -59,7 +59,7 @@ export function ImportStartScreen({ previewing, progress }) {
         <View style={tw`gap-1`}>
           <AppText variant="heading">One row for each table</AppText>
           <AppText tone="muted">
-            Save your spreadsheet as CSV UTF-8. You’ll see a preview before anything changes.
+            Save the file as CSV UTF-8. You’ll see a preview before anything changes.
           </AppText>
         </View>
         <ColumnList title="Columns, in any order" columns={REQUIRED_COLUMNS} tone="success" />

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import times from 'lodash/times';
 import { useSession } from '../../context/SessionContext';
 import { formatCount } from '../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
@@ -8,7 +9,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
-import { SkeletonList } from '../ui/Skeleton';
+import { Skeleton } from '../ui/Skeleton';
 import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 import { useIsLargeText } from '../ui/useIsLargeText';
 import { RoleBadge } from './RoleBadge';
@@ -37,7 +38,13 @@ function MemberRow({ member, onSelect }) {
 }
 
 function MemberSkeleton({ rowCount }) {
-  return <SkeletonList rowCount={rowCount} imageSize={36} imageRadius={18} />;
+  const { tw } = useTheme();
+  return times(rowCount, (rowIndex) => (
+    <Card key={rowIndex} style={tw`mb-2 flex-row items-center gap-3 py-2.5`}>
+      <Skeleton width={36} height={36} radius={18} />
+      <Skeleton width={rowIndex % 2 === 0 ? '40%' : '55%'} />
+    </Card>
+  ));
 }
 
 function NextPageState({ search }) {

@@ -4,10 +4,15 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseLink } from '../../domain/links';
 import { useTheme } from '../../hooks/useTheme';
+import { MaxFontScaleContext } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+// The viewfinder does not scroll, so larger text would leave its frame no room.
+const MAX_FONT_SCALE = 1.3;
+const MOUNT_ERROR_TITLE = 'The camera didn’t start';
 const INSTRUCTION_NOTICE = {
   tone: 'neutral',
   icon: 'qr-code-outline',
@@ -25,6 +30,7 @@ export function QrScanner({ onScan }) {
   const hasScanned = useRef(false);
   const [isCodeUnknown, setIsCodeUnknown] = useState(false);
   const [hasMountError, setHasMountError] = useState(false);
+  useAnnouncement(hasMountError && MOUNT_ERROR_TITLE);
 
   // The camera reports a code many times a second for as long as it is in view.
   function handleBarcodeScanned({ data }) {
@@ -40,7 +46,7 @@ export function QrScanner({ onScan }) {
     return (
       <EmptyState
         icon="camera-outline"
-        title="The camera didn’t start"
+        title={MOUNT_ERROR_TITLE}
         message="Another app may be using it."
         action={{ label: 'Try again', onPress: () => setHasMountError(false) }}
       />
@@ -48,7 +54,7 @@ export function QrScanner({ onScan }) {
   }
 
   return (
-    <View style={tw`flex-1 items-center justify-center bg-scrim`}>
+    <View style={tw`flex-1 bg-scrim`}>
       {isFocused && (
         <CameraView
           testID="camera"
@@ -58,11 +64,12 @@ export function QrScanner({ onScan }) {
           onMountError={() => setHasMountError(true)}
         />
       )}
-      <View style={tw`aspect-square w-2/3 max-w-72 rounded-sheet border-4 border-on-brand`} />
-      <Notice
-        {...(isCodeUnknown ? UNKNOWN_CODE_NOTICE : INSTRUCTION_NOTICE)}
-        style={tw`absolute inset-x-4 top-4`}
-      />
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <Notice {...(isCodeUnknown ? UNKNOWN_CODE_NOTICE : INSTRUCTION_NOTICE)} style={tw`m-4`} />
+      </MaxFontScaleContext>
+      <View style={tw`flex-1 items-center justify-center pb-6`}>
+        <View style={tw`aspect-square w-2/3 max-w-72 rounded-sheet border-4 border-on-brand`} />
+      </View>
     </View>
   );
 }

@@ -51,7 +51,7 @@ export function ScanScreen() {
       footer={
         <Button
           variant="secondary"
-          label="Enter a join code instead"
+          label="Enter a join code"
           onPress={() => router.dismissTo('/conventions')}
         />
       }

@@ -7,6 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const MONDAY = 2;
@@ -109,6 +110,8 @@ function CalendarHeader({ month, addMonth, firstDay }) {
 /** A month calendar that highlights `startDate` to `endDate`. Dates are YYYY-MM-DD strings. */
 export function RangeCalendar({ startDate, endDate, minDate, onSelect }) {
   const { tw } = useTheme();
+  // A narrow window has 44 points for each day only when the calendar covers the sheet's padding.
+  const isNarrow = useIsCompact();
   // expo-localization counts weekdays from 1 for Sunday, and Calendar from 0.
   const [{ firstWeekday }] = useCalendars();
   return (
@@ -120,7 +123,7 @@ export function RangeCalendar({ startDate, endDate, minDate, onSelect }) {
         customHeader={CalendarHeader}
         dayComponent={CalendarDay}
         theme={CALENDAR_THEME}
-        style={tw`-mx-4 min-h-87 px-0`}
+        style={tw.style('min-h-87 px-0', isNarrow ? '-mx-4' : '-mx-1')}
       />
     </RangeContext>
   );
