@@ -70,7 +70,7 @@ export const DELETION_CONSEQUENCES = [
   {
     icon: 'person-remove-outline',
     title: 'Your data is removed',
-    text: 'Your profile, posts, table notes, inbox and sign-in details.',
+    text: 'Your profile, sign-in details, posts, table notes and inbox.',
   },
   {
     icon: 'chatbubbles-outline',

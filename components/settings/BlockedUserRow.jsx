@@ -1,4 +1,5 @@
 import { useSharedMembership } from '../../hooks/useSharedMembership';
+import { useTheme } from '../../hooks/useTheme';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -9,6 +10,7 @@ import { SkeletonList } from '../ui/Skeleton';
 const AVATAR_SIZE = 36;
 
 export function BlockedUserRow({ userId, onUnblock }) {
+  const { tw } = useTheme();
   const { data: membership, status } = useSharedMembership(userId);
   if (status === 'loading') {
     const skeleton = (
@@ -30,6 +32,7 @@ export function BlockedUserRow({ userId, onUnblock }) {
             label="Unblock"
             accessibilityLabel={`Unblock ${title}`}
             variant="text"
+            style={tw`-ml-2`}
             onPress={() => onUnblock(userId)}
           />
         }

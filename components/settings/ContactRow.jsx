@@ -8,11 +8,13 @@ export function ContactRow({ divider }) {
   const { mutate: openMailApp, isError } = useMutation({
     mutationFn: () => Linking.openURL(`mailto:${operatorEmail}`),
   });
+  // Zero-width spaces let a long address wrap between its parts instead of inside a word.
+  const address = operatorEmail.replace(/[@.]/g, '\u200b$&');
   return (
     <ListRow
       icon="mail-outline"
       title="Contact us"
-      subtitle={isError ? `This phone has no mail app. Write to ${operatorEmail}.` : operatorEmail}
+      subtitle={isError ? `This phone has no mail app. Write to ${address}.` : address}
       divider={divider}
       onPress={() => openMailApp()}
     />
