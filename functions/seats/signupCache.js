@@ -9,15 +9,17 @@ const SEATING_FIELDS = ['userId', 'guestName', 'kind', 'position', 'sequenceNumb
 
 const entryByTableId = new Map();
 
-/** Returns the seating fields of the signups of `table`, which a transaction must have read. */
-export async function readSignups(firestore, table) {
+/** Returns the seating fields of the signups of `table` as of `readTime`, when it was read. */
+export async function readSignups(firestore, table, readTime) {
   const entry = entryByTableId.get(table.id);
   if (entry && entry.signupsVersion === table.signupsVersion) return entry.signups;
 
-  // The lock on the table covers its signups. Inside the transaction this query would add a range
-  // lock, which the emulator extends to the signups of every table.
   const query = firestore.collection('signups').where('tableId', '==', table.id);
-  return toRecords(await query.select(...SEATING_FIELDS).get());
+  const snapshot = await firestore.runTransaction(
+    (transaction) => transaction.get(query.select(...SEATING_FIELDS)),
+    { readOnly: true, readTime },
+  );
+  return toRecords(snapshot);
 }
 
 /**

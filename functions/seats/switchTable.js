@@ -11,6 +11,8 @@ import { changeTables } from './tableTransaction.js';
 
 function takeTargetSeat(draft, userId) {
   assertCanSignUp(draft, userId);
+  // The commit must fail if the user loses a seat that they already hold here.
+  draft.isWriteForced = true;
   if (isSeated(draft.signups, userId)) return;
 
   assertFreeSeat(draft);

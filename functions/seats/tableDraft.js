@@ -1,20 +1,14 @@
 import maxBy from 'lodash/maxBy.js';
 import { getSignupId } from '../../domain/ids.js';
 import { assignSeats } from '../../domain/seating.js';
-import { getMembershipReference, readRecord } from '../shared/access.js';
+import { getMembershipReference } from '../shared/access.js';
 import { toRecord } from '../shared/records.js';
 import { createRefusal } from '../shared/refusal.js';
 import { readSignups } from './signupCache.js';
 
-/**
- * Reads the draft of one table: its records, in a form that a handler edits. A handler assigns new
- * values to `table` and `signups`, and adds to `events` the notifications `{ userId, type }` that
- * the difference from `storedTable` and `storedSignups` does not imply. `convention` is null while
- * the convention is being deleted.
- */
-export async function readTableDraft({ firestore, getNow }, transaction, tableId, memberIds) {
-  const table = await readRecord(transaction, firestore.doc(`tables/${tableId}`));
-  if (!table) throw createTableNotFoundRefusal(tableId);
+async function readTableDraft({ firestore, getNow }, transaction, tableSnapshot, memberIds) {
+  const table = toRecord(tableSnapshot);
+  if (!table) throw createTableNotFoundRefusal(tableSnapshot.id);
 
   const { conventionId } = table;
   const [snapshots, signups] = await Promise.all([
@@ -22,19 +16,38 @@ export async function readTableDraft({ firestore, getNow }, transaction, tableId
       firestore.doc(`conventions/${conventionId}`),
       ...memberIds.map((userId) => getMembershipReference(firestore, conventionId, userId)),
     ),
-    readSignups(firestore, table),
+    readSignups(firestore, table, tableSnapshot.readTime),
   ]);
   const [convention, ...memberships] = snapshots.map(toRecord);
   return {
     now: getNow(),
     convention,
     membershipByUserId: new Map(memberIds.map((userId, index) => [userId, memberships[index]])),
+    lastUpdateTime: tableSnapshot.updateTime,
     storedTable: table,
     storedSignups: signups,
     table: { ...table },
     signups,
     events: [],
+    isWriteForced: false,
   };
+}
+
+/**
+ * Reads a draft of each table: its records, in a form that a handler edits. A handler assigns new
+ * values to `table` and `signups`, and adds to `events` the notifications `{ userId, type }` that
+ * the difference from `storedTable` and `storedSignups` does not imply. `convention` is null while
+ * the convention is being deleted.
+ *
+ * `transaction` locks the convention and the memberships, but not the tables: two processes that
+ * both hold a table's read lock deadlock at the commit. The write checks `lastUpdateTime` instead.
+ */
+export async function readTableDrafts(dependencies, transaction, tableIds, memberIds) {
+  const { firestore } = dependencies;
+  const snapshots = await firestore.getAll(...tableIds.map((id) => firestore.doc(`tables/${id}`)));
+  return Promise.all(
+    snapshots.map((snapshot) => readTableDraft(dependencies, transaction, snapshot, memberIds)),
+  );
 }
 
 export function createTableNotFoundRefusal(tableId) {

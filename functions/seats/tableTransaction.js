@@ -7,9 +7,9 @@ import { assignSeats, recountSeats } from '../../domain/seating.js';
 import { isTableActive } from '../../domain/tableState.js';
 import { toDocument } from '../shared/records.js';
 import { enqueueTask } from '../shared/taskQueue.js';
-import { runTransaction } from '../shared/transaction.js';
+import { runOptimisticTransaction } from '../shared/transaction.js';
 import { cacheSignups } from './signupCache.js';
-import { readTableDraft } from './tableDraft.js';
+import { readTableDrafts } from './tableDraft.js';
 import { addTableNotifications } from './tableNotifications.js';
 
 function getChangedFields(stored, current) {
@@ -43,14 +43,18 @@ async function writeTableDraft(firestore, transaction, draft, actorId) {
 
   const changedFields = getChangedFields(draft.storedTable, table);
   const signupWriteCount = writeSignups(firestore, transaction, draft.storedSignups, signups);
-  if (isEmpty(changedFields) && signupWriteCount === 0) return;
+  if (isEmpty(changedFields) && signupWriteCount === 0 && !draft.isWriteForced) return;
 
-  // The table document is the lock of its signups, so it is written whenever they are.
-  transaction.update(firestore.doc(`tables/${table.id}`), {
-    ...toDocument(changedFields),
-    signupsVersion: cacheSignups(table.id, signups),
-    updatedAt: FieldValue.serverTimestamp(),
-  });
+  // The table is written whenever its signups are, so this precondition covers them too.
+  transaction.update(
+    firestore.doc(`tables/${table.id}`),
+    {
+      ...toDocument(changedFields),
+      signupsVersion: cacheSignups(table.id, signups),
+      updatedAt: FieldValue.serverTimestamp(),
+    },
+    { lastUpdateTime: draft.lastUpdateTime },
+  );
   if (wasActive) {
     await addTableNotifications(firestore, transaction, { ...draft, table, signups }, actorId);
   }
@@ -58,8 +62,9 @@ async function writeTableDraft(firestore, transaction, draft, actorId) {
 
 /**
  * The one transaction for every change to existing tables and their signups. It reads a draft of
- * each table (see `readTableDraft`) and calls `update(drafts, transaction)`, which edits the drafts.
- * It then derives the seats, counts and notifications, and returns the result of `update`.
+ * each table (see `readTableDrafts`) and calls `update(drafts, transaction)`, which edits them.
+ * It then derives the seats, counts and notifications, and returns the result of `update`. When
+ * another process has changed a table meanwhile, the commit fails and all of this runs again.
  *
  * @param options.tableIds The tables, in the order in which `update` receives their drafts.
  * @param options.memberIds The users whose memberships the drafts hold.
@@ -67,13 +72,8 @@ async function writeTableDraft(firestore, transaction, draft, actorId) {
  */
 export function runTableTransaction(dependencies, { tableIds, memberIds, actorId }, update) {
   const { firestore } = dependencies;
-  return runTransaction(firestore, async (transaction) => {
-    const drafts = [];
-    // Every process locks tables in id order, which prevents a cycle of waits.
-    for (const tableId of tableIds.toSorted()) {
-      const draft = await readTableDraft(dependencies, transaction, tableId, memberIds);
-      drafts[tableIds.indexOf(tableId)] = draft;
-    }
+  return runOptimisticTransaction(firestore, async (transaction) => {
+    const drafts = await readTableDrafts(dependencies, transaction, tableIds, memberIds);
     const result = await update(drafts, transaction);
     for (const draft of drafts) await writeTableDraft(firestore, transaction, draft, actorId);
     return result;

@@ -19,6 +19,13 @@ const TRANSIENT_STATUS_CODES = new Set([
   GrpcStatus.UNKNOWN,
 ]);
 
+// The failed preconditions of `update` with `lastUpdateTime`, of `create`, and of plain `update`.
+const CONFLICT_STATUS_CODES = new Set([
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
+]);
+
 function isTransientError(error) {
   // Firestore reports a transaction that lost its locks as INVALID_ARGUMENT.
   const isExpired =
@@ -26,20 +33,33 @@ function isTransientError(error) {
   return isExpired || TRANSIENT_STATUS_CODES.has(error.code);
 }
 
+async function retryTransaction(firestore, update, isRetryable) {
+  try {
+    return await pRetry(() => firestore.runTransaction(update, { maxAttempts: 1 }), {
+      ...RETRY_OPTIONS,
+      shouldRetry: ({ error }) => isRetryable(error),
+    });
+  } catch (error) {
+    if (!isRetryable(error)) throw error;
+    throw createRefusal('aborted', 'busy', `transaction failed after retries: ${error.message}`);
+  }
+}
+
 /**
  * Runs `update` in a transaction and retries transient errors. `update` must be idempotent: when
  * the response to a commit is lost, it runs again on the committed data.
  */
-export async function runTransaction(firestore, update) {
-  try {
-    return await pRetry(() => firestore.runTransaction(update, { maxAttempts: 1 }), {
-      ...RETRY_OPTIONS,
-      shouldRetry: ({ error }) => isTransientError(error),
-    });
-  } catch (error) {
-    if (!isTransientError(error)) throw error;
-    throw createRefusal('aborted', 'busy', `transaction failed after retries: ${error.message}`);
-  }
+export function runTransaction(firestore, update) {
+  return retryTransaction(firestore, update, isTransientError);
+}
+
+/** Like `runTransaction`, but also retries when a precondition of one of the writes fails. */
+export function runOptimisticTransaction(firestore, update) {
+  return retryTransaction(
+    firestore,
+    update,
+    (error) => isTransientError(error) || CONFLICT_STATUS_CODES.has(error.code),
+  );
 }
 
 /** Updates the documents of `page`, a query's result, that have not changed since the query. */

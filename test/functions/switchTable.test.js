@@ -3,6 +3,7 @@ import {
   getSeating,
   listNotified,
   setServerTime,
+  switchTable,
 } from '../support/seats.js';
 import { backEnd, expectRefusal } from '../support/server.js';
 
@@ -15,10 +16,6 @@ beforeAll(async () => {
 
 function createOneSeatTable(tablePlayers, fields) {
   return backEnd.createTable(convention, { seats: 1, players: tablePlayers, ...fields });
-}
-
-function switchTable(user, source, target) {
-  return user.callFunction('switchTable', { fromTableId: source.id, toTableId: target.id });
 }
 
 test('takes the new seat and gives the old one to the first reserve', async () => {

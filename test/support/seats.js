@@ -11,6 +11,14 @@ export function signUp(user, table) {
   return user.callFunction('signUpForTable', { tableId: table.id });
 }
 
+export function leaveTable(user, table) {
+  return user.callFunction('leaveTable', { tableId: table.id });
+}
+
+export function switchTable(user, source, target) {
+  return user.callFunction('switchTable', { fromTableId: source.id, toTableId: target.id });
+}
+
 export function getTable(tableId) {
   return backEnd.getRecord(`tables/${tableId}`);
 }
