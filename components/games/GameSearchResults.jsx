@@ -35,10 +35,7 @@ export function GameSearchResults({ search, onSelect }) {
 
   if (status === 'idle') {
     return (
-      <Hint
-        title="What are you playing?"
-        message="Find it on BoardGameGeek, or type your own title."
-      />
+      <Hint title="What are you playing?" message="Find it on BoardGameGeek, or type any title." />
     );
   }
   if (status === 'error') {

@@ -4,7 +4,7 @@ import { LIMITS } from '../../domain/limits';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { getTableBadge } from '../tables/tableBadges';
-import { AppText } from '../ui/AppText';
+import { AppText, MaxFontScaleContext } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Cover } from '../ui/Cover';
 import { Icon } from '../ui/Icon';
@@ -35,31 +35,32 @@ export function TableHero({ table }) {
   const now = useNow();
   const { gameTitle, thumbUrl, weight } = table;
   return (
-    <View testID="table-hero" style={tw`flex-row items-end gap-3.5 px-4 pb-4`}>
-      <Cover title={gameTitle} uri={thumbUrl} size={coverSize} />
-      <View style={tw`flex-1 items-start gap-1`}>
-        <Badge {...getTableBadge({ table, now })} />
-        <AppText
-          accessibilityRole="header"
-          variant={getTitleVariant(gameTitle)}
-          tone="onBrand"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={tw`self-stretch`}
-        >
-          {gameTitle}
-        </AppText>
-        {weight !== null && (
-          <View accessible style={tw`flex-row flex-wrap items-center gap-x-1.5`}>
-            <Icon name="barbell" size={16} tone="onBrand" />
-            <AppText variant="label" tone="onBrand" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {`Weight ${formatWeight(weight)} / ${LIMITS.weight.max}`}
-            </AppText>
-            <AppText variant="caption" tone="onBrand" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {getWeightLabel(weight)}
-            </AppText>
-          </View>
-        )}
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View testID="table-hero" style={tw`flex-row items-end gap-3.5 px-4 pb-4`}>
+        <Cover title={gameTitle} uri={thumbUrl} size={coverSize} />
+        <View style={tw`flex-1 items-start gap-1`}>
+          <Badge {...getTableBadge({ table, now })} />
+          <AppText
+            accessibilityRole="header"
+            variant={getTitleVariant(gameTitle)}
+            tone="onBrand"
+            style={tw`self-stretch`}
+          >
+            {gameTitle}
+          </AppText>
+          {weight !== null && (
+            <View accessible style={tw`flex-row flex-wrap items-center gap-x-1.5`}>
+              <Icon name="barbell" size={16} tone="onBrand" />
+              <AppText variant="label" tone="onBrand">
+                {`Weight ${formatWeight(weight)} / ${LIMITS.weight.max}`}
+              </AppText>
+              <AppText variant="caption" tone="onBrand">
+                {getWeightLabel(weight)}
+              </AppText>
+            </View>
+          )}
+        </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }

@@ -71,11 +71,16 @@ export const TableRow = memo(function TableRow({ table, day, role, position }) {
   );
   const seating = (
     <View style={tw`mt-0.5 flex-row flex-wrap items-center justify-between gap-1`}>
-      <View style={tw`shrink flex-row flex-wrap items-center gap-x-2`}>
+      <View
+        style={tw.style(
+          'shrink flex-row flex-wrap items-center',
+          isLargeText ? 'gap-x-4' : 'gap-x-1',
+        )}
+      >
         <SeatMeter seatedCount={seatedCount} seats={seats} />
         {reserveText && (
           <AppText variant="caption" tone="muted">
-            {reserveText}
+            {isLargeText ? reserveText : `· ${reserveText}`}
           </AppText>
         )}
       </View>

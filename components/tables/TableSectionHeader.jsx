@@ -7,7 +7,7 @@ import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { SectionHeader } from '../ui/SectionHeader';
 import { formatWeekdayMarker } from './formatWeekdayMarker';
 
-const SECTION_TITLES = { soon: 'Starting soon', playing: 'Playing now', finished: 'Earlier' };
+const SECTION_TITLES = { soon: 'Starting soon', playing: 'In progress', finished: 'Earlier' };
 
 /** Takes the fields of a header item of `listTableItems`. Memoized for the same reason as TableRow. */
 export const TableSectionHeader = memo(function TableSectionHeader({
