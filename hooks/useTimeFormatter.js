@@ -10,7 +10,7 @@ export function usePhoneTimeSettings() {
 }
 
 /** Returns the formatter for `timezone` that follows the phone's 12- or 24-hour setting. */
-export function useZonedTimeFormatter(timezone) {
+function useZonedTimeFormatter(timezone) {
   const { uses24HourClock } = usePhoneTimeSettings();
   return createTimeFormatter({ timezone, uses24HourClock });
 }

@@ -17,8 +17,10 @@ const VARIANT_CLASSES = {
 // Text that is already large grows less, as in both systems' own type scales.
 const MAX_FONT_SCALE_BY_VARIANT = { display: 1.35, title: 1.6 };
 
+export const DEFAULT_MAX_FONT_SCALE = 2;
+
 /** The largest font scale of the text inside. A bar that does not scroll away lowers it. */
-export const MaxFontScaleContext = createContext(2);
+export const MaxFontScaleContext = createContext(DEFAULT_MAX_FONT_SCALE);
 
 /** `tone` is the name of a colour token. */
 export function AppText({ variant = 'body', tone = 'text', style, ...textProps }) {

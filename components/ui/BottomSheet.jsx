@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-co
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, DEFAULT_MAX_FONT_SCALE, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 
 // Reanimated skips this animation when the system asks for reduced motion.
@@ -142,7 +142,10 @@ export function BottomSheet(props) {
       onRequestClose={onClose}
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
     >
-      <SheetContent {...contentProps} />
+      {/* A sheet can be opened from a bar, whose lower limit does not apply to it. */}
+      <MaxFontScaleContext value={DEFAULT_MAX_FONT_SCALE}>
+        <SheetContent {...contentProps} />
+      </MaxFontScaleContext>
     </Modal>
   );
 }

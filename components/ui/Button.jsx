@@ -3,6 +3,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANTS = {
   primary: { fillClass: 'bg-primary', tone: 'onPrimary' },
@@ -25,6 +26,7 @@ export function Button({
   ...touchableProps
 }) {
   const { tw, colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isDisabled = disabled || Boolean(disabledReason);
   const isText = variant === 'text' || variant === 'dangerText';
   const tone = isDisabled ? 'muted' : VARIANTS[variant].tone;
@@ -48,7 +50,7 @@ export function Button({
         {...touchableProps}
       >
         {pending && <ActivityIndicator color={colors[tone]} />}
-        {icon && !pending && <Icon name={icon} tone={tone} />}
+        {icon && !pending && !isLargeText && <Icon name={icon} tone={tone} />}
         <AppText
           variant={compact || isText ? 'bodyStrong' : 'heading'}
           tone={tone}

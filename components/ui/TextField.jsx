@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { DEFAULT_MAX_FONT_SCALE } from './AppText';
 import { Field, getFieldBoxClasses } from './Field';
 
 export function TextField({
@@ -36,7 +37,7 @@ export function TextField({
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
         style={tw.style(
           getFieldBoxClasses({ error, isFocused }),
           'px-3.5 py-3 font-medium text-[15px] text-text',

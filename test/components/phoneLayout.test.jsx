@@ -136,6 +136,18 @@ test('a footer limits the font scale of its text', () => {
   expect(screen.getByText('Sign-up has closed.')).toHaveProp('maxFontSizeMultiplier', 1.4);
 });
 
+test('a sheet that a footer opens scales its text in full', () => {
+  renderOnPhone(
+    <ScreenFooter>
+      <BottomSheet visible>
+        <AppText>Take a seat?</AppText>
+      </BottomSheet>
+    </ScreenFooter>,
+  );
+
+  expect(screen.getByText('Take a seat?')).toHaveProp('maxFontSizeMultiplier', 2);
+});
+
 test('a footer scrolls before it covers the screen', () => {
   renderOnPhone(<ScreenFooter />);
 
