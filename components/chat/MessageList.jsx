@@ -66,12 +66,25 @@ export function MessageList({
 }) {
   const { tw } = useTheme();
   const heightRef = useRef(0);
+  const hasDraggedRef = useRef(false);
+
+  function keepAtEnd() {
+    if (!isScrolledUp) listRef.current.scrollToEnd({ animated: false });
+  }
 
   // A scroll view keeps its offset when the keyboard, a banner or a longer draft shrinks it.
   function handleLayout({ nativeEvent: { layout } }) {
-    if (layout.height < heightRef.current && !isScrolledUp)
-      listRef.current.scrollToEnd({ animated: false });
+    if (layout.height < heightRef.current) keepAtEnd();
     heightRef.current = layout.height;
+  }
+
+  // Rows grow as their authors' names load, and FlashList ignores growth soon after a render.
+  function handleContentSizeChange() {
+    if (!hasDraggedRef.current) keepAtEnd();
+  }
+
+  function handleDragStart() {
+    hasDraggedRef.current = true;
   }
 
   function renderItem({ item }) {
@@ -96,6 +109,8 @@ export function MessageList({
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={START_THRESHOLD}
         onScroll={handleScroll}
+        onScrollBeginDrag={handleDragStart}
+        onContentSizeChange={handleContentSizeChange}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<OlderMessagesControl history={history} />}

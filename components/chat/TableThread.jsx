@@ -14,7 +14,7 @@ export function TableThread({ table }) {
   return (
     <Screen
       title={table.gameTitle}
-      subtitle={`Table thread · ${table.status === 'cancelled' ? 'Cancelled' : startText}`}
+      subtitle={`Thread · ${table.status === 'cancelled' ? 'Cancelled' : startText}`}
       actions={
         <IconButton
           icon="dice-outline"

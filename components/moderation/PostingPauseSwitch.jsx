@@ -8,7 +8,7 @@ export function PostingPauseSwitch() {
   return (
     <SwitchField
       label="Pause posting"
-      hint="Only organizers can write. Everyone can still read."
+      hint="Attendees can read, but not write."
       error={errorMessage}
       value={isPending ? variables.postingPaused : Boolean(convention.postingPaused)}
       disabled={isPending}

@@ -27,7 +27,7 @@ const REMOVALS = {
 };
 
 /** Deletes a message, closes a post or removes a member, as `targetKind` says, after a confirmation. */
-export function RemovalSheet({ visible, onClose, onRemoved, targetKind, targetId }) {
+export function RemovalSheet({ visible, onClose, onRemoved, targetKind, targetId, subtitle }) {
   const conventionId = useConvention().convention.id;
   const { callableName, getData, ...wording } = REMOVALS[targetKind];
   const removal = useCallable(callableName);
@@ -49,6 +49,7 @@ export function RemovalSheet({ visible, onClose, onRemoved, targetKind, targetId
       onConfirm={() =>
         removal.mutate(getData(targetId, conventionId), { onSuccess: handleSuccess })
       }
+      subtitle={subtitle}
       destructive
       pending={removal.isPending}
       error={removal.errorMessage}

@@ -121,6 +121,7 @@ export function ReportCard({ reportGroup, onDismissed }) {
           onRemoved={dismissReports}
           targetKind={targetKind}
           targetId={targetId}
+          subtitle={target?.title}
         />
       )}
     </Card>

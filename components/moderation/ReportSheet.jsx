@@ -53,7 +53,7 @@ function TargetReportSheet({ visible, onClose, targetKind, targetId }) {
         title="Report sent"
         footer={<Button label="Done" onPress={onClose} />}
       >
-        <Notice tone="success" message="Thank you. The organizers will take a look." />
+        <Notice tone="success" message="The organizers will take a look." />
       </BottomSheet>
     );
   }
@@ -62,7 +62,7 @@ function TargetReportSheet({ visible, onClose, targetKind, targetId }) {
       visible={visible}
       onClose={onClose}
       title={`Report this ${targetKind}`}
-      subtitle="Only the organizers see your report, without your name."
+      subtitle="Only organizers see it, without your name."
       footer={
         <>
           <Notice message={createReport.errorMessage} />

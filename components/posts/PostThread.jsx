@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { Conversation } from '../chat/Conversation';
 import { RevealButton } from '../moderation/RevealButton';
-import { AppText } from '../ui/AppText';
+import { AppText, MaxFontScaleContext } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -16,6 +16,9 @@ import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { PostMenu } from './PostMenu';
 import { PostSummary } from './PostSummary';
+
+// The header takes its height from the messages.
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 function PostHeader({ post, isActive, onReveal }) {
   const { tw } = useTheme();
@@ -74,7 +77,11 @@ export function PostThread({ post: originalPost }) {
     >
       <Conversation
         threadId={post.id}
-        header={<PostHeader post={post} isActive={isActive} onReveal={revealPost} />}
+        header={
+          <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+            <PostHeader post={post} isActive={isActive} onReveal={revealPost} />
+          </MaxFontScaleContext>
+        }
         placeholder="Reply"
         emptyMessage={isActive ? 'Agree on a time and a place here.' : 'You can still write here.'}
       />

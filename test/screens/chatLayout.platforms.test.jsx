@@ -82,6 +82,25 @@ describe('the message list', () => {
     expect(scrollToEnd).toHaveBeenCalledWith({ animated: false });
   });
 
+  test('stays at its end when its rows grow', async () => {
+    scrollToEnd.mockClear();
+
+    fireEvent(screen.getByTestId('message-list'), 'contentSizeChange');
+    await flushScrolls();
+
+    expect(scrollToEnd).toHaveBeenCalledWith({ animated: false });
+  });
+
+  test('does not interrupt a drag when its rows grow', async () => {
+    fireEvent(screen.getByTestId('message-list'), 'scrollBeginDrag');
+    scrollToEnd.mockClear();
+
+    fireEvent(screen.getByTestId('message-list'), 'contentSizeChange');
+    await flushScrolls();
+
+    expect(scrollToEnd).not.toHaveBeenCalledWith({ animated: false });
+  });
+
   test('keeps a scrolled-up position when the keyboard shrinks it', async () => {
     resizeList(600);
     scrollMessageList(1000);

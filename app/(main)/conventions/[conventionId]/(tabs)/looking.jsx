@@ -46,9 +46,7 @@ export default function LookingScreen() {
             title="No open posts"
             contentStyle={emptyStateStyle}
             message={
-              canPost
-                ? 'Tap + to say what you’d like to play, and when.'
-                : 'This convention has ended.'
+              canPost ? 'Tap + to say what you’d like to play.' : 'This convention has ended.'
             }
           />
         </QueryState>
