@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -15,7 +16,7 @@ export { RecoveryScreen as ErrorBoundary } from '../components/shell/RecoveryScr
 SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...Ionicons.font });
   const { status } = useSession();
   const profile = useProfile();
   const stackOptions = useStackOptions();

@@ -13,7 +13,9 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254, { error: EMAIL_ERROR })
-  .regex(z.regexes.html5Email, { error: EMAIL_ERROR });
+  .regex(z.regexes.html5Email, { error: EMAIL_ERROR })
+  // The HTML pattern, like the browser, accepts a host without a dot, as in "sam@gmail".
+  .regex(/@.+\./, { error: EMAIL_ERROR });
 
 export const startSignInSchema = z.object({ installationId: clientIdSchema });
 

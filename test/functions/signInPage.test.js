@@ -137,6 +137,12 @@ describe('e-mail', () => {
     expect(page.text).toContain('Open the link on this phone');
   });
 
+  test('refuses an address without a top-level domain', async () => {
+    const page = await (await openMethodsPage()).submitForm({ email: 'sam@example' });
+
+    expect(page.text).toContain('Enter an e-mail address like you@example.com.');
+  });
+
   test('shows an invalid address again as text', async () => {
     const page = await (await openMethodsPage()).submitForm({ email: '"><b>sam' });
 
