@@ -12,7 +12,14 @@ export function ContactNote({ tableId, userId }) {
 
   if (error) {
     const action = { label: 'Try again', onPress: () => refetch() };
-    return <Notice tone="warning" message={getErrorMessage(error)} action={action} />;
+    return (
+      <Notice
+        tone="warning"
+        title="Couldn’t load the contact note"
+        message={getErrorMessage(error)}
+        action={action}
+      />
+    );
   }
   return (
     <View style={tw`gap-1 rounded-button bg-background p-3.5`}>

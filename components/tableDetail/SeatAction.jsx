@@ -49,6 +49,10 @@ export function SeatAction({ table }) {
   const entry = entries.find((scheduleEntry) => scheduleEntry.table.id === table.id);
   const request = useSeatRequest(table.id, entry);
   const disabledReason = useDisabledReason(table, entry);
+  const { isOffline } = useConnection();
+  // SeatStatus then shows the server's reply, which the outdated button would contradict.
+  const isButtonOutdated = request.status === 'accepted' && isOffline;
+  const loadingReason = scheduleStatus === 'loading' ? 'Checking your schedule…' : null;
   const isConfirming = request.status === 'confirming';
   // The connection or the sign-up window can close while a sheet is open.
   const sheetDisabledReason = request.isSending ? null : disabledReason;
@@ -60,14 +64,15 @@ export function SeatAction({ table }) {
   return (
     <>
       <SeatStatus entry={entry} request={request} />
-      <Button
-        label={getActionLabel(table, entry)}
-        variant={entry ? 'secondary' : 'primary'}
-        pending={request.status === 'accepted' && !disabledReason}
-        disabled={scheduleStatus === 'loading'}
-        disabledReason={disabledReason}
-        onPress={request.openConfirmation}
-      />
+      {!isButtonOutdated && (
+        <Button
+          label={getActionLabel(table, entry)}
+          variant={entry ? 'secondary' : 'primary'}
+          pending={request.status === 'accepted' && !disabledReason}
+          disabledReason={disabledReason ?? loadingReason}
+          onPress={request.openConfirmation}
+        />
+      )}
       <SignUpSheet
         table={table}
         request={request}
