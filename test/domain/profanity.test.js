@@ -5,10 +5,10 @@ test.each([
   ['every match', 'Shit dice, shit luck', 'S••• dice, s••• luck'],
   ['a word before punctuation', 'Oh shit!', 'Oh s•••!'],
   ['a part of a compound', 'motherfucker', 'motherf•••er'],
-  ['repeated letters', 'fuuuuck', 'f•••'],
+  ['repeated letters', 'fuuuuck', 'f••••••'],
   ['digits and symbols for letters', 'sh1t a$$hole', 's••• a••••••'],
   ['look-alike characters', 'ＦＵＣＫ', 'Ｆ•••'],
-  ['a word between emoji', '🎲 bullshit 🎲', '🎲 b•••••• 🎲'],
+  ['a word between emoji', '🎲 bullshit 🎲', '🎲 b••••••• 🎲'],
 ])('masks %s', (_, text, expectedText) => {
   expect(maskProfanity(text)).toBe(expectedText);
 });

@@ -58,7 +58,7 @@ test('masks profanity in the game and note of another member’s post', async ()
   await openPosts();
 
   expect(await screen.findByText('S••• Happens')).toBeOnTheScreen();
-  expect(screen.getByText('No b••••••')).toBeOnTheScreen();
+  expect(screen.getByText('No b•••••••')).toBeOnTheScreen();
 });
 
 test('shows a post’s masked words on request', async () => {
