@@ -42,6 +42,7 @@ test('a table saved during an outage shows the placeholder, and its details fill
   await pressButton(/^Open table/);
   const hero = within(await screen.findByTestId('table-hero'));
   expect(hero.getByTestId('cover-placeholder')).toBeOnTheScreen();
+  expect(await screen.findByText(/^The details will appear here/)).toBeOnTheScreen();
 
   await endOutage();
 
