@@ -5,9 +5,11 @@ import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
-/** Explains an empty result in a convention that has tables. `children` are further actions. */
+/** Explains an empty result. `children` are further actions. */
 export function NoTablesState({
   filter,
+  hasTables,
+  hasEnded,
   otherDayCount,
   onChange,
   onReset,
@@ -18,8 +20,10 @@ export function NoTablesState({
   // The search field's keyboard would cover the actions of centred content.
   const isKeyboardVisible = useKeyboardState((keyboardState) => keyboardState.isVisible);
   const isNarrowed = filter.searchText.trim() !== '' || countActiveCriteria(filter) > 0;
-  const { action: defaultAction, ...content } = isNarrowed
-    ? {
+
+  function getContent() {
+    if (hasTables && isNarrowed) {
+      return {
         icon: 'search-outline',
         title: 'No tables match',
         message:
@@ -27,13 +31,18 @@ export function NoTablesState({
             ? 'Try another day or fewer filters.'
             : 'Try another game or fewer filters.',
         action: { label: 'Clear filters', onPress: onReset },
-      }
-    : {
-        icon: 'dice-outline',
-        title: 'Nothing coming up',
-        message: 'Open a table and others can join you.',
-        action: { label: 'Open a table', onPress: onCreateTable },
       };
+    }
+    if (hasEnded) return { icon: 'flag-outline', title: 'This convention has ended' };
+    return {
+      icon: 'dice-outline',
+      title: hasTables ? 'Nothing coming up' : 'No tables yet',
+      message: hasTables ? 'Open a table and others can join you.' : 'Be the first to host a game.',
+      action: { label: 'Open a table', onPress: onCreateTable },
+    };
+  }
+
+  const { action: defaultAction, ...content } = getContent();
   const otherDaysAction = otherDayCount > 0 && {
     label: `Show ${formatCount(otherDayCount, 'table')} on other days`,
     onPress: () => onChange({ day: null }),
@@ -45,7 +54,7 @@ export function NoTablesState({
       action={otherDaysAction || defaultAction}
       contentStyle={isKeyboardVisible && tw`justify-start`}
     >
-      {otherDaysAction && <Button variant="text" {...defaultAction} />}
+      {otherDaysAction && defaultAction && <Button variant="text" {...defaultAction} />}
       {children}
     </EmptyState>
   );

@@ -13,7 +13,6 @@ import { useTables } from '../../hooks/useTables';
 import { useTheme } from '../../hooks/useTheme';
 import { ConventionTabScreen } from '../conventions/ConventionTabScreen';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { FloatingButton } from '../ui/FloatingButton';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
@@ -79,17 +78,11 @@ export function TableBrowser() {
         <TableFilterChips filter={filter} onChange={updateFilter} />
       )}
       <QueryState query={{ status: resultStatus, retry }}>
-        {!hasTables && (
-          <EmptyState
-            icon="dice-outline"
-            title="No tables yet"
-            message="Be the first to host a game."
-            action={{ label: 'Open a table', onPress: handleCreateTable }}
-          />
-        )}
-        {hasNoResults && (
+        {records.length === 0 && (
           <NoTablesState
             filter={filter}
+            hasTables={hasTables}
+            hasEnded={hasEnded}
             otherDayCount={otherDayCount}
             onChange={updateFilter}
             onReset={resetFilter}

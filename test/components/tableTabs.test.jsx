@@ -162,6 +162,13 @@ describe('the Tables tab', () => {
     expect(screen.queryByRole('button', { name: 'New table' })).not.toBeOnTheScreen();
   });
 
+  test('does not offer to open the first table once the convention has ended', async () => {
+    await renderTab(<TableBrowser />, { tables: [], now: getInstant('09:00', '2027-03-15') });
+
+    expect(screen.getByText('This convention has ended')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Open a table' })).not.toBeOnTheScreen();
+  });
+
   test('announces the result count once, when typing pauses', async () => {
     await renderTab(<TableBrowser />);
 
