@@ -75,7 +75,7 @@ const TABLE_TITLE_FORMATTERS = {
   promoted: ({ gameTitle }) => `You got a seat at ${gameTitle}`,
   'seated-by-host': ({ gameTitle }) => `You’ve been given a seat at ${gameTitle}`,
   'moved-to-reserve': ({ gameTitle, position }) =>
-    `You’re now reserve #${position} for ${gameTitle}`,
+    `You’re now #${position} in reserve for ${gameTitle}`,
   removed: ({ gameTitle }) => `You were removed from ${gameTitle}`,
   'table-changed': formatTableChange,
   'table-cancelled': ({ gameTitle }) => `${gameTitle} was cancelled`,

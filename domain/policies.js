@@ -19,7 +19,7 @@ export const COMMUNITY_RULES = [
   {
     icon: 'swap-horizontal-outline',
     title: 'Give up seats you won’t use',
-    text: 'If your plans change, leave the table so that the next person in reserve can play.',
+    text: 'If your plans change, leave the table so that the next player in reserve can play.',
   },
   {
     icon: 'flag-outline',

@@ -34,7 +34,7 @@ export function ImportSummary({ preview }) {
     updatedRows.length > 0 && {
       icon: 'sync-outline',
       title: formatCount(updatedRows.length, 'changed table'),
-      subtitle: 'Players hear of a new time, room or game.',
+      subtitle: 'Players are told of a new time, room or game.',
     },
     unchangedCount > 0 && {
       icon: 'checkmark-circle-outline',

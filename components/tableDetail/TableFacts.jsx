@@ -49,7 +49,7 @@ export function TableFacts({ table }) {
   const hostText = describeHost(table, useMember(table.hostId), now);
   useChangeAnnouncement(table.hostId, hostText);
 
-  const roomName = getRoomName(rooms, table.roomId) ?? 'Room removed';
+  const roomName = getRoomName(rooms, table.roomId) ?? 'Room deleted';
   const isRoomInline = !isCompact && roomName.length <= MAX_INLINE_ROOM_NAME_LENGTH;
   const timeDetails = [
     formatStartDay(table.startAt, now),

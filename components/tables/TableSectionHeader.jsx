@@ -22,7 +22,7 @@ export const TableSectionHeader = memo(function TableSectionHeader({
   const { formatTime } = useTimeFormatter();
 
   function getTitle() {
-    if (sectionKind === 'room') return getRoomName(rooms, roomId) ?? 'Room removed';
+    if (sectionKind === 'room') return getRoomName(rooms, roomId) ?? 'Room deleted';
     if (sectionKind === 'hour') {
       const weekday = formatWeekdayMarker(startAt, day, convention.timezone);
       return `${weekday} ${formatTime(startAt)}`.trim();

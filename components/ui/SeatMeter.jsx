@@ -1,12 +1,13 @@
 import times from 'lodash/times';
 import { View } from 'react-native';
+import { formatCount } from '../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 
 const MAX_DOT_COUNT = 8;
 
 export function formatSeatCount(seatedCount, seats) {
-  return `${seatedCount} of ${seats} seats taken`;
+  return `${seatedCount} of ${formatCount(seats, 'seat')} taken`;
 }
 
 export function SeatMeter({ seatedCount, seats }) {

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../domain/limits';
+import { formatCount } from '../../domain/text';
 
 const ROW_LIMIT = LIMITS.importRowCount.toLocaleString('en');
 
@@ -17,7 +18,7 @@ function describeRange({ column, value }) {
     case 'Seats':
       return `It has ${value} seats. A table can have ${seats.min} to ${seats.max}.`;
     case 'Duration':
-      return `It lasts ${value} minutes. A table can last ${durationMin.min} to ${durationMin.max}.`;
+      return `It lasts ${formatCount(value, 'minute')}. A game can last ${durationMin.min} to ${durationMin.max} minutes.`;
     case 'Note':
       return `Note is longer than ${noteLength} characters.`;
     case 'Game':
@@ -37,7 +38,7 @@ export const REFUSAL_MESSAGES = {
     'This file isn’t UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” and choose it again.',
   'programme-empty': 'This file has headings but no tables under them.',
   'programme-columns-missing': ({ columns }) =>
-    `These column headings are missing: ${columns.join(', ')}.`,
+    `This file is missing ${formatCount(columns.length, 'column')}: ${columns.join(', ')}.`,
   'programme-column-repeated': ({ column }) =>
     `Two columns are headed “${column}”. Remove or rename one of them.`,
   'programme-timezone': ({ heading }) =>

@@ -23,7 +23,7 @@ export const REFUSAL_MESSAGES = {
   'room-not-found': 'That room no longer exists. Choose another.',
   'table-outside-convention': 'The game must start and end within the convention’s days.',
   'table-in-past': 'That time has already passed. Choose a later one.',
-  'host-required': 'This table has no host. Give it to a host first.',
+  'host-required': 'This table has no host. Choose a host first.',
 };
 
 export const FIELD_MESSAGES = {

@@ -17,7 +17,7 @@ function getText(type, params, timeSettings) {
 test.each([
   ['promoted', 'You got a seat at Catan'],
   ['seated-by-host', 'You’ve been given a seat at Catan'],
-  ['moved-to-reserve', 'You’re now reserve #2 for Catan'],
+  ['moved-to-reserve', 'You’re now #2 in reserve for Catan'],
   ['removed', 'You were removed from Catan'],
   ['table-cancelled', 'Catan was cancelled'],
   ['host-changed', 'Catan has a new host'],

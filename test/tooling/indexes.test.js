@@ -1,18 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 import { getRequiredIndex, listServedShapes } from './indexRequirements.js';
 import { extractQueries } from './queryExtraction.js';
-
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
-
-function readSources(directory) {
-  const fileNames = readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true });
-  return fileNames
-    .filter((fileName) => fileName.endsWith('.js') && !/^(lib|node_modules)\b/.test(fileName))
-    .map((fileName) => path.join(directory, fileName))
-    .map((filePath) => [filePath, readFileSync(path.join(ROOT_DIRECTORY, filePath), 'utf8')]);
-}
+import { readSources } from './readSources.js';
 
 const queries = extractQueries(Object.fromEntries(['firebase', 'functions'].flatMap(readSources)));
 
