@@ -1,8 +1,7 @@
 import pick from 'lodash/pick';
 import { useConvention } from '../../context/ConventionContext';
-import { useCallable } from '../../hooks/useCallable';
 import { REMOVE_MEMBER } from '../members/memberChanges';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { CallableConfirmSheet } from '../ui/CallableConfirmSheet';
 
 const REMOVALS = {
   message: {
@@ -27,33 +26,16 @@ const REMOVALS = {
 };
 
 /** Deletes a message, closes a post or removes a member, as `targetKind` says, after a confirmation. */
-export function RemovalSheet({ visible, onClose, onRemoved, targetKind, targetId, subtitle }) {
+export function RemovalSheet({ targetKind, targetId, onRemoved, ...sheetProps }) {
   const conventionId = useConvention().convention.id;
-  const { callableName, getData, ...wording } = REMOVALS[targetKind];
-  const removal = useCallable(callableName);
-
-  function handleClose() {
-    removal.reset();
-    onClose();
-  }
-
-  function handleSuccess() {
-    onClose();
-    onRemoved?.();
-  }
-
+  const { getData, ...removalProps } = REMOVALS[targetKind];
   return (
-    <ConfirmSheet
-      visible={visible}
-      onClose={handleClose}
-      onConfirm={() =>
-        removal.mutate(getData(targetId, conventionId), { onSuccess: handleSuccess })
-      }
-      subtitle={subtitle}
+    <CallableConfirmSheet
+      data={getData(targetId, conventionId)}
       destructive
-      pending={removal.isPending}
-      error={removal.errorMessage}
-      {...wording}
+      onSuccess={onRemoved}
+      {...removalProps}
+      {...sheetProps}
     />
   );
 }

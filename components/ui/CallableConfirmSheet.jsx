@@ -2,7 +2,7 @@ import { useCallable } from '../../hooks/useCallable';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** A ConfirmSheet that calls `callableName` with `data`, and closes when that succeeds. */
-export function CallableConfirmSheet({ callableName, data, onClose, ...sheetProps }) {
+export function CallableConfirmSheet({ callableName, data, onClose, onSuccess, ...sheetProps }) {
   const callable = useCallable(callableName);
 
   function handleClose() {
@@ -10,11 +10,16 @@ export function CallableConfirmSheet({ callableName, data, onClose, ...sheetProp
     onClose();
   }
 
+  function handleSuccess() {
+    handleClose();
+    onSuccess?.();
+  }
+
   return (
     <ConfirmSheet
       pending={callable.isPending}
       error={callable.errorMessage}
-      onConfirm={() => callable.mutate(data, { onSuccess: handleClose })}
+      onConfirm={() => callable.mutate(data, { onSuccess: handleSuccess })}
       onClose={handleClose}
       {...sheetProps}
     />
