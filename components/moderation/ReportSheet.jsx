@@ -71,6 +71,7 @@ function TargetReportSheet({ visible, onClose, targetKind, targetId }) {
             pending={createReport.isPending}
             onPress={handleSubmit(sendReport)}
           />
+          <Button label="Not now" variant="secondary" onPress={onClose} />
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { STATUS_TONES } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -12,6 +13,7 @@ import { useIsLargeText } from './useIsLargeText';
  */
 export function EmptyState({
   icon,
+  tone = 'success',
   title,
   message,
   action,
@@ -19,14 +21,20 @@ export function EmptyState({
   contentStyle,
   children,
 }) {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
+  const { text, fill } = STATUS_TONES[tone];
   const bottomInset = useBottomInset();
   const isLargeText = useIsLargeText();
   const content = (
     <View style={tw`items-center gap-1.5 px-4 py-6`}>
       {!isLargeText && (
-        <View style={tw`mb-3 h-24 w-24 items-center justify-center rounded-full bg-success-fill`}>
-          <Icon name={icon} size={44} tone="success" />
+        <View
+          style={[
+            tw`mb-3 h-24 w-24 items-center justify-center rounded-full`,
+            { backgroundColor: colors[fill] },
+          ]}
+        >
+          <Icon name={icon} size={44} tone={text} />
         </View>
       )}
       <AppText accessibilityRole="header" variant="title" style={tw`text-center`}>

@@ -32,6 +32,7 @@ export function QueryState({ query, skeleton, inline = false, contentStyle, chil
         inline={inline}
         contentStyle={contentStyle}
         icon="cloud-offline-outline"
+        tone="warning"
         title="Not downloaded yet"
         message="It will load once you’re online."
       />
@@ -43,6 +44,7 @@ export function QueryState({ query, skeleton, inline = false, contentStyle, chil
         inline={inline}
         contentStyle={contentStyle}
         icon="alert-circle-outline"
+        tone="danger"
         title={ERROR_TITLE}
         message="Check your connection and try again."
         action={{ label: 'Try again', onPress: () => query.retry() }}
