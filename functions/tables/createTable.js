@@ -64,13 +64,16 @@ function commitTable({ firestore, getNow }, userId, data) {
     if (postWithSameId) throw createIdTakenRefusal(tableId, 'a post');
 
     assertValidTime(convention, fields, now);
-    const [room, games, postClosure] = await Promise.all([
+    const [room, games] = await Promise.all([
       requireRoom(firestore, transaction, conventionId, fields.roomId),
       readTableGames(firestore, transaction, [fields.gameBggId], now),
-      postId && readPostForTable(firestore, transaction, { postId, conventionId, userId }),
-      requireTableCapacity(firestore, transaction, conventionId, 1),
       assertBelowAttendeeLimit(firestore, membership),
     ]);
+    // These read in several steps, so they cannot run beside a guard: a read after the rollback
+    // would start a new transaction, which holds its locks until it expires.
+    const postClosure =
+      postId && (await readPostForTable(firestore, transaction, { postId, conventionId, userId }));
+    await requireTableCapacity(firestore, transaction, conventionId, 1);
 
     const game = games.getTableFields(fields.gameBggId);
     transaction.create(

@@ -1,3 +1,4 @@
+import { Query } from 'firebase-admin/firestore';
 import times from 'lodash/times.js';
 import { LIMITS } from '../../domain/limits.js';
 import {
@@ -203,6 +204,15 @@ describe('limits', () => {
     await backEnd.createTable(smallConvention);
 
     await expectRefusal(backEnd.createTable(smallConvention), 'table-limit-reached');
+  });
+
+  test('starts no count, which could lock the tables, for a request that it refuses', async () => {
+    const countSpy = jest.spyOn(Query.prototype, 'count');
+
+    const call = createTable({ host: convention.organizer, roomId: backEnd.createId() });
+
+    await expectRefusal(call, 'room-not-found');
+    expect(countSpy).not.toHaveBeenCalled();
   });
 
   test('gives the last allowed table of the convention to one of two simultaneous hosts', async () => {
