@@ -18,6 +18,7 @@ const CLOSED_COLLECTIONS = [
   'leases',
   'memberCleanups',
   'rateLimits',
+  'reminderRefreshes',
   'reports',
   'signInSessions',
   'threadParticipants',
