@@ -1,3 +1,4 @@
+import { createImportRow } from '../support/importRows.js';
 import { backEnd } from '../support/server.js';
 
 const NOTE = 'Ring me on 555 0100';
@@ -26,20 +27,11 @@ async function createTransferredTable(creator, newHost) {
 }
 
 function importProgrammeNote(note) {
-  const row = {
-    gameTitle: 'Azul',
-    roomName: 'Library',
-    startAt: convention.getInstant('18:00'),
-    durationMin: 60,
-    seats: 4,
-    externalId: 'azul-1',
-    note,
-  };
   return convention.organizer.callFunction('importTables', {
     conventionId: convention.id,
     importId: backEnd.createId(),
     fileName: 'programme.csv',
-    rows: [row],
+    rows: [createImportRow(convention, { externalId: 'catan-1', note })],
   });
 }
 
