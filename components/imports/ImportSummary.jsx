@@ -14,7 +14,7 @@ const EARLY_START_MINUTE = 8 * 60;
 function formatRoomNames(names) {
   const namedRooms = names.slice(0, NAMED_ROOM_COUNT).join(', ');
   const omittedCount = names.length - NAMED_ROOM_COUNT;
-  return omittedCount > 0 ? `${namedRooms} and ${omittedCount} more` : namedRooms;
+  return omittedCount > 0 ? `${namedRooms} and ${omittedCount}\u00a0more` : namedRooms;
 }
 
 export function ImportSummary({ preview }) {
@@ -48,6 +48,7 @@ export function ImportSummary({ preview }) {
     },
     rejectedRows.length > 0 && {
       icon: 'alert-circle-outline',
+      destructive: true,
       title: `${formatCount(rejectedRows.length, 'row')} left out`,
       subtitle: 'Fix the file and import it again. Nothing is added twice.',
     },
