@@ -9,19 +9,14 @@ export function usePhoneTimeSettings() {
   return toTimeSettings(useCalendars());
 }
 
-/** Returns the formatter for `timezone` that follows the phone's 12- or 24-hour setting. */
-function useZonedTimeFormatter(timezone) {
-  const { uses24HourClock } = usePhoneTimeSettings();
-  return createTimeFormatter({ timezone, uses24HourClock });
-}
-
-export function usePhoneTimeFormatter() {
-  return useZonedTimeFormatter(usePhoneTimeSettings().timezone);
-}
-
-/** Returns the formatter for the open convention's zone. */
+/**
+ * Returns the formatter for the open convention's zone, or for the phone's outside a convention.
+ * It follows the phone's 12- or 24-hour setting.
+ */
 export function useTimeFormatter() {
-  return useZonedTimeFormatter(useConvention().convention.timezone);
+  const phoneSettings = usePhoneTimeSettings();
+  const timezone = useConvention()?.convention.timezone ?? phoneSettings.timezone;
+  return createTimeFormatter({ timezone, uses24HourClock: phoneSettings.uses24HourClock });
 }
 
 /** Returns "Helsinki time" when the phone's clock differs from the open convention's, else null. */

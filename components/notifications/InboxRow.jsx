@@ -3,7 +3,7 @@ import { getNotificationPath } from '../../domain/links';
 import { useNotificationText } from '../../hooks/useNotificationText';
 import { useOpenPath } from '../../hooks/usePendingLink';
 import { useTheme } from '../../hooks/useTheme';
-import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { useIsLargeText } from '../ui/useIsLargeText';
@@ -14,7 +14,7 @@ export function InboxRow({ notification, isNew }) {
   const isLargeText = useIsLargeText();
   const openPath = useOpenPath();
   const { title, body } = useNotificationText(notification);
-  const time = usePhoneTimeFormatter().formatTime(notification.sentAt);
+  const time = useTimeFormatter().formatTime(notification.sentAt);
   const timeLabel = (
     <AppText variant="small" tone="muted" style={tw`pt-0.5`}>
       {time}

@@ -4,7 +4,7 @@ import { INBOX_LENGTH } from '../../firebase/notificationQueries';
 import { useInbox } from '../../hooks/useInbox';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
-import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
@@ -19,7 +19,7 @@ function InboxList({ notifications, newIds }) {
   const { tw } = useTheme();
   const bottomInset = useBottomInset();
   const now = useNow();
-  const { formatDay } = usePhoneTimeFormatter();
+  const { formatDay } = useTimeFormatter();
   const notificationsByDay = groupBy(notifications, ({ sentAt }) => formatDay(sentAt, now));
   const items = Object.entries(notificationsByDay).flatMap(([dayLabel, dayNotifications]) => [
     { key: dayLabel, dayLabel },

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
-import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -14,7 +14,7 @@ function formatUpdateTime(updatedAt, now, { formatDay, formatTime, formatDateTim
 export function OfflineBanner() {
   const { tw } = useTheme();
   const { isOffline, lastUpdatedAt } = useConnection();
-  const timeFormatter = usePhoneTimeFormatter();
+  const timeFormatter = useTimeFormatter();
   const now = useNow();
 
   if (!isOffline) return null;

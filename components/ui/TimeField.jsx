@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { getMinuteOfDay } from '../../domain/time';
 import { useTheme } from '../../hooks/useTheme';
-import { usePhoneTimeFormatter, usePhoneTimeSettings } from '../../hooks/useTimeFormatter';
+import { useTimeFormatter, usePhoneTimeSettings } from '../../hooks/useTimeFormatter';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Field } from './Field';
@@ -75,7 +75,7 @@ export function TimeField({
   clearable = false,
   disabled,
 }) {
-  const { formatMinuteOfDay } = usePhoneTimeFormatter();
+  const { formatMinuteOfDay } = useTimeFormatter();
   const { uses24HourClock } = usePhoneTimeSettings();
   // Separate states, because a wheel that is still turning reports a value after its sheet closes.
   const [isWheelOpen, setIsWheelOpen] = useState(false);

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { OfflineAnnouncer } from '../../components/ui/OfflineAnnouncer';
 import { OfflineBanner } from '../../components/ui/OfflineBanner';
+import { ConventionContext } from '../../context/ConventionContext';
 import { ServicesContext } from '../../context/ServicesContext';
 import { SessionContext } from '../../context/SessionContext';
 import { getInstant } from '../support/tableRows';
@@ -30,6 +31,17 @@ test.each([
   renderOffline(<OfflineBanner />, getInstant('09:30', day));
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('inside a convention, the banner shows the update in the convention’s zone', () => {
+  renderOffline(
+    <ConventionContext value={{ convention: { timezone: 'Asia/Tokyo' } }}>
+      <OfflineBanner />
+    </ConventionContext>,
+    Date.parse('2027-03-13T07:30:00Z'),
+  );
+
+  expect(screen.getByText('Last updated 16:30')).toBeOnTheScreen();
 });
 
 test('announces the loss of the connection and its return', () => {

@@ -18,6 +18,7 @@ import { formatCount } from '../../../../../domain/text';
 import { useMenuTarget } from '../../../../../hooks/useMenuTarget';
 import { useNow } from '../../../../../hooks/useNow';
 import { usePosts } from '../../../../../hooks/usePosts';
+import { useZoneLabel } from '../../../../../hooks/useTimeFormatter';
 
 export default function LookingScreen() {
   const router = useRouter();
@@ -26,12 +27,13 @@ export default function LookingScreen() {
   const menu = useMenuTarget();
   const canPost = listPostDays(convention, useNow()).length > 0;
   const isCompact = useIsCompact();
+  const summary = [formatCount(activePostCount, 'open post'), useZoneLabel()].filter(Boolean);
   const emptyStateStyle = { paddingBottom: useBottomInset() + FLOATING_BUTTON_CLEARANCE };
 
   return (
     <ConventionTabScreen
       title={isCompact ? 'Looking' : 'Looking for a game'}
-      subtitle={activePostCount > 0 ? formatCount(activePostCount, 'open post') : convention.name}
+      subtitle={activePostCount > 0 ? summary.join(' · ') : convention.name}
     >
       {posts.length > 0 ? (
         <PostList posts={posts} query={{ status, retry }} onOpenMenu={menu.openMenu} />
