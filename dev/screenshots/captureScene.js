@@ -48,6 +48,14 @@ async function auditPage(page, scene, { fontScale }) {
   ];
 }
 
+// Runs in the page. expo-localization reads the clock setting here, where browsers omit it.
+function setHourCycle(hourCycle) {
+  const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+  Intl.DateTimeFormat.prototype.resolvedOptions = function getResolvedOptions() {
+    return { hourCycle, ...resolvedOptions.call(this) };
+  };
+}
+
 async function openPage(browserContext, scene, { projectId, callFunction, ids }, reportProblem) {
   const page = await browserContext.newPage();
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
@@ -59,6 +67,7 @@ async function openPage(browserContext, scene, { projectId, callFunction, ids },
   });
   const userId = scene.login && ids.getUserId(TEST_LOGINS[scene.login]?.person ?? scene.login);
   await routeRequests(page, scene, (name, data) => callFunction(userId, name, data));
+  await page.addInitScript(setHourCycle, scene.hourCycle);
   await page.addInitScript((screenshotScene) => Object.assign(globalThis, { screenshotScene }), {
     projectId,
     userId,
@@ -123,7 +132,7 @@ export async function captureScene(scene, options) {
     baseURL: origin,
     deviceScaleFactor: scale,
     locale: 'en-GB',
-    timezoneId: timezone,
+    timezoneId: scene.phoneTimezone ?? timezone,
     reducedMotion: 'reduce',
   });
   const page = await openPage(browserContext, scene, { ...project, ids }, reportProblem);

@@ -16,12 +16,14 @@ const SCENE_DIRECTORY = path.join(DEV_DIRECTORY, 'screenshots', 'scenes');
  * - `isOffline`: cuts the network after the page has loaded.
  * - `hasRenderError`: a render error is expected, and does not fail the scene.
  * - `pushOptions`: the options of createFakePushService.
+ * - `hourCycle`, `phoneTimezone`: the phone's settings, by default "h23" and the convention's zone.
  * - `height`: replaces the phone's height, to show all of a screen that scrolls.
  * - `steps(page, context)`: Playwright actions to run before the capture.
  */
 const SCENE_DEFAULTS = {
   login: 'attendee',
   data: 'demo',
+  hourCycle: 'h23',
   loading: [],
   failing: [],
   results: {},
