@@ -9,3 +9,14 @@ export function pressButtons(...names) {
     for (const name of names) await pressButton(page, name);
   };
 }
+
+/** Returns the `steps` that press the button named `name` and keep its sign-out pending. */
+export function startSignOut(name) {
+  return async (page) => {
+    await page.evaluate(() => {
+      globalThis.services.pushService.clearNotifications = () => new Promise(() => {});
+    });
+    await pressButton(page, name);
+    await page.getByText('Signing out…').waitFor();
+  };
+}

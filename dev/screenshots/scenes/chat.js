@@ -23,6 +23,20 @@ function addOlderMessages({ messages }, { now }) {
   });
 }
 
+async function scrollUp(page) {
+  await page.getByTestId('message-list').hover();
+  await page.mouse.wheel(0, -900);
+  await page.getByLabel('Jump to newest').waitFor();
+}
+
+// The request for the next page fails, because the message that is its cursor no longer exists.
+async function failOlderPage(page, { firestore }) {
+  await scrollUp(page);
+  await firestore.recursiveDelete(firestore.collection('messages'));
+  await page.mouse.wheel(0, -100_000);
+  await page.getByText('Couldn’t load earlier messages').waitFor();
+}
+
 function addProfanity({ messages }, { getMessageId }) {
   const message = messages.find(({ id }) => id === getMessageId('latest'));
   message.text = 'Yes, but the queue is bullshit.';
@@ -78,11 +92,13 @@ export default [
     name: 'channel-scrolled-up',
     path: getChatPath,
     editRecords: addOlderMessages,
-    async steps(page) {
-      await page.getByTestId('message-list').hover();
-      await page.mouse.wheel(0, -900);
-      await page.getByLabel('Jump to newest').waitFor();
-    },
+    steps: scrollUp,
+  },
+  {
+    name: 'channel-older-page-error',
+    path: getChatPath,
+    editRecords: addOlderMessages,
+    steps: failOlderPage,
   },
   {
     name: 'channel-draft-too-long',

@@ -2,6 +2,7 @@ import { pressButton, pressButtons } from '../steps.js';
 
 const getListPath = ({ conventionPath }) => `${conventionPath}/looking`;
 const getFormPath = ({ conventionPath }) => `${conventionPath}/post/new`;
+const getEditPath = ({ conventionPath, getPostId }) => `${conventionPath}/post/${getPostId('own')}`;
 
 function createThreadPath(postKey) {
   return ({ conventionPath, getPostId }) => `${conventionPath}/thread/${getPostId(postKey)}`;
@@ -27,11 +28,21 @@ function linkTable({ lfgPosts }, { getPostId, getTableId }) {
   Object.assign(post, { status: 'closed', tableId: getTableId('open') });
 }
 
+function reverseWindow({ lfgPosts }, { getPostId }) {
+  const post = lfgPosts.find(({ id }) => id === getPostId('own'));
+  Object.assign(post, { fromAt: post.toAt, toAt: post.fromAt });
+}
+
+function endConvention({ conventions: [convention] }) {
+  convention.endDate = convention.startDate;
+}
+
 export default [
   { name: 'list', path: getListPath },
   { name: 'list-long-text', path: getListPath, data: 'longText' },
   { name: 'list-masked', path: getListPath, editRecords: addProfanity },
   { name: 'list-empty', path: getListPath, data: 'empty' },
+  { name: 'list-ended', path: getListPath, data: 'empty', editRecords: endConvention },
   { name: 'list-loading', path: getListPath, loading: ['lfgPosts'] },
   { name: 'list-error', path: getListPath, failing: ['lfgPosts'] },
   { name: 'list-not-downloaded', path: getListPath, loading: ['lfgPosts'], isOffline: true },
@@ -55,10 +66,12 @@ export default [
   },
   { name: 'form', path: getFormPath },
   { name: 'form-at-limit', path: getFormPath, editRecords: reachPostLimit },
+  { name: 'form-edit-long-text', path: getEditPath, data: 'longText' },
   {
-    name: 'form-edit-long-text',
-    data: 'longText',
-    path: ({ conventionPath, getPostId }) => `${conventionPath}/post/${getPostId('own')}`,
+    name: 'form-invalid',
+    path: getEditPath,
+    editRecords: reverseWindow,
+    steps: pressButtons('Save changes'),
   },
   { name: 'form-not-found', path: ({ conventionPath }) => `${conventionPath}/post/unknown` },
   {

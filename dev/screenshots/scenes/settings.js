@@ -1,4 +1,4 @@
-import { pressButton } from '../steps.js';
+import { pressButton, startSignOut } from '../steps.js';
 
 const DELETION_PATH = '/settings/delete-account';
 
@@ -48,6 +48,14 @@ export default [
     path: '/settings',
     isOffline: true,
     steps: (page) => pressButton(page, 'Sign out'),
+  },
+  {
+    name: 'signing-out',
+    path: '/settings',
+    pushOptions: { permissionStatus: 'granted' },
+    height: 960,
+    loading: ['unregisterDevice'],
+    steps: startSignOut('Sign out'),
   },
   { name: 'profile', path: '/settings/profile', data: 'longText' },
   {

@@ -3,15 +3,32 @@ import { MINUTE_MS } from '../../../domain/time.js';
 import { toDocument } from '../../../functions/shared/records.js';
 import { getSessionReference } from '../../../functions/signIn/sessions.js';
 import { connectAdminSdk } from '../../backEnd/adminSdk.js';
+import { PROJECT_ID } from '../../environment.js';
 import { createStandInSignInConfig } from '../../standIns/identity/config.js';
-import { pressButton } from '../steps.js';
+import { listEmailLinks } from '../../standIns/identity/emailLinks.js';
+import { pressButton, startSignOut } from '../steps.js';
 
-const { pageUrl } = createStandInSignInConfig();
+const { pageUrl, returnUrl } = createStandInSignInConfig();
 const SIGNED_OUT = { login: null, path: '/sign-in' };
 const NEW_ACCOUNT = { login: 'newAccount', path: '/profile-setup' };
 
 function startSignIn(page) {
   return pressButton(page, 'Sign in or create an account');
+}
+
+function createEmailAddress() {
+  return `sam.${randomBytes(2).toString('hex')}@example.test`;
+}
+
+async function deleteAccountByEmail(page) {
+  const email = createEmailAddress();
+  await page.getByLabel('E-mail address').fill(email);
+  await pressButton(page, 'E-mail me a confirmation link');
+  await page.getByText(email).waitFor();
+  const links = await listEmailLinks(PROJECT_ID);
+  await page.goto(links.find((link) => link.email === email).url);
+  await pressButton(page, 'Delete my account');
+  await page.getByRole('heading', { name: 'Account deleted' }).waitFor();
 }
 
 /** A scene of the hosted page at `path`, in a session that has `sessionFields`. */
@@ -82,6 +99,7 @@ export default [
       await pressButton(page, 'Continue');
     },
   },
+  { name: 'signing-out', ...NEW_ACCOUNT, steps: startSignOut('Use another account') },
   createHostedScene('methods', '/'),
   createHostedScene('email-invalid', '/', {
     async steps(page) {
@@ -93,19 +111,28 @@ export default [
   createHostedScene('provider-cancelled', '/google/callback?error=access_denied'),
   createHostedScene('email-sent', '/', {
     async steps(page) {
-      await page
-        .getByLabel('E-mail address')
-        .fill(`sam.${randomBytes(2).toString('hex')}@example.test`);
+      await page.getByLabel('E-mail address').fill(createEmailAddress());
       await pressButton(page, 'E-mail me a sign-in link');
     },
   }),
   createHostedScene('email-link', '/email/link?oobCode=code', {
     sessionFields: { email: `${'a-long-address-'.repeat(4)}@example.test` },
   }),
+  createHostedScene('return', '/email/link?oobCode=code', {
+    sessionFields: { email: 'sam@example.test' },
+    async steps(page) {
+      // A 204 response keeps the page open, like a browser that blocks the redirect to the app.
+      await page.route(`${returnUrl}?*`, (route) => route.fulfill({ status: 204 }));
+      await pressButton(page, 'Continue to Tablecall');
+    },
+  }),
+  // The handler throws on a session without `rawNonce`.
+  createHostedScene('error', '/', { sessionFields: { rawNonce: null } }),
   createHostedScene('expired', '/', { sessionFields: { expiresAt: 0 } }),
   createHostedScene('policies', '/policies'),
   createHostedScene('deletion-request', '/delete-account'),
   createHostedScene('deletion-confirmation', '/delete-account/confirm?oobCode=code', {
     sessionFields: { purpose: 'deletion', email: 'sam@example.test' },
   }),
+  createHostedScene('deletion-complete', '/delete-account', { steps: deleteAccountByEmail }),
 ];
