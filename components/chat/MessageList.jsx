@@ -7,12 +7,15 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { MessageRow } from './MessageRow';
 
 // In window heights. Within this distance of the end, the list follows new messages.
 const END_THRESHOLD = 0.25;
 // In window heights. Loading early keeps the first row, which the next page changes, off screen.
 const START_THRESHOLD = 1;
+
+const OLDER_PAGE_ERROR = 'Couldn’t load earlier messages.';
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
@@ -32,22 +35,25 @@ function OlderMessagesControl({ history }) {
   const { tw } = useTheme();
   const { isOffline } = useConnection();
   const { status, hasOlderMessages, olderPageStatus, loadOlderMessages } = history;
+  const hasFailed = !isOffline && (olderPageStatus === 'error' || status === 'error');
+  useAnnouncement(hasFailed ? OLDER_PAGE_ERROR : null);
   if (status === 'ready' && !hasOlderMessages) return null;
 
   return (
     <View style={tw`min-h-14 items-center justify-center px-4`}>
-      {isOffline ? (
-        <AppText variant="caption" tone="muted" style={tw`text-center`}>
-          Earlier messages aren’t downloaded yet.
+      {(isOffline || hasFailed) && (
+        <AppText
+          variant="caption"
+          tone={hasFailed ? 'danger' : 'muted'}
+          style={tw`pt-3 text-center`}
+        >
+          {hasFailed ? OLDER_PAGE_ERROR : 'Earlier messages aren’t downloaded yet.'}
         </AppText>
-      ) : (
+      )}
+      {!isOffline && (
         <Button
           variant="text"
-          label={
-            olderPageStatus === 'error' || status === 'error'
-              ? 'Couldn’t load earlier messages. Try again'
-              : 'Show earlier messages'
-          }
+          label={hasFailed ? 'Try again' : 'Show earlier messages'}
           pending={olderPageStatus === 'pending' || status === 'loading'}
           onPress={status === 'error' ? history.retry : loadOlderMessages}
         />

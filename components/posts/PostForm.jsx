@@ -35,11 +35,12 @@ export function PostForm({ title, submitLabel, post, refusalReason, savePost }) 
       note: post.note ?? '',
     },
   });
-  const { isDirty } = useFormState({ control });
+  const { errors, isDirty } = useFormState({ control });
   const discardGuard = useDiscardGuard(isDirty);
   const saving = useMutation({ mutationFn: savePost });
   const blockingReason = isPaused ? 'posting-paused' : refusalReason;
   const isSaving = saving.isPending || saving.isSuccess;
+  const errorMessage = saving.error && getErrorMessage(saving.error);
 
   function handleSaved() {
     discardGuard.allowRemoval();
@@ -59,7 +60,8 @@ export function PostForm({ title, submitLabel, post, refusalReason, savePost }) 
       discardGuard={discardGuard}
       footer={
         <>
-          <Notice message={saving.error && getErrorMessage(saving.error)} />
+          {/* On a small phone the invalid field is off screen. */}
+          <Notice message={errors.toAt ? 'Check the “Until” time.' : errorMessage} />
           <Button
             label={submitLabel}
             pending={isSaving}

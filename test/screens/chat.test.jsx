@@ -68,6 +68,23 @@ test('loads the previous page when the list is scrolled to its start', async () 
   await expectListedTexts(listTexts(1, 60));
 });
 
+test('announces a failed previous page, and loads it on retry', async () => {
+  const messageIds = await backEnd.createMessages(convention, otherUser, 120);
+  await openApp({ user, path: getPath('chat') });
+  await pressButton('Show earlier messages');
+  await expectListedTexts(listTexts(21, 120));
+  // The request fails while the message that is its cursor does not exist.
+  const cursorSnapshot = await backEnd.firestore.doc(`messages/${messageIds[20]}`).get();
+  await cursorSnapshot.ref.delete();
+
+  await pressButton('Show earlier messages');
+  await expectAnnouncement('Couldn’t load earlier messages.');
+
+  await cursorSnapshot.ref.set(cursorSnapshot.data());
+  await pressButton('Try again');
+  await expectListedTexts(listTexts(1, 120));
+});
+
 test('names an organizer and a deleted account', async () => {
   await backEnd.createMessage(convention, convention.organizer);
   await backEnd.createMessage(convention, null);

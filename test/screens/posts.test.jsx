@@ -98,6 +98,7 @@ test('refuses an end before the start, beside the field', async () => {
   await pressButton('Post');
 
   expect(await screen.findByText('The end must be after the start.')).toBeOnTheScreen();
+  expect(screen.getByText('Check the “Until” time.')).toBeOnTheScreen();
 });
 
 test('edits a post, and moves its end with its start', async () => {
