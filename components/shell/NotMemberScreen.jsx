@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { JoinCodeForm } from '../conventions/JoinCodeForm';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { FormScreen } from '../ui/FormScreen';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -25,9 +26,14 @@ export function NotMemberScreen({ conventionId }) {
         inline
         icon="ticket-outline"
         title={TITLE}
-        message="Enter its join code. If you were a member, you’ve left or been removed, or it was deleted."
+        message="To join, enter its code. If you were a member, your membership has ended."
       />
       <JoinCodeForm onJoined={handleJoined} />
+      <Button
+        label="See your conventions"
+        variant="secondary"
+        onPress={() => router.dismissTo('/conventions')}
+      />
     </FormScreen>
   );
 }

@@ -31,6 +31,15 @@ test('tells a non-member who opens a convention link that they are not in it', a
   expect(await screen.findByText('You’re not in this convention')).toBeOnTheScreen();
 });
 
+test('leads a non-member from a convention link to their own conventions', async () => {
+  const convention = await backEnd.createConvention();
+  await openApp({ user: await backEnd.createUser(), path: `/conventions/${convention.id}/tables` });
+
+  await pressButton('See your conventions');
+
+  expect(await screen.findByText('Join with a code or create a convention.')).toBeOnTheScreen();
+});
+
 test('announces a lost membership to a screen reader', async () => {
   const convention = await backEnd.createConvention();
   const user = await backEnd.createMember(convention);
