@@ -28,6 +28,7 @@ export function RecoveryScreen({ retry }) {
       <StatusBar style="light" />
       <EmptyState
         icon="construct-outline"
+        tone="danger"
         title={TITLE}
         message="This screen couldn’t be shown. Your seats and unsent messages are safe."
         action={{ label: 'Try again', onPress: handleRetry }}

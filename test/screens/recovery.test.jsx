@@ -43,3 +43,16 @@ test('keeps the cached data when the recovery is tried offline', async () => {
 
   expect(await phone.storage.getItem(detailsKey)).not.toBeNull();
 });
+
+test('leaves a screen whose render error persists', async () => {
+  const convention = await backEnd.createConvention();
+  const table = await backEnd.createTable(convention);
+  await backEnd.firestore.doc(`tables/${table.id}`).update({ gameTitle: { text: 'Azul' } });
+  const path = `/conventions/${convention.id}/thread/${table.id}`;
+  await openApp({ user: convention.organizer, path });
+  await screen.findByText('Something went wrong');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Your conventions')).toBeOnTheScreen();
+});
