@@ -12,6 +12,9 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 import { useIsLargeText } from '../ui/useIsLargeText';
 import { NotificationIcon } from './NotificationIcon';
 
+// At a larger scale the banner covers half of a small phone and truncates the time and room.
+const MAX_FONT_SCALE = 1.4;
+
 // iOS presents modal screens and sheets above every ordinary view.
 const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 const OVERLAY_PROPS = Platform.select({
@@ -38,10 +41,19 @@ export function NotificationBanner({ notification, onOpen, onDismiss }) {
         <Touchable onPress={onOpen} style={tw`flex-1 flex-row items-center gap-3 py-3 pl-3`}>
           {!isLargeText && <NotificationIcon type={data.type} />}
           <View style={tw`flex-1`}>
-            <AppText variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={isLargeText ? 3 : 2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {title}
             </AppText>
-            <AppText variant="caption" tone="muted" numberOfLines={3}>
+            <AppText
+              variant="caption"
+              tone="muted"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {body}
             </AppText>
           </View>

@@ -87,10 +87,10 @@ export function PostCard({ post: originalPost, onOpenMenu }) {
       />
       {Boolean(post.note) && <AppText>{post.note}</AppText>}
       <RevealButton onReveal={revealPost} style={tw`-my-2`} />
-      <View style={tw`flex-row flex-wrap items-center gap-1`}>
+      <View style={tw`flex-row flex-wrap items-center gap-x-1 gap-y-2`}>
         <Badge tone="success" label={`${formatCount(post.playersWanted, 'player')} wanted`} />
         {!outboxItem && <PostActions post={post} />}
-        {isPending(post) && <Badge label="Pending" icon="time-outline" style={tw`ml-auto`} />}
+        {isPending(post) && <Badge label="Pending" icon="time-outline" />}
       </View>
       {Boolean(outboxItem?.refusalReason) && (
         <RefusedItemNotice

@@ -6,11 +6,13 @@ import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
 import { SkeletonList } from '../ui/Skeleton';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 const AVATAR_SIZE = 36;
 
 export function BlockedUserRow({ userId, onUnblock }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { data: membership, status } = useSharedMembership(userId);
   if (status === 'loading') {
     const skeleton = (
@@ -25,7 +27,7 @@ export function BlockedUserRow({ userId, onUnblock }) {
   return (
     <Card padded={false}>
       <ListRow
-        leading={<Avatar name={name} size={AVATAR_SIZE} />}
+        leading={!isLargeText && <Avatar name={name} size={AVATAR_SIZE} />}
         title={title}
         accessory={
           <Button

@@ -71,7 +71,7 @@ export function DeleteAccountScreen() {
         />
       }
     >
-      <QueryState query={memberships} inline skeleton={<SkeletonList rowCount={1} />}>
+      <QueryState query={memberships} inline skeleton={<SkeletonList rowCount={1} imageSize={0} />}>
         {organizerMemberships.map((membership) => (
           <SuccessorCard
             key={membership.id}

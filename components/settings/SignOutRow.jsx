@@ -10,7 +10,7 @@ import { ListRow } from '../ui/ListRow';
 
 /** Signs out at once, and asks first only when that would lose something. */
 export function SignOutRow() {
-  const { colors } = useTheme();
+  const { tw, colors } = useTheme();
   const unsentCount = useUnsentCount();
   const { isOffline } = useConnection();
   const { mutate: signOut, isPending } = useSignOut();
@@ -30,6 +30,7 @@ export function SignOutRow() {
         trailing={isPending ? <ActivityIndicator color={colors.primary} /> : null}
         aria-busy={isPending}
         disabled={isPending}
+        style={tw`opacity-100`}
         onPress={() => (warnings.length > 0 ? setIsConfirming(true) : signOut())}
       />
       <ConfirmSheet

@@ -9,6 +9,8 @@ import { TileArt } from './TileArt';
 
 const MIN_ART_WIDTH = 96;
 const MAX_ART_WIDTH = 380;
+// A larger tagline pushes the sign-in button off a small phone.
+const MAX_TAGLINE_FONT_SCALE = 1.3;
 
 export function SignInScreen() {
   const { tw } = useTheme();
@@ -29,7 +31,11 @@ export function SignInScreen() {
         </View>
         <View style={tw`gap-1 px-6 pb-6`}>
           <Wordmark large />
-          <AppText tone="onBrandMuted" style={tw`text-[16px] leading-6`}>
+          <AppText
+            tone="onBrandMuted"
+            maxFontSizeMultiplier={MAX_TAGLINE_FONT_SCALE}
+            style={tw`text-[16px] leading-6`}
+          >
             Find a table, take a seat, and play more of your convention.
           </AppText>
         </View>
