@@ -10,7 +10,7 @@ export function InstantField({ dateLabel, timeLabel, hint, error, value, timezon
   const minuteOfDay = getMinuteOfDay(value, timezone);
   return (
     <Field hint={hint} error={error}>
-      <FieldRow>
+      <FieldRow hasWideFirstField>
         <DateField
           label={dateLabel}
           value={date}

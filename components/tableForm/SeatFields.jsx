@@ -15,7 +15,7 @@ export function SeatFields({ control, hasHost, isHost, onEdit }) {
   const capacity = getPlayerCapacity({ seats, hostPlays });
   return (
     <>
-      <FieldRow>
+      <FieldRow hasWideFirstField>
         <FormField
           as={Stepper}
           control={control}

@@ -34,7 +34,7 @@ export function StartField({ value, onChange, error }) {
 
   return (
     <Field error={error} hint={hints.filter(Boolean).join(' ')}>
-      <FieldRow>
+      <FieldRow hasWideFirstField>
         <SelectField
           label="Day"
           options={days.map((optionDay) => ({ value: optionDay, label: formatDate(optionDay) }))}
