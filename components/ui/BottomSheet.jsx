@@ -47,7 +47,13 @@ function SheetHeader({ title, subtitle, headerAction, hasCloseButton, onClose })
           </AppText>
           {headerAction}
           {hasCloseButton && (
-            <IconButton icon="close" label="Cancel" variant="plain" onPress={onClose} />
+            <IconButton
+              icon="close"
+              label="Cancel"
+              variant="plain"
+              onPress={onClose}
+              style={tw`-my-2`}
+            />
           )}
         </View>
       )}
@@ -63,6 +69,7 @@ function SheetHeader({ title, subtitle, headerAction, hasCloseButton, onClose })
 function SheetContent({ scroll = true, footer, children, ...headerProps }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
   const { height, fontScale } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const scaledHeight = (height - keyboardHeight) / fontScale;
@@ -90,6 +97,10 @@ function SheetContent({ scroll = true, footer, children, ...headerProps }) {
         <SheetHeader hasCloseButton={!scroll} {...headerProps} />
         {scroll ? (
           <ScrollView
+            ref={scrollViewRef}
+            // Large text can push the footer out of view, and only the indicator shows that.
+            persistentScrollbar
+            onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`gap-3 px-5 pb-1`}
