@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useConvention } from '../../context/ConventionContext';
@@ -12,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Cover } from '../ui/Cover';
+import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
@@ -83,6 +85,23 @@ function ReserveSection({ tables }) {
   );
 }
 
+function EmptyProgrammeState() {
+  const router = useRouter();
+  const { convention } = useConvention();
+  return (
+    <EmptyState
+      inline
+      icon="stats-chart-outline"
+      title="No tables yet"
+      message="Free seats and reserve lists appear here once there are tables."
+      action={{
+        label: 'Import a programme',
+        onPress: () => router.push(`/conventions/${convention.id}/admin/import`),
+      }}
+    />
+  );
+}
+
 export function OverviewScreen() {
   const { convention } = useConvention();
   const { tablesById, isPartial, status, retry } = useTables();
@@ -97,8 +116,14 @@ export function OverviewScreen() {
           />
         )}
         <OverviewTotals tables={tables} />
-        <FreeSeatsSection tables={tables} />
-        <ReserveSection tables={tables} />
+        {tables.length === 0 && !isPartial ? (
+          <EmptyProgrammeState />
+        ) : (
+          <>
+            <FreeSeatsSection tables={tables} />
+            <ReserveSection tables={tables} />
+          </>
+        )}
       </QueryState>
     </Screen>
   );

@@ -29,18 +29,38 @@ export function ImportPreviewScreen({ preview, importing, progress, onCancel }) 
   const { tablesById } = useTables();
   const { isOffline } = useConnection();
   const rowCount = preview.createdRows.length + preview.updatedRows.length;
-  const importLabel = rowCount > 0 ? `Import ${formatCount(rowCount, 'table')}` : 'Import';
+  const importLabel = `Import ${formatCount(rowCount, 'table')}`;
   useAnnouncement(`Preview: ${formatCount(rowCount, 'table')} to import`);
   // Android's back button or iOS's swipe would otherwise hide the failure of a running import.
   usePreventRemove(importing.isPending, noop);
 
   function getDisabledReason() {
     if (importing.isPending) return undefined;
-    if (rowCount === 0) return 'This file has nothing new to import.';
     if (isOffline) return 'Connect to import.';
     // After an interruption the counts already include part of the file.
     return importing.isIdle ? getLimitMessage(preview, tablesById.size, rooms.length) : undefined;
   }
+
+  const importFooter = (
+    <>
+      {importing.isError && (
+        <Notice title="The import didn’t finish" message={getErrorMessage(importing.error)} />
+      )}
+      <ProgressBar label="Importing" progress={progress} />
+      <Button
+        label={importing.isError ? 'Continue the import' : importLabel}
+        pending={importing.isPending}
+        disabledReason={getDisabledReason()}
+        onPress={() => importing.mutate(preview)}
+      />
+    </>
+  );
+  const noChangesFooter = (
+    <>
+      <Notice tone="info" message="This file has nothing new to import." />
+      <Button label="Done" onPress={onCancel} />
+    </>
+  );
 
   return (
     <Screen
@@ -48,20 +68,7 @@ export function ImportPreviewScreen({ preview, importing, progress, onCancel }) 
       subtitle={preview.fileName}
       leading={importing.isPending ? 'none' : 'close'}
       onBack={onCancel}
-      footer={
-        <>
-          {importing.isError && (
-            <Notice title="The import didn’t finish" message={getErrorMessage(importing.error)} />
-          )}
-          <ProgressBar label="Importing" progress={progress} />
-          <Button
-            label={importing.isError ? 'Continue the import' : importLabel}
-            pending={importing.isPending}
-            disabledReason={getDisabledReason()}
-            onPress={() => importing.mutate(preview)}
-          />
-        </>
-      }
+      footer={rowCount > 0 ? importFooter : noChangesFooter}
     >
       <ImportRowList
         header={<ImportSummary preview={preview} />}

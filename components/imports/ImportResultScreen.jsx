@@ -9,7 +9,7 @@ import { ImportRowList } from './ImportRowList';
 export function ImportResultScreen({ preview, result, onDone }) {
   const updatedCount = preview.updatedRows.length - result.rejectedRows.length;
   const added = `${formatCount(result.createdCount, 'table')} added`;
-  const message = updatedCount > 0 ? `${added}, ${updatedCount} updated.` : `${added}.`;
+  const message = updatedCount > 0 ? `${added}, ${updatedCount}\u00a0updated.` : `${added}.`;
   const rejectedRows = sortBy([...preview.rejectedRows, ...result.rejectedRows], 'lineNumber');
   useAnnouncement(message);
 

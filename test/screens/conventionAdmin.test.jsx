@@ -22,6 +22,14 @@ test('tells an attendee who opens an admin link that it is for organizers', asyn
   expect(await screen.findByText('For organizers only')).toBeOnTheScreen();
 });
 
+test('offers the import from the overview of a convention without tables', async () => {
+  await openAdmin('/overview');
+
+  await pressButton('Import a programme');
+
+  expect(await screen.findByRole('button', { name: 'Choose a CSV file' })).toBeOnTheScreen();
+});
+
 describe('deletion', () => {
   beforeEach(async () => {
     await openAdmin();

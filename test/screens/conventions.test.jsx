@@ -28,6 +28,17 @@ test('returns to the empty list after the user leaves their convention', async (
   expect(await screen.findByText('No conventions yet')).toBeOnTheScreen();
 });
 
+test('offers the member list to the only organizer, who cannot leave', async () => {
+  const convention = await backEnd.createConvention();
+  await openApp({ user: convention.organizer, path: `/conventions/${convention.id}/tables` });
+
+  await pressButton('Convention menu');
+  await pressButton('Leave convention');
+  await pressButton('Choose a member');
+
+  expect(await screen.findByRole('header', { name: 'Members' })).toBeOnTheScreen();
+});
+
 describe('new convention', () => {
   const NOW = Date.parse('2030-03-12T13:20+02:00');
   let user;

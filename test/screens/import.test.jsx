@@ -41,6 +41,17 @@ test('previews a rejected row with its line and cause', async () => {
   expect(screen.getByText('It has 30 seats. A table can have 1 to 20.')).toBeOnTheScreen();
 });
 
+test('returns to the file choice from a file with nothing to import', async () => {
+  const convention = await backEnd.createConvention();
+  const lines = listProgrammeLines(convention);
+  await chooseFile(convention, [lines[0], lines.at(-1)]);
+  await screen.findByText('This file has nothing new to import.');
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: 'Choose a CSV file' })).toBeOnTheScreen();
+});
+
 test('stays on a running import when the user goes back', async () => {
   const convention = await backEnd.createConvention();
   const phone = await chooseFile(convention, listProgrammeLines(convention));
