@@ -7,6 +7,7 @@ import { createFormResolver } from '../../utils/formResolver';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FormField } from '../ui/FormField';
+import { Notice } from '../ui/Notice';
 import { JoinCodeField } from './JoinCodeField';
 
 const resolveForm = createFormResolver(joinConventionSchema);
@@ -15,6 +16,7 @@ const resolveForm = createFormResolver(joinConventionSchema);
 export function JoinCodeForm({ initialJoinCode = '', onJoined, style }) {
   const { tw } = useTheme();
   const joinConvention = useCallable('joinConvention');
+  const isCodeUnknown = joinConvention.error?.reason === 'join-code-unknown';
   const { control, handleSubmit, reset } = useForm({
     resolver: resolveForm,
     defaultValues: { joinCode: parseJoinCodeInput(initialJoinCode, '') },
@@ -36,12 +38,13 @@ export function JoinCodeForm({ initialJoinCode = '', onJoined, style }) {
         control={control}
         name="joinCode"
         label="Join code"
-        error={joinConvention.errorMessage}
+        error={isCodeUnknown ? joinConvention.errorMessage : undefined}
         editable={!joinConvention.isPending}
         returnKeyType="join"
         onChange={joinConvention.reset}
         onSubmitEditing={handleJoin}
       />
+      {!isCodeUnknown && <Notice message={joinConvention.errorMessage} />}
       <Button label="Join" pending={joinConvention.isPending} onPress={handleJoin} />
     </Card>
   );
