@@ -1,5 +1,9 @@
-import { addDays } from '../../../domain/time.js';
+import { addDays, DAY_MS } from '../../../domain/time.js';
+import { restartWithPartialCache } from '../partialCache.js';
 import { pressButton, pressButtons } from '../steps.js';
+
+// Exceeds the height of one page of members.
+const LIST_SCROLL_DISTANCE = 5000;
 
 function addPastAndFutureConventions(records, { conventionId, getUserId }) {
   const [convention] = records.conventions;
@@ -23,6 +27,7 @@ function addPastAndFutureConventions(records, { conventionId, getUserId }) {
       id: `${id}_${membership.userId}`,
       conventionId: id,
       role,
+      joinedAt: membership.joinedAt + Math.min(dayOffset, -1) * DAY_MS,
     });
   }
 }
@@ -30,6 +35,34 @@ function addPastAndFutureConventions(records, { conventionId, getUserId }) {
 async function createConvention(page) {
   await page.getByLabel('Name', { exact: true }).fill('Lake Con');
   await pressButton(page, 'Create convention');
+}
+
+async function createConventionWithLostReply(page) {
+  await pressButton(page, 'Add a room');
+  await page.getByLabel('Room 2', { exact: true }).fill('Attic');
+  await page.route('**/createConvention', (route) => route.abort());
+  await createConvention(page);
+  await page.getByText('These may be saved already').waitFor();
+}
+
+function duplicateAttendees({ memberships }) {
+  const duplicates = memberships
+    .filter(({ role }) => role === 'attendee')
+    .map(({ id, userId, ...fields }) => ({ ...fields, id: `${id}2`, userId: `${userId}2` }));
+  memberships.push(...duplicates);
+}
+
+async function scrollToNextPageError(page) {
+  await page.getByRole('button', { name: /Ben/ }).first().hover();
+  await page.mouse.wheel(0, LIST_SCROLL_DISTANCE);
+  await page.getByText('Couldn’t load more members.').waitFor();
+  await page.mouse.wheel(0, LIST_SCROLL_DISTANCE);
+}
+
+function keepOnlyOrganizerAsHost(records, { getTableId, getUserId }) {
+  const organizerId = getUserId('olivia');
+  records.memberships = records.memberships.filter(({ userId }) => userId === organizerId);
+  records.tables.find(({ id }) => id === getTableId('hosted')).hostId = organizerId;
 }
 
 const LIST = { path: '/conventions' };
@@ -74,6 +107,7 @@ export default [
   { name: 'new-invalid', ...FORM, steps: pressButtons('Add a room', 'Create convention') },
   { name: 'new-saving', ...FORM, loading: ['createConvention'], steps: createConvention },
   { name: 'new-offline', ...FORM, isOffline: true, steps: createConvention },
+  { name: 'new-lost-reply', ...FORM, height: 1300, steps: createConventionWithLostReply },
   { name: 'new-discard', ...FORM, steps: pressButtons('Add a room', /^Close$/) },
   { name: 'new-dates', ...FORM, steps: pressButtons('Dates') },
   { name: 'new-dates-last-day', ...FORM, steps: pressButtons('Dates', 'Next month', / 12 /) },
@@ -108,6 +142,13 @@ export default [
   { name: 'admin-attendee', ...HUB, login: 'attendee' },
   { name: 'admin-delete', ...HUB, data: 'longText', steps: pressButtons('Delete convention') },
   { name: 'details', ...DETAILS, height: 1220 },
+  {
+    name: 'details-longest-date',
+    ...DETAILS,
+    editRecords({ conventions: [convention] }) {
+      convention.signupOpensAt = Date.parse('2020-09-30T12:00Z');
+    },
+  },
   {
     name: 'details-offline-long-text',
     ...DETAILS,
@@ -150,13 +191,20 @@ export default [
   {
     name: 'rooms-delete-refused',
     ...ROOMS,
-    refusals: { deleteRoom: { reason: 'room-has-tables', tableCount: 9 } },
     steps: pressButtons(/^Edit /, /^Delete$/, 'Delete room'),
   },
   { name: 'members', ...MEMBERS },
   { name: 'members-long-text', ...MEMBERS, data: 'longText' },
   { name: 'members-loading', ...MEMBERS, loading: [MEMBER_QUERY] },
   { name: 'members-error', ...MEMBERS, failing: [MEMBER_QUERY] },
+  {
+    name: 'members-next-page-error',
+    ...MEMBERS,
+    height: 700,
+    isOffline: true,
+    editRecords: duplicateAttendees,
+    steps: scrollToNextPageError,
+  },
   { name: 'members-removed', ...MEMBERS, steps: pressButtons('Removed') },
   {
     name: 'members-empty',
@@ -181,6 +229,7 @@ export default [
     steps: pressButtons('Organizers', /You/, 'Step down as organizer', 'Step down as organizer'),
   },
   { name: 'member-picker', ...PICKER },
+  { name: 'member-picker-empty', ...PICKER, editRecords: keepOnlyOrganizerAsHost },
   { name: 'member-picker-loading', ...PICKER, loading: [MEMBER_QUERY] },
   { name: 'member-picker-error', ...PICKER, failing: [MEMBER_QUERY] },
   { name: 'member-picker-offline', ...PICKER, isOffline: true },
@@ -199,4 +248,5 @@ export default [
   { name: 'overview-loading', ...OVERVIEW, loading: ['tables'] },
   { name: 'overview-error', ...OVERVIEW, failing: ['tables'] },
   { name: 'overview-offline', ...OVERVIEW, isOffline: true },
+  { name: 'overview-partial-cache', ...OVERVIEW, steps: restartWithPartialCache },
 ];

@@ -54,7 +54,7 @@ async function startImport(page, context) {
 }
 
 const HISTORY_SCENE = {
-  height: 900,
+  height: 1500,
   editRecords({ tables }) {
     const unusedTableFields = {
       importId: IMPORT_ID,
@@ -68,7 +68,7 @@ const HISTORY_SCENE = {
     listImports: {
       imports: [{ importId: IMPORT_ID, fileName: LONG_FILE_NAME, createdAt: Date.now() }],
     },
-    undoImport: { withdrawnCount: 41, keptCount: 3 },
+    undoImport: { withdrawnCount: 37, keptCount: 3 },
   },
 };
 

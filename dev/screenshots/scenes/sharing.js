@@ -1,4 +1,4 @@
-import { pressButtons } from '../steps.js';
+import { pressButton, pressButtons } from '../steps.js';
 
 function getInvitePath({ conventionPath }) {
   return `${conventionPath}/invite`;
@@ -45,6 +45,15 @@ async function failCameraStart(page) {
   await createCameraSteps('granted', 'The camera didn’t start')(page);
 }
 
+async function failPosterPrint(page) {
+  await page.evaluate(() => {
+    globalThis.print = () => {
+      throw new Error('no printer is available');
+    };
+  });
+  await pressButton(page, 'Print poster');
+}
+
 export default [
   { name: 'invite', path: getInvitePath, login: 'organizer' },
   { name: 'invite-long-text', path: getInvitePath, data: 'longText' },
@@ -83,6 +92,7 @@ export default [
   { name: 'scan-unknown-code', path: '/scan', steps: createViewfinderSteps(['Café menu']) },
   { name: 'scan-camera-error', path: '/scan', steps: failCameraStart },
   { name: 'print', path: getPrintPath, login: 'organizer' },
+  { name: 'print-poster-error', path: getPrintPath, login: 'organizer', steps: failPosterPrint },
   {
     name: 'print-no-tables',
     path: getPrintPath,
