@@ -63,7 +63,6 @@ export function TableFacts({ table }) {
         icon="time-outline"
         title={formatTimeRange(table.startAt, getTableEndAt(table))}
         detail={timeDetails.filter(Boolean).join(' · ')}
-        style={tw`grow`}
       />
       {/* The host's name can be truncated here, because the player list shows it in full. */}
       <Fact
