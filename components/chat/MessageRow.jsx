@@ -5,7 +5,7 @@ import { useMaskedContent } from '../../hooks/useMaskedContent';
 import { useMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { useTimeFormatter, useZoneLabel } from '../../hooks/useTimeFormatter';
 import { isPending } from '../../services/outbox';
 import { RevealButton } from '../moderation/RevealButton';
 import { AppText } from '../ui/AppText';
@@ -21,10 +21,11 @@ const AVATAR_SIZE = 32;
 function DaySeparator({ sentAt }) {
   const { tw } = useTheme();
   const { formatDay } = useTimeFormatter();
+  const zoneLabel = useZoneLabel();
   const now = useNow();
   return (
     <View accessible accessibilityRole="header" style={tw`items-center pb-3 pt-1`}>
-      <Badge label={formatDay(sentAt, now)} />
+      <Badge label={[formatDay(sentAt, now), zoneLabel].filter(Boolean).join(' · ')} />
     </View>
   );
 }
@@ -73,9 +74,7 @@ function OtherMessage({ row, time, hostId, onOpenMenu }) {
                 {authorName}
               </AppText>
               {author?.role === 'organizer' && <Badge label="Organizer" tone="info" />}
-              {Boolean(hostId) && message.userId === hostId && (
-                <Badge label="Host" tone="success" />
-              )}
+              {Boolean(hostId) && message.userId === hostId && <Badge label="Host" />}
               <AppText variant="small" tone="muted">
                 {time}
               </AppText>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { useCalendars } from 'expo-localization';
 import range from 'lodash/range';
 import { AccessibilityInfo } from 'react-native';
 import { pressButton } from '../support/buttons';
@@ -314,4 +315,16 @@ describe('an organizer', () => {
     await waitUntilAbsent('Pinned announcement');
     expect(screen.getByText('Doors open at 9')).toBeOnTheScreen();
   });
+});
+
+test('names the convention’s zone in the day separator of a phone in another zone', async () => {
+  useCalendars.mockReturnValue([{ timeZone: 'America/Los_Angeles', uses24hourClock: true }]);
+  const { id, organizer, getInstant } = await backEnd.createConvention({
+    timezone: 'Europe/Helsinki',
+  });
+  await backEnd.createMessage({ id }, organizer, { sentAt: getInstant('20:00') });
+
+  await openApp({ user: organizer, path: `/conventions/${id}/chat`, now: getInstant('21:00') });
+
+  expect(await screen.findByText('Today · Helsinki time')).toBeOnTheScreen();
 });
