@@ -35,7 +35,9 @@ function findTextFaults({ allowsSplitWords }) {
     range.setEnd(textNode, index + word.length);
     const { left, right } = range.getBoundingClientRect();
     const lineCount = new Set([...range.getClientRects()].map(({ top }) => top)).size;
-    if (lineCount > 1 && !allowsSplitWords) return [`word "${word}" is split across lines`];
+    // An e-mail address can be wider than a line.
+    const canSplit = allowsSplitWords || textNode.data.includes('@');
+    if (lineCount > 1 && !canSplit) return [`word "${word}" is split across lines`];
     const isOutsideWindow = left < 0 || right > innerWidth;
     if (!isOutsideWindow || listAncestors(textNode.parentElement).some(allowsOverflow)) return [];
     return [`word "${word}" is outside the window`];

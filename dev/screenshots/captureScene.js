@@ -26,6 +26,12 @@ const LOAD_QUIET_MS = 900;
 const PARTIAL_LOAD_QUIET_MS = 2500;
 const LAYOUT_QUIET_MS = 300;
 
+// Runs in the page. The hosted sign-in pages are not the app, and follow the browser's text size.
+function applyFontScale(fontScale) {
+  if (globalThis.setFontScale) globalThis.setFontScale(fontScale);
+  else document.documentElement.style.fontSize = `${fontScale * 100}%`;
+}
+
 async function applyVariant(page, devTools, scene, { width, scheme, fontScale }) {
   const { height, insets } = PHONES_BY_WIDTH[width];
   await page.emulateMedia({ colorScheme: scheme });
@@ -33,8 +39,7 @@ async function applyVariant(page, devTools, scene, { width, scheme, fontScale })
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize({ width, height: scene.height ?? height });
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  // The hosted sign-in pages are not the app, and lack this function.
-  await page.evaluate((scale) => globalThis.setFontScale?.(scale), fontScale);
+  await page.evaluate(applyFontScale, fontScale);
 }
 
 function getVariantName({ scheme, width, fontScale }) {

@@ -23,7 +23,7 @@ function renderStyles({ pageUrl }) {
     h2 { margin-top: 12px; color: var(--primary); font-size: 1.125rem; }
     h3 { margin-bottom: -10px; font-size: 1rem; }
     p, li { color: var(--muted); }
-    ul { padding: 16px 16px 16px 32px; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); font-size: 0.9375rem; }
+    ul { padding: 16px 16px 16px 2em; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); font-size: 0.9375rem; }
     strong { color: var(--text); }
     a { color: var(--primary); font-weight: 700; }
     label { margin-bottom: -6px; color: var(--muted); font-size: 0.8125rem; font-weight: 700; }
