@@ -54,6 +54,8 @@ module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
   // The emulators share the same cores, and a starved emulator looks like a lost connection.
   maxWorkers: '75%',
+  // Jest gives a worker 500 ms to exit, and freeing a heap of gigabytes can take that long.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createNodeProject('unit', ['domain', 'services', 'tooling']),
     createNodeProject('server', ['functions', 'rules']),

@@ -20,8 +20,8 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
 
   async setup() {
     await super.setup();
-    if (!this.needsBackEnd) return;
     this.clearTimers = trackTimers(this.global);
+    if (!this.needsBackEnd) return;
     if (this.usesFunctionsEmulator) {
       const { PORTS, PROJECT_ID } = require('../../dev/environment.js');
       const backEnd = require('./createBackEnd.js').createBackEnd(PROJECT_ID);
@@ -35,10 +35,10 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     if (this.needsBackEnd) {
       this.global.backEnd?.stopServer?.();
       await waitUntilSocketsClose();
-      // On a phone, timers end with the process. Libraries leave some that no API can cancel:
-      // Firestore after it closes a channel, Auth after a failed request, and lodash on `flush`.
-      this.clearTimers();
     }
+    // On a phone, timers end with the process. Libraries leave some that no API can cancel:
+    // Firestore after it closes a channel, Auth after a failed request, and lodash on `flush`.
+    this.clearTimers();
     await super.teardown();
   }
 };
